@@ -1,0 +1,4 @@
+export * from './abort';
+export * from './createId';
+export * from './errors';
+export * from './format';

@@ -1,0 +1,2 @@
+export type { DatabaseErrorCode } from './migrateDatabase';
+export * from './openDatabase';

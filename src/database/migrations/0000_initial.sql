@@ -1,0 +1,70 @@
+CREATE TABLE `conversations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`mode` text DEFAULT 'chat' NOT NULL,
+	`model_id` text,
+	`web_search` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `conversations_by_update` ON `conversations` (`updated_at`);--> statement-breakpoint
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`conversation_id` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`reasoning` text DEFAULT '' NOT NULL,
+	`reasoning_ms` integer,
+	`status` text DEFAULT 'complete' NOT NULL,
+	`error_code` text,
+	`tool_call_id` text,
+	`tokens` integer DEFAULT 0 NOT NULL,
+	`tokens_per_second` real,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_by_sequence` ON `messages` (`conversation_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
+CREATE TABLE `model_files` (
+	`model_id` text NOT NULL,
+	`role` text NOT NULL,
+	`local_path` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	PRIMARY KEY(`model_id`, `role`),
+	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `models` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`format` text,
+	`source` text NOT NULL,
+	`repo_id` text,
+	`file_name` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`quant` text,
+	`context_length` integer,
+	`gated` integer DEFAULT false NOT NULL,
+	`status` text NOT NULL,
+	`error_code` text,
+	`load_state` text DEFAULT 'idle' NOT NULL,
+	`downloaded_bytes` integer DEFAULT 0 NOT NULL,
+	`local_path` text,
+	`added_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `task_defaults` (
+	`task` text PRIMARY KEY NOT NULL,
+	`model_id` text NOT NULL,
+	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE cascade
+);

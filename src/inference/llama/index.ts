@@ -1,0 +1,2 @@
+export * from './llamaBinding';
+export * from './llamaLlm';

@@ -1,0 +1,62 @@
+// The part of llama.rn's API that Atoll uses. The Node wrapper gives llama.node the same shape.
+
+export interface LlamaContextParameters {
+  model: string;
+  n_ctx: number;
+  n_batch: number;
+  n_parallel: number;
+  n_gpu_layers: number;
+  ctx_shift: boolean;
+  use_mlock: boolean;
+}
+
+export interface LlamaMessage {
+  role: string;
+  content: string;
+}
+
+export interface LlamaFormatParameters {
+  jinja: boolean;
+  enable_thinking: boolean;
+  reasoning_format: 'auto';
+  response_format?: { type: 'json_schema'; json_schema: { schema: object } };
+}
+
+export interface LlamaCompletionParameters extends LlamaFormatParameters {
+  messages: LlamaMessage[];
+  n_predict: number;
+  temperature: number;
+  top_p: number;
+  top_k: number;
+  penalty_repeat: number;
+}
+
+export interface LlamaPartialResult {
+  content?: string;
+  reasoning_content?: string;
+}
+
+export interface LlamaCompletionResult extends LlamaPartialResult {
+  stopped_limit: number | boolean;
+  context_full: boolean;
+  timings: { prompt_n: number; predicted_n: number; predicted_per_second: number };
+}
+
+export interface LlamaContext {
+  getFormattedChat(
+    messages: LlamaMessage[],
+    template: undefined,
+    parameters: LlamaFormatParameters
+  ): Promise<{ prompt: string }>;
+  tokenize(text: string): Promise<{ tokens: ArrayLike<number> }>;
+  completion(
+    parameters: LlamaCompletionParameters,
+    onToken: (result: LlamaPartialResult) => void
+  ): Promise<LlamaCompletionResult>;
+  stopCompletion(): unknown;
+  release(): Promise<void>;
+}
+
+export interface LlamaBinding {
+  openContext(parameters: LlamaContextParameters): Promise<LlamaContext>;
+}

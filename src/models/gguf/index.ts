@@ -1,0 +1,3 @@
+export * from './describeGgufModel';
+export * from './readGgufHeader';
+export * from './readSpecialTokens';

@@ -1,0 +1,11 @@
+export * from './deviceFit';
+export * from './formats/ggufFormat';
+export * from './formats/modelFormat';
+export { sumSizeBytes } from './importModel';
+export * from './languageModels';
+export { clearCrashMarker } from './loadMarker';
+export * from './modelErrors';
+export * from './modelLibrary';
+export * from './modelQueries';
+export * from './modelTasks';
+export * from './scheduler/modelScheduler';

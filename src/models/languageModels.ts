@@ -1,0 +1,71 @@
+import type { Queryable } from '../database';
+import { DEFAULT_SAMPLING, type Llm, type LlmSession } from '../inference';
+import { getAbsolutePath, type FileSystem } from '../native';
+import { describeGgufModel, readGgufHeader, readSpecialTokens } from './gguf';
+import { ModelError } from './modelErrors';
+import { getModelFilePaths, type Model } from './modelQueries';
+import type {
+  LoadPlan,
+  ModelScheduler,
+  RunOptions,
+  SessionOperation,
+} from './scheduler/modelScheduler';
+
+/** Longer contexts cost a phone more memory and prompt time than they return. */
+const DEFAULT_CONTEXT_LENGTH = 4096;
+
+export interface LanguageModels {
+  runWithModel<Result>(
+    model: Model,
+    options: RunOptions,
+    operation: SessionOperation<LlmSession, Result>
+  ): Promise<Result>;
+}
+
+interface LanguageModelDependencies {
+  database: Queryable;
+  fileSystem: FileSystem;
+  llm: Llm;
+  scheduler: ModelScheduler;
+}
+
+/** The context length that `model` is loaded with. */
+export function getActiveContextLength(model: Model): number {
+  return Math.min(model.contextLength ?? DEFAULT_CONTEXT_LENGTH, DEFAULT_CONTEXT_LENGTH);
+}
+
+export function createLanguageModels({
+  database,
+  fileSystem,
+  llm,
+  scheduler,
+}: LanguageModelDependencies): LanguageModels {
+  const engine = scheduler.registerEngine<LlmSession>();
+
+  async function planLoad(model: Model): Promise<LoadPlan<LlmSession>> {
+    const { weights } = await getModelFilePaths(database, fileSystem, model.id);
+    const header = await readGgufHeader(fileSystem, weights);
+    if (!header) throw new ModelError('file_corrupt', `${weights} has no GGUF magic`);
+
+    const contextLength = getActiveContextLength(model);
+    const specialTokens = await readSpecialTokens(header);
+    return {
+      memoryBytes: model.sizeBytes + contextLength * describeGgufModel(header).kvCacheBytesPerToken,
+      loadSession: () =>
+        llm.loadModel({
+          absolutePath: getAbsolutePath(fileSystem, weights),
+          contextLength,
+          sampling: DEFAULT_SAMPLING,
+          specialTokens,
+        }),
+    };
+  }
+
+  return {
+    runWithModel: (model, options, operation) =>
+      engine.runWithModel(
+        { ...options, modelId: model.id, planLoad: () => planLoad(model) },
+        operation
+      ),
+  };
+}

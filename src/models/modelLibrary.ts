@@ -1,0 +1,81 @@
+import { eq } from 'drizzle-orm';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { models } from '../database/schema/models';
+import { deleteOrphanEntries, type PickedFile } from '../native';
+import {
+  importModel,
+  MODELS_DIRECTORY,
+  sumSizeBytes,
+  type ImportDependencies,
+} from './importModel';
+import { markCrashedModels } from './loadMarker';
+import { listModels, type Model } from './modelQueries';
+import type { ModelScheduler } from './scheduler/modelScheduler';
+
+export interface ActiveImport {
+  name: string;
+  copiedBytes: number;
+  totalBytes: number;
+  controller: AbortController;
+}
+
+export interface ModelLibrary {
+  activeImports: StoreApi<ActiveImport[]>;
+  importFiles(pickedFiles: PickedFile[]): Promise<Model>;
+  deleteModel(modelId: string): Promise<void>;
+  /** Repairs what a kill left behind. Runs at launch, before any other call. */
+  reconcileState(): Promise<void>;
+}
+
+export function createModelLibrary(
+  dependencies: ImportDependencies & { scheduler: ModelScheduler }
+): ModelLibrary {
+  const { database, fileSystem, scheduler } = dependencies;
+  const activeImports = createStore<ActiveImport[]>(() => []);
+
+  async function importFiles(pickedFiles: PickedFile[]): Promise<Model> {
+    const controller = new AbortController();
+    function listOtherImports(): ActiveImport[] {
+      return activeImports.getState().filter(entry => entry.controller !== controller);
+    }
+    function showProgress(copiedBytes: number): void {
+      if (controller.signal.aborted) return;
+      const entry = {
+        name: pickedFiles[0].name,
+        copiedBytes,
+        totalBytes: sumSizeBytes(pickedFiles),
+        controller,
+      };
+      activeImports.setState([...listOtherImports(), entry], true);
+    }
+
+    controller.signal.addEventListener('abort', () =>
+      activeImports.setState(listOtherImports(), true)
+    );
+    showProgress(0);
+    try {
+      return await importModel(dependencies, pickedFiles, {
+        signal: controller.signal,
+        onProgress: showProgress,
+      });
+    } finally {
+      // Removes the entry, and ignores progress that arrives late.
+      controller.abort();
+    }
+  }
+
+  return {
+    activeImports,
+    importFiles,
+    async deleteModel(modelId) {
+      await database.delete(models).where(eq(models.id, modelId));
+      await scheduler.releaseModels(modelId);
+      await fileSystem.deletePath(`${MODELS_DIRECTORY}/${modelId}`);
+    },
+    async reconcileState() {
+      await markCrashedModels(database);
+      const modelIds = (await listModels(database)).map(model => model.id);
+      await deleteOrphanEntries(fileSystem, MODELS_DIRECTORY, modelIds);
+    },
+  };
+}

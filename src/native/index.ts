@@ -1,0 +1,4 @@
+export * from './device';
+export * from './filePicker';
+export * from './fileSystem';
+export * from './sql';
