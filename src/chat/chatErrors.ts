@@ -1,0 +1,16 @@
+import { AppError, type ErrorTexts } from '../common';
+import { MODEL_ERROR_TEXTS } from '../models';
+
+export type ChatErrorCode =
+  'message_too_long' | 'message_empty' | 'reply_in_progress' | 'question_missing' | 'reply_empty';
+
+export class ChatError extends AppError<ChatErrorCode> {}
+
+export const CHAT_ERROR_TEXTS: ErrorTexts<ChatErrorCode> = {
+  ...MODEL_ERROR_TEXTS,
+  message_too_long: 'This message is too long for this model. Shorten it or send it in parts.',
+  message_empty: 'Write a message first.',
+  reply_in_progress: 'Wait for this answer to finish, or stop it.',
+  question_missing: 'The question for this answer was deleted.',
+  reply_empty: 'The model gave no answer. Try again or rephrase your message.',
+};

@@ -1,0 +1,57 @@
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Queryable } from '../database';
+import { conversations, drafts } from '../database/schema/chat';
+
+const PREVIEW_LENGTH = 160;
+
+export type Conversation = typeof conversations.$inferSelect;
+
+export interface ConversationSummary extends Conversation {
+  /** The start of the newest message that has text, as markdown. */
+  preview: string | null;
+}
+
+/** Lists the `limit` most recently updated conversations. */
+export function listConversations(
+  database: Queryable,
+  limit: number
+): Promise<ConversationSummary[]> {
+  const preview = sql<string | null>`(
+    select substr(text, 1, ${PREVIEW_LENGTH}) from messages
+    where conversation_id = conversations.id and text <> ''
+    order by sequence desc limit 1
+  )`;
+  return database
+    .select({ ...getTableColumns(conversations), preview })
+    .from(conversations)
+    .orderBy(desc(conversations.updatedAt))
+    .limit(limit);
+}
+
+export async function findConversation(
+  database: Queryable,
+  conversationId: string
+): Promise<Conversation | null> {
+  return (
+    (await database
+      .select()
+      .from(conversations)
+      .where(eq(conversations.id, conversationId))
+      .get()) ?? null
+  );
+}
+
+export async function updateConversation(
+  database: Queryable,
+  conversationId: string,
+  changes: Partial<Pick<Conversation, 'title' | 'modelId' | 'updatedAt'>>
+): Promise<void> {
+  await database.update(conversations).set(changes).where(eq(conversations.id, conversationId));
+}
+
+export function deleteConversationRows(database: Queryable, conversationId: string): Promise<void> {
+  return database.transaction(async transaction => {
+    await transaction.delete(conversations).where(eq(conversations.id, conversationId));
+    await transaction.delete(drafts).where(eq(drafts.key, conversationId));
+  });
+}

@@ -1,0 +1,73 @@
+import type { Queryable } from '../database';
+import { conversations } from '../database/schema/chat';
+import { ChatError } from './chatErrors';
+import { updateConversation } from './conversationQueries';
+import { createTitle } from './createTitle';
+import {
+  appendMessage,
+  deleteMessagesFrom,
+  listRecentMessages,
+  type Message,
+} from './messageQueries';
+
+export interface OutgoingMessage {
+  /** The first message creates the conversation with this id. */
+  conversationId: string;
+  text: string;
+  /** Null selects the default model. */
+  modelId: string | null;
+  /** The message being edited. It and every later message are deleted. */
+  replacedMessage?: Message;
+}
+
+async function appendReply(
+  transaction: Queryable,
+  conversationId: string,
+  modelId: string
+): Promise<Message> {
+  await updateConversation(transaction, conversationId, { modelId, updatedAt: new Date() });
+  return appendMessage(transaction, {
+    conversationId,
+    role: 'assistant',
+    text: '',
+    status: 'streaming',
+  });
+}
+
+/** Stores the user's message and an empty reply together, and returns the reply. */
+export function storeTurn(
+  database: Queryable,
+  { conversationId, text, replacedMessage }: OutgoingMessage,
+  modelId: string
+): Promise<Message> {
+  return database.transaction(async transaction => {
+    await transaction
+      .insert(conversations)
+      .values({ id: conversationId, title: createTitle(text) })
+      .onConflictDoNothing();
+    if (replacedMessage) await deleteMessagesFrom(transaction, replacedMessage);
+    await appendMessage(transaction, { conversationId, role: 'user', text });
+    return appendReply(transaction, conversationId, modelId);
+  });
+}
+
+/** Replaces `oldReply` and every later message with an empty reply, and returns it. */
+export function restartReply(
+  database: Queryable,
+  oldReply: Message,
+  modelId: string
+): Promise<Message> {
+  return database.transaction(async transaction => {
+    const [previous] = await listRecentMessages(
+      transaction,
+      oldReply.conversationId,
+      1,
+      oldReply.sequence
+    );
+    if (previous?.role !== 'user') {
+      throw new ChatError('question_missing', `No user message precedes message ${oldReply.id}`);
+    }
+    await deleteMessagesFrom(transaction, oldReply);
+    return appendReply(transaction, oldReply.conversationId, modelId);
+  });
+}

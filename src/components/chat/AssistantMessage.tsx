@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Message } from '../../chat';
+import { IconButton, spacing, Spinner, Text } from '../../design';
+import { Markdown } from '../markdown/Markdown';
+import { Reasoning } from './Reasoning';
+import { ReplyNotice } from './ReplyNotice';
+import { useLiveReply } from './useLiveReply';
+import type { MessageCommands } from './useMessageCommands';
+
+interface AssistantMessageProps {
+  message: Message;
+  isLast: boolean;
+  commands: MessageCommands;
+  onOpenMenu(): void;
+}
+
+export function AssistantMessage({
+  message,
+  isLast,
+  commands,
+  onOpenMenu,
+}: AssistantMessageProps): ReactElement {
+  const liveReply = useLiveReply(message);
+  const { text, reasoning, reasoningMs } = liveReply ?? message;
+  const isStreaming = message.status === 'streaming';
+  const waitingText = liveReply?.phase === 'generating' ? 'Reading…' : 'Loading the model…';
+
+  return (
+    <View style={styles.message}>
+      {reasoning !== '' && (
+        <Reasoning
+          text={reasoning}
+          durationMs={reasoningMs}
+          isActive={isStreaming && text === ''}
+        />
+      )}
+      {isStreaming && text === '' && reasoning === '' && (
+        <View style={styles.waiting}>
+          <Spinner color="textMuted" label={waitingText} />
+          <Text variant="small" color="textMuted">
+            {waitingText}
+          </Text>
+        </View>
+      )}
+      {text !== '' && <Markdown text={text} isStreaming={isStreaming} />}
+      <ReplyNotice message={message} commands={commands} />
+      {!isStreaming && text !== '' && (
+        <View style={styles.toolbar}>
+          <IconButton
+            icon="content-copy"
+            iconSize={18}
+            color="textMuted"
+            label="Copy answer"
+            onPress={() => commands.copyMessage(message)}
+          />
+          {isLast && (
+            <IconButton
+              icon="refresh"
+              iconSize={20}
+              color="textMuted"
+              label="Regenerate answer"
+              onPress={() => commands.regenerateReply(message)}
+            />
+          )}
+          <IconButton
+            icon="dots-horizontal"
+            iconSize={20}
+            color="textMuted"
+            label="Answer options"
+            onPress={onOpenMenu}
+          />
+          <Text variant="caption" color="textMuted" align="right" style={styles.speed}>
+            {describeOutcome(message)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function describeOutcome({ status, tokensPerSecond }: Message): string {
+  const speedText =
+    tokensPerSecond && `${tokensPerSecond.toFixed(tokensPerSecond < 10 ? 1 : 0)} tokens/s`;
+  return [status === 'stopped' && 'Stopped', speedText].filter(Boolean).join(' · ');
+}
+
+const styles = StyleSheet.create({
+  message: { gap: spacing.sm, paddingTop: spacing.xs },
+  waiting: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginStart: -spacing.md,
+    marginTop: -spacing.xs,
+  },
+  speed: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ConversationSummary } from '../../chat';
+import { formatRelativeDate } from '../../common';
+import {
+  createThemedStyles,
+  getAccessibilityActionProps,
+  spacing,
+  SwipeRow,
+  Text,
+  Touchable,
+  useDialogs,
+} from '../../design';
+import { getPlainText } from '../../markdown';
+import { useConversationActions } from './useConversationActions';
+
+export function ConversationRow({
+  conversation,
+}: {
+  conversation: ConversationSummary;
+}): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const actions = useConversationActions(conversation);
+  const { id, title, preview, updatedAt } = conversation;
+  const previewText = useMemo(() => getPlainText(preview ?? '').replace(/\s+/g, ' '), [preview]);
+  return (
+    <SwipeRow actions={actions}>
+      <Touchable
+        {...getAccessibilityActionProps(actions)}
+        onPress={() => navigation.navigate('Chat', { conversationId: id })}
+        onLongPress={() => showMenu({ title, actions })}
+        style={styles.row}
+      >
+        <View style={styles.heading}>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatRelativeDate(updatedAt)}
+          </Text>
+        </View>
+        {previewText !== '' && (
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {previewText}
+          </Text>
+        )}
+      </Touchable>
+    </SwipeRow>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    row: {
+      minHeight: 64,
+      justifyContent: 'center',
+      gap: 2,
+      marginHorizontal: spacing.lg + spacing.xs,
+      paddingVertical: 14,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+    },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    title: { flex: 1 },
+  })
+);

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { CHAT_ERROR_TEXTS, deleteMessage, listRecentMessages, type Message } from '../../chat';
+import { useDialogs } from '../../design';
+import { clearCrashMarker } from '../../models';
+import { useActionRunner, useCopyText, useRuntime } from '../../state';
+
+export interface MessageCommands {
+  /** Resolves once the message is stored, and rejects when it is refused. */
+  sendText(text: string, replacedMessage?: Message): Promise<void>;
+  sendExample(text: string): void;
+  copyMessage(message: Message): void;
+  editMessage(message: Message): void;
+  regenerateReply(reply: Message): void;
+  /** The user's consent to load a model that crashed the app. */
+  retryCrashedModel(reply: Message): void;
+  deleteMessage(message: Message): void;
+}
+
+/** The result keeps its identity, so that it does not re-render the messages that receive it. */
+export function useMessageCommands(
+  conversationId: string,
+  modelId: string | null,
+  editMessage: (message: Message) => void
+): MessageCommands {
+  const { chat, database } = useRuntime();
+  const { confirmAction } = useDialogs();
+  const runAction = useActionRunner(CHAT_ERROR_TEXTS);
+  const copyText = useCopyText();
+
+  return useMemo(() => {
+    async function sendText(text: string, replacedMessage?: Message): Promise<void> {
+      const turn = await chat.sendMessage({ conversationId, text, modelId, replacedMessage });
+      runAction(() => turn.finished);
+    }
+
+    async function regenerateReply(reply: Message): Promise<void> {
+      const [lastMessage] = await listRecentMessages(database, conversationId, 1);
+      const isConfirmed =
+        lastMessage.id === reply.id ||
+        (await confirmAction({
+          title: 'Regenerate this answer?',
+          message: 'The messages after it are deleted.',
+          confirmLabel: 'Regenerate',
+          isDestructive: true,
+        }));
+      if (isConfirmed) await (await chat.regenerateReply(reply, modelId)).finished;
+    }
+
+    async function deleteAfterConfirmation(message: Message): Promise<void> {
+      const isConfirmed = await confirmAction({
+        title: 'Delete this message?',
+        message: 'The model no longer sees it. This can’t be undone.',
+        confirmLabel: 'Delete message',
+        isDestructive: true,
+      });
+      if (isConfirmed) await deleteMessage(database, message.id);
+    }
+
+    return {
+      sendText,
+      editMessage,
+      sendExample: text => runAction(() => sendText(text)),
+      copyMessage: message => copyText(message.text),
+      regenerateReply: reply => runAction(() => regenerateReply(reply)),
+      deleteMessage: message => runAction(() => deleteAfterConfirmation(message)),
+      retryCrashedModel: reply =>
+        runAction(async () => {
+          if (modelId) await clearCrashMarker(database, modelId);
+          await regenerateReply(reply);
+        }),
+    };
+  }, [chat, database, conversationId, modelId, editMessage, confirmAction, copyText, runAction]);
+}

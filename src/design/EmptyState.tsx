@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from './Card';
+import { IconTile, Spinner, type IconName } from './Icon';
+import { Text } from './Text';
+import { spacing, type Tone } from './tokens';
+
+interface MessageProps {
+  title: string;
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  illustration?: ReactNode;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+}
+
+function CenteredMessage({ title, message, icon, tone, illustration }: MessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      <View style={styles.picture}>
+        {illustration ?? (icon && <IconTile name={icon} tone={tone} size={64} />)}
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** Fills a screen that has nothing to show, or that failed. */
+export function EmptyState(props: MessageProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.screen}>
+      <CenteredMessage {...props} />
+      <View style={styles.actions}>{props.children}</View>
+    </ScrollView>
+  );
+}
+
+/** The same message as a card, above content that stays usable. */
+export function MessageCard(props: MessageProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <CenteredMessage {...props} />
+      <View style={styles.actions}>{props.children}</View>
+    </Card>
+  );
+}
+
+export function LoadingState(): ReactElement {
+  return (
+    <View style={styles.screen}>
+      <Spinner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
+  card: { gap: spacing.lg, paddingTop: spacing.xl },
+  message: { width: '100%', maxWidth: 340, alignSelf: 'center', gap: spacing.sm },
+  picture: { alignItems: 'center', marginBottom: spacing.sm },
+  actions: { gap: spacing.sm },
+});

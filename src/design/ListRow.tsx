@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { spacing, type ColorName, type Tone } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
+> {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  subtitleLineCount?: number;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  /** Shown at the end, inside the pressable area. A pressable row defaults to a chevron. */
+  accessory?: ReactNode;
+  /** A control of its own at the end, outside the pressable area. */
+  control?: ReactNode;
+  /** Makes the row a radio button. */
+  isSelected?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'textMuted',
+  subtitleLineCount,
+  icon,
+  tone,
+  children,
+  accessory,
+  control,
+  isSelected,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const isRadio = isSelected !== undefined;
+  const hasChevron = onPress && !isRadio && accessory === undefined && control === undefined;
+  const contentStyle = [styles.content, control !== undefined && styles.contentBeforeControl];
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color={subtitleColor} numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {accessory}
+      {isRadio && (
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'accent' : 'textMuted'}
+        />
+      )}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          {...touchableProps}
+          role={isRadio ? 'radio' : 'button'}
+          aria-checked={isSelected}
+          onPress={() => onPress()}
+          style={contentStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {control !== undefined && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  contentBeforeControl: { paddingEnd: spacing.xs },
+  texts: { flex: 1 },
+  control: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+});

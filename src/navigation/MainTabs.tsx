@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { ChatListScreen } from '../screens/ChatListScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ModelLibraryScreen } from '../screens/ModelLibraryScreen';
+import type { MainTabParams } from './routes';
+import { createTabOptions, useTabBarOptions } from './useTabBarOptions';
+
+const Tabs = createBottomTabNavigator<MainTabParams>();
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('Home', 'home-variant-outline', 'home-variant')}
+      />
+      <Tabs.Screen
+        name="Chats"
+        component={ChatListScreen}
+        options={createTabOptions('Chats', 'chat-outline', 'chat')}
+      />
+      <Tabs.Screen
+        name="Models"
+        component={ModelLibraryScreen}
+        options={createTabOptions('Models', 'cube-outline', 'cube')}
+      />
+    </Tabs.Navigator>
+  );
+}

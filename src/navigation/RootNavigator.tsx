@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { darkColors, useColors, type Colors } from '../design';
+import { ChatScreen } from '../screens/ChatScreen';
+import { GetModelScreen } from '../screens/GetModelScreen';
+import { MainTabs } from './MainTabs';
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function createNavigationTheme(colors: Colors): Theme {
+  const { accent, background, textPrimary, border, danger } = colors;
+  return {
+    ...DefaultTheme,
+    dark: colors === darkColors,
+    colors: {
+      primary: accent,
+      background,
+      card: background,
+      text: textPrimary,
+      border,
+      notification: danger,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={createNavigationTheme(useColors())}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Main" component={MainTabs} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="GetModel" component={GetModelScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ModelTask } from '../models';
+
+export type MainTabParams = {
+  Home: undefined;
+  Chats: undefined;
+  Models: undefined;
+};
+
+export type RootStackParams = {
+  Main: NavigatorScreenParams<MainTabParams> | undefined;
+  /** Without `conversationId`, a new chat. */
+  Chat: { conversationId?: string } | undefined;
+  GetModel: { task: ModelTask };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,61 @@
+import { createChatService, type ChatService } from './chat';
+import { openDatabase, type Database } from './database';
+import { MODEL_FORMATS } from './modelFormats';
+import {
+  createLanguageModels,
+  createModelLibrary,
+  createModelScheduler,
+  type LanguageModels,
+  type ModelLibrary,
+  type ModelScheduler,
+} from './models';
+import type { Services } from './services';
+
+/** The running app without its screens: the open database, and each feature's service. */
+export interface Runtime {
+  services: Services;
+  database: Database;
+  totalMemoryBytes: number;
+  scheduler: ModelScheduler;
+  languageModels: LanguageModels;
+  modelLibrary: ModelLibrary;
+  chat: ChatService;
+  /** Stops all work, releases the models and closes the database. */
+  close(): Promise<void>;
+}
+
+interface FeatureLifecycle {
+  /** Repairs what a kill left behind. Runs at launch, before any screen shows. */
+  reconcileState?(): Promise<void>;
+  /** Resolves once the feature no longer touches the database or files. */
+  stopWork?(): Promise<void>;
+}
+
+export async function openRuntime(services: Services): Promise<Runtime> {
+  await services.fileSystem.createDirectory('');
+  const database = await openDatabase(services.sqlDriver);
+  const totalMemoryBytes = await services.device.getTotalMemoryBytes();
+  const scheduler = createModelScheduler(database, totalMemoryBytes);
+  const base = { ...services, database, scheduler, formats: MODEL_FORMATS };
+
+  const languageModels = createLanguageModels(base);
+  const features = {
+    modelLibrary: createModelLibrary(base),
+    chat: createChatService(database, languageModels),
+  };
+  const lifecycles: FeatureLifecycle[] = Object.values(features);
+
+  async function close(): Promise<void> {
+    await Promise.all(lifecycles.map(feature => feature.stopWork?.()));
+    await scheduler.releaseModels();
+    await database.close();
+  }
+
+  try {
+    for (const feature of lifecycles) await feature.reconcileState?.();
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { services, database, totalMemoryBytes, scheduler, languageModels, ...features, close };
+}
