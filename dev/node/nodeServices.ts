@@ -1,0 +1,32 @@
+import { createLlamaLlm } from '../../src/inference/llama';
+import type { FilePicker } from '../../src/native';
+import type { Services } from '../../src/services';
+import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
+import { createPickedFileCopier } from './nodeFilePicker';
+import { createNodeFileSystem } from './nodeFileSystem';
+import { createNodeLlamaBinding } from './nodeLlamaBinding';
+import { createNodeSqlDriver } from './nodeSqlDriver';
+
+/** The services that need Node. The preview calls them remotely, so every function is async. */
+export interface NodeServices extends Pick<Services, 'fileSystem' | 'llm' | 'sqlDriver'> {
+  copyPickedFile: FilePicker['copyPickedFile'];
+}
+
+export interface NodeServiceOptions {
+  rootDirectory: string;
+  /** The pause between the steps of a fake engine, which makes its progress visible. */
+  sampleDelayMs?: number;
+  /** Called whenever a fake engine answers in place of a real one. */
+  onSampleResponse?(): void;
+}
+
+export function createNodeServices(options: NodeServiceOptions): NodeServices {
+  const { rootDirectory } = options;
+  const fileSystem = createNodeFileSystem(rootDirectory);
+  return {
+    copyPickedFile: createPickedFileCopier(rootDirectory),
+    fileSystem,
+    llm: routeSampleModels(createFakeLlm(options), createLlamaLlm(createNodeLlamaBinding())),
+    sqlDriver: createNodeSqlDriver(rootDirectory),
+  };
+}

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { createKillableServices } from '../node/createKillableServices';
+import { createNodeServices } from '../node/nodeServices';
+import { openNodeRuntime } from '../node/openNodeRuntime';
+import type { Session, SessionRequest } from '../rpc/protocol';
+import { loadScenario } from '../scenarios/scenario';
+
+const SAMPLE_DELAY_MS = 25;
+
+export async function openSession(
+  dataDirectory: string,
+  { profileName, scenarioName, onSampleResponse }: SessionRequest
+): Promise<Session & { killProcess(): Promise<void> }> {
+  if (!/^[\w-]+$/.test(profileName)) throw new Error(`Invalid profileName "${profileName}"`);
+  const rootDirectory = join(dataDirectory, 'profiles', profileName);
+  const scenario = await loadScenario(scenarioName);
+
+  if (!existsSync(rootDirectory)) {
+    const runtime = await openNodeRuntime(rootDirectory);
+    await scenario.seedData?.(runtime);
+    await runtime.close();
+  }
+
+  const services = createNodeServices({
+    rootDirectory,
+    sampleDelayMs: SAMPLE_DELAY_MS,
+    onSampleResponse,
+  });
+  return {
+    ...createKillableServices({ ...services, ...scenario.overrideServices?.(services) }),
+    phoneState: scenario.phoneState ?? {},
+  };
+}

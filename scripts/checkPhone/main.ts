@@ -1,0 +1,32 @@
+// Checks everything about the phone builds that needs no phone SDK.
+
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { checkBundle } from './checkBundle';
+import { checkAutolinking, checkCodegen } from './checkLinking';
+import { checkBundledFonts, checkLlamaSourceBuild } from './checkNativeProjects';
+import { checkNativeSyntax } from './checkNativeSyntax';
+
+const outputDirectory = mkdtempSync(join(tmpdir(), 'atoll-check-'));
+
+const CHECKS: Record<string, () => void> = {
+  'patched llama.rn builds from source': checkLlamaSourceBuild,
+  'fonts are bundled': checkBundledFonts,
+  'Swift and Kotlin parse': checkNativeSyntax,
+  'native libraries autolink': checkAutolinking,
+  'codegen runs': () => checkCodegen(outputDirectory),
+  'iOS release bundle': () => checkBundle('ios', outputDirectory),
+  'Android release bundle': () => checkBundle('android', outputDirectory),
+};
+
+for (const [name, runCheck] of Object.entries(CHECKS)) {
+  try {
+    runCheck();
+    console.log(`ok      ${name}`);
+  } catch (error) {
+    console.error(`FAILED  ${name}\n${error}`);
+    process.exitCode = 1;
+  }
+}
+rmSync(outputDirectory, { recursive: true });

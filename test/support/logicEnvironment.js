@@ -1,0 +1,4 @@
+const { TestEnvironment } = require('jest-environment-node');
+const shareTypedArrays = require('./shareTypedArrays');
+
+module.exports = shareTypedArrays(TestEnvironment);
