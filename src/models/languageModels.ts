@@ -55,7 +55,7 @@ export function createLanguageModels({
         llm.loadModel({
           absolutePath: getAbsolutePath(fileSystem, weights),
           contextLength,
-          sampling: DEFAULT_SAMPLING,
+          sampling: { ...DEFAULT_SAMPLING, ...model.sampling },
           specialTokens,
         }),
     };
@@ -64,7 +64,12 @@ export function createLanguageModels({
   return {
     runWithModel: (model, options, operation) =>
       engine.runWithModel(
-        { ...options, modelId: model.id, planLoad: () => planLoad(model) },
+        {
+          ...options,
+          modelId: model.id,
+          configurationKey: JSON.stringify([model.sampling, model.sizeBytes]),
+          planLoad: () => planLoad(model),
+        },
         operation
       ),
   };

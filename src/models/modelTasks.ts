@@ -8,6 +8,17 @@ interface TaskDefinition {
 
 const TASK_DEFINITIONS = {
   chat: { label: 'Chat', kinds: ['llm', 'vision'] },
+  vision: { label: 'Photos in chat', kinds: ['vision'] },
+  memory: { label: 'Memory', kinds: ['embedding'] },
+  translation: { label: 'Translation', kinds: ['translation', 'llm', 'vision'] },
+  code: { label: 'Code', kinds: ['llm', 'vision'] },
+  transcription: { label: 'Speech to text', kinds: ['speech_to_text'] },
+  ocr: { label: 'Text in images', kinds: ['ocr'] },
+  image: { label: 'Images', kinds: ['diffusion'] },
+  upscale: { label: 'Upscaling', kinds: ['upscaler'] },
+  video: { label: 'Camera motion', kinds: ['video'] },
+  music: { label: 'Music', kinds: ['music'] },
+  photo_search: { label: 'Photo search', kinds: ['image_embedding'] },
 } satisfies Record<string, TaskDefinition>;
 
 export type ModelTask = keyof typeof TASK_DEFINITIONS;

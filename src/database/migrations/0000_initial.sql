@@ -54,6 +54,7 @@ CREATE TABLE `models` (
 	`size_bytes` integer NOT NULL,
 	`quant` text,
 	`context_length` integer,
+	`sampling` text,
 	`gated` integer DEFAULT false NOT NULL,
 	`status` text NOT NULL,
 	`error_code` text,

@@ -1,4 +1,5 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { SamplingSettings } from '../../inference';
 import { createIdColumn, createTimestampColumn } from './columns';
 
 export const MODEL_KINDS = [
@@ -28,6 +29,8 @@ export const models = sqliteTable('models', {
   sizeBytes: integer().notNull(),
   quant: text(),
   contextLength: integer(),
+  /** The settings that differ from the defaults. */
+  sampling: text({ mode: 'json' }).$type<Partial<SamplingSettings>>(),
   gated: integer({ mode: 'boolean' }).notNull().default(false),
   status: text({
     enum: ['not_downloaded', 'downloading', 'paused', 'ready', 'failed', 'incompatible'],
