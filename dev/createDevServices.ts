@@ -1,19 +1,42 @@
 import type { PickedFile } from '../src/native';
 import type { Services } from '../src/services';
+import { createFakeEntitlements } from '../test/fakes/fakeEntitlements';
 import { createFakeClipboard, createFakeDevice } from './fakes/fakeDevice';
 import { takePickedFiles, type FakePhone } from './fakes/fakePhone';
+import { createFakeKeyValueStore, createFakeSecretStore } from './fakes/fakeStores';
+import { createFakeKeepAwake, createFakePermissions, createFakeSharing } from './fakes/fakeSystem';
 import type { NodeServices } from './node/nodeServices';
+
+/** What the preview's browser does differently from a test. */
+export interface BrowserOverrides {
+  pickFiles?(): Promise<PickedFile[]>;
+  rootUri?: string;
+}
 
 /** Joins the Node adapters with fakes of the phone. Runs in Jest and in the preview's browser. */
 export function createDevServices(
   { copyPickedFile, ...nodeServices }: NodeServices,
   phone: FakePhone,
-  pickFiles: () => Promise<PickedFile[]> = async () => takePickedFiles(phone)
+  overrides: BrowserOverrides = {}
 ): Services {
+  const {
+    pickFiles = async () => takePickedFiles(phone),
+    rootUri = `file://${nodeServices.fileSystem.rootDirectory}`,
+  } = overrides;
   return {
     ...nodeServices,
+    appLifecycle: phone,
     clipboard: createFakeClipboard(phone),
+    connectivity: phone,
     device: createFakeDevice(phone),
+    entitlements: createFakeEntitlements(phone),
     filePicker: { pickFiles, copyPickedFile },
+    getFileUri: path => `${rootUri}/${path}`,
+    imagePicker: { pickImage: async () => (await pickFiles())[0] ?? null },
+    keepAwake: createFakeKeepAwake(phone),
+    keyValueStore: createFakeKeyValueStore(phone),
+    permissions: createFakePermissions(phone),
+    secretStore: createFakeSecretStore(phone),
+    sharing: createFakeSharing(phone),
   };
 }

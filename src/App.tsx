@@ -7,29 +7,39 @@ import { DialogProvider, ThemeProvider } from './design';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/LaunchScreen';
 import type { Services } from './services';
-import { RuntimeProvider, useOpenedRuntime } from './state';
+import { ClearAllDataContext, RuntimeProvider, useOpenedRuntime, useSettings } from './state';
 
 export function App({ services }: { services: Services }): ReactElement {
-  const [state, reopenRuntime] = useOpenedRuntime(services);
+  const { state, retryOpening, clearAllData } = useOpenedRuntime(services);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ThemeProvider>
-            {state.status === 'ready' ? (
-              <ErrorBoundary>
-                <RuntimeProvider runtime={state.runtime}>
-                  <DialogProvider>
-                    <RootNavigator />
-                  </DialogProvider>
-                </RuntimeProvider>
-              </ErrorBoundary>
-            ) : (
-              <LaunchScreen state={state} onRetry={reopenRuntime} />
-            )}
-          </ThemeProvider>
+          {state.status === 'ready' ? (
+            <RuntimeProvider runtime={state.runtime}>
+              <ClearAllDataContext value={clearAllData}>
+                <RunningApp />
+              </ClearAllDataContext>
+            </RuntimeProvider>
+          ) : (
+            <ThemeProvider>
+              <LaunchScreen state={state} onRetry={retryOpening} />
+            </ThemeProvider>
+          )}
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function RunningApp(): ReactElement {
+  return (
+    <ThemeProvider preference={useSettings().theme}>
+      <ErrorBoundary>
+        <DialogProvider>
+          <RootNavigator />
+        </DialogProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
   );
 }

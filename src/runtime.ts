@@ -9,13 +9,17 @@ import {
   type ModelLibrary,
   type ModelScheduler,
 } from './models';
+import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
+import { loadSettings, type SettingsService } from './settings';
 
 /** The running app without its screens: the open database, and each feature's service. */
 export interface Runtime {
   services: Services;
   database: Database;
   totalMemoryBytes: number;
+  settings: SettingsService;
+  premium: PremiumService;
   scheduler: ModelScheduler;
   languageModels: LanguageModels;
   modelLibrary: ModelLibrary;
@@ -33,13 +37,16 @@ interface FeatureLifecycle {
 
 export async function openRuntime(services: Services): Promise<Runtime> {
   await services.fileSystem.createDirectory('');
+  const settings = await loadSettings(services.keyValueStore);
+  const premium = createPremiumService(services);
   const database = await openDatabase(services.sqlDriver);
   const totalMemoryBytes = await services.device.getTotalMemoryBytes();
   const scheduler = createModelScheduler(database, totalMemoryBytes);
-  const base = { ...services, database, scheduler, formats: MODEL_FORMATS };
+  const base = { ...services, database, premium, scheduler, settings, formats: MODEL_FORMATS };
 
   const languageModels = createLanguageModels(base);
   const features = {
+    premium,
     modelLibrary: createModelLibrary(base),
     chat: createChatService(database, languageModels),
   };
@@ -57,5 +64,14 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     await close();
     throw error;
   }
-  return { services, database, totalMemoryBytes, scheduler, languageModels, ...features, close };
+  return {
+    services,
+    database,
+    totalMemoryBytes,
+    settings,
+    scheduler,
+    languageModels,
+    ...features,
+    close,
+  };
 }

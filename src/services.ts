@@ -1,12 +1,22 @@
-import type { Llm } from './inference';
-import type { Clipboard, Device, FilePicker, FileSystem, SqlDriver } from './native';
+import type * as Inference from './inference';
+import type * as Native from './native';
 
 /** Everything that the app needs from its platform. Each entry point supplies its own. */
-export interface Services {
-  clipboard: Clipboard;
-  device: Device;
-  filePicker: FilePicker;
-  fileSystem: FileSystem;
-  llm: Llm;
-  sqlDriver: SqlDriver;
+export interface Services extends Native.FileUris {
+  appLifecycle: Native.AppLifecycle;
+  clipboard: Native.Clipboard;
+  connectivity: Native.Connectivity;
+  device: Native.Device;
+  entitlements: Native.Entitlements;
+  filePicker: Native.FilePicker;
+  fileSystem: Native.FileSystem;
+  imagePicker: Native.ImagePicker;
+  imageResizer: Native.ImageResizer;
+  keepAwake: Native.KeepAwake;
+  keyValueStore: Native.KeyValueStore;
+  llm: Inference.Llm;
+  permissions: Native.Permissions;
+  secretStore: Native.SecretStore;
+  sharing: Native.Sharing;
+  sqlDriver: Native.SqlDriver;
 }

@@ -6,6 +6,7 @@ export function createFakeDevice(phone: FakePhone): Device {
     getTotalMemoryBytes: async () => phone.getState().totalMemoryBytes,
     openUrl: async url =>
       phone.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] })),
+    clearCaches: async () => undefined,
     playHaptic: effect =>
       phone.setState(({ playedHaptics }) => ({ playedHaptics: [...playedHaptics, effect] })),
   };

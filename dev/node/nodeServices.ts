@@ -4,11 +4,15 @@ import type { Services } from '../../src/services';
 import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
 import { createPickedFileCopier } from './nodeFilePicker';
 import { createNodeFileSystem } from './nodeFileSystem';
+import { createNodeImageResizer } from './nodeImageResizer';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 /** The services that need Node. The preview calls them remotely, so every function is async. */
-export interface NodeServices extends Pick<Services, 'fileSystem' | 'llm' | 'sqlDriver'> {
+export interface NodeServices extends Pick<
+  Services,
+  'fileSystem' | 'imageResizer' | 'llm' | 'sqlDriver'
+> {
   copyPickedFile: FilePicker['copyPickedFile'];
 }
 
@@ -26,6 +30,7 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   return {
     copyPickedFile: createPickedFileCopier(rootDirectory),
     fileSystem,
+    imageResizer: createNodeImageResizer(rootDirectory),
     llm: routeSampleModels(createFakeLlm(options), createLlamaLlm(createNodeLlamaBinding())),
     sqlDriver: createNodeSqlDriver(rootDirectory),
   };

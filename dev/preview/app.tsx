@@ -3,9 +3,9 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createDevServices } from '../createDevServices';
-import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
+import { createFakePhone, type FakePhone, type FakePhoneState } from '../fakes/fakePhone';
 import { connectPeer } from '../rpc/connectPeer';
-import { RPC_PATH, type Session, type SessionRequest } from '../rpc/protocol';
+import { FILES_PATH, RPC_PATH, type Session, type SessionRequest } from '../rpc/protocol';
 import { pickBrowserFiles } from './pickBrowserFiles';
 
 declare global {
@@ -25,17 +25,41 @@ async function openRemoteSession(request: SessionRequest): Promise<Session> {
   return (await startSession(request)) as Session;
 }
 
+/** Keeps the phone's storage, permissions and purchases across reloads. */
+function createPersistentPhone(
+  profileName: string,
+  initialState: Partial<FakePhoneState>
+): FakePhone {
+  const phone = createFakePhone({
+    ...initialState,
+    ...JSON.parse(localStorage.getItem(profileName) ?? '{}'),
+  });
+  function savePhone(): void {
+    const { storedValues, secrets, permissionStatuses, ownsPremium } = phone.getState();
+    localStorage.setItem(
+      profileName,
+      JSON.stringify({ storedValues, secrets, permissionStatuses, ownsPremium })
+    );
+  }
+  savePhone();
+  phone.subscribe(savePhone);
+  return phone;
+}
+
 async function startApp(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
+  const profileName = parameters.get('profile') ?? 'default';
   const { services, phoneState } = await openRemoteSession({
-    profileName: parameters.get('profile') ?? 'default',
+    profileName,
     scenarioName: parameters.get('scenario') ?? 'common/sampleModels',
     onSampleResponse: () => parent.postMessage('sample-response', location.origin),
   });
-  const phone = createFakePhone(phoneState);
+  const phone = createPersistentPhone(profileName, phoneState);
   window.fakePhone = phone;
+  parent.postMessage('phone-ready', location.origin);
+  const overrides = { pickFiles: pickBrowserFiles, rootUri: `${FILES_PATH}/${profileName}` };
   createRoot(document.querySelector('#root')!).render(
-    <App services={createDevServices(services, phone, pickBrowserFiles)} />
+    <App services={createDevServices(services, phone, overrides)} />
   );
 }
 

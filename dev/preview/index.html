@@ -43,6 +43,10 @@
           <option value="chat/history">Chat history</option>
         </select>
       </label>
+      <label><input type="checkbox" id="offline" /> Airplane mode</label>
+      <label><input type="checkbox" id="metered" /> Mobile data</label>
+      <label><input type="checkbox" id="premium" /> Premium purchased</label>
+      <label><input type="checkbox" id="deny" /> Deny permissions</label>
       <button id="restart">Kill and restart the app</button>
       <p id="sample-label" hidden>
         Sample responses: a fake engine answered. Import a real model file for real results.

@@ -2,6 +2,8 @@ import type { FakePhoneState } from '../fakes/fakePhone';
 import type { NodeServices } from '../node/nodeServices';
 
 export const RPC_PATH = '/rpc';
+/** Serves each profile's files, for image and media views. */
+export const FILES_PATH = '/files';
 export const UPLOAD_PATH = '/upload';
 
 export interface SessionRequest {

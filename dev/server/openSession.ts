@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { createFakePhone } from '../fakes/fakePhone';
 import { createKillableServices } from '../node/createKillableServices';
 import { createNodeServices } from '../node/nodeServices';
 import { openNodeRuntime } from '../node/openNodeRuntime';
@@ -16,8 +17,9 @@ export async function openSession(
   const rootDirectory = join(dataDirectory, 'profiles', profileName);
   const scenario = await loadScenario(scenarioName);
 
+  const phone = createFakePhone(scenario.phoneState);
   if (!existsSync(rootDirectory)) {
-    const runtime = await openNodeRuntime(rootDirectory);
+    const runtime = await openNodeRuntime(rootDirectory, phone);
     await scenario.seedData?.(runtime);
     await runtime.close();
   }
@@ -29,6 +31,6 @@ export async function openSession(
   });
   return {
     ...createKillableServices({ ...services, ...scenario.overrideServices?.(services) }),
-    phoneState: scenario.phoneState ?? {},
+    phoneState: phone.getState(),
   };
 }

@@ -2,11 +2,18 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import sirv from 'sirv';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { createId } from '../../src/common';
 import { connectPeer } from '../rpc/connectPeer';
-import { RPC_PATH, UPLOAD_PATH, type Session, type SessionRequest } from '../rpc/protocol';
+import {
+  FILES_PATH,
+  RPC_PATH,
+  UPLOAD_PATH,
+  type Session,
+  type SessionRequest,
+} from '../rpc/protocol';
 import { openSession } from './openSession';
 
 /** The backend reads and writes files, so no other page in the browser may reach it. */
@@ -36,6 +43,7 @@ function serveConnection(socket: WebSocket, dataDirectory: string): void {
 export function createBackendPlugin(dataDirectory: string): Plugin {
   const uploadDirectory = join(dataDirectory, 'uploads');
   mkdirSync(uploadDirectory, { recursive: true });
+  const serveFiles = sirv(join(dataDirectory, 'profiles'), { dev: true, dotfiles: true });
 
   function attachBackend({ httpServer, middlewares }: ViteDevServer | PreviewServer): void {
     const socketServer = new WebSocketServer({ noServer: true, maxPayload: 0 });
@@ -46,6 +54,11 @@ export function createBackendPlugin(dataDirectory: string): Plugin {
           serveConnection(client, dataDirectory)
         );
       else socket.destroy();
+    });
+
+    middlewares.use(FILES_PATH, (request, response, next) => {
+      if (request.headers['sec-fetch-site'] !== 'same-origin') return response.writeHead(403).end();
+      return serveFiles(request, response, next);
     });
 
     middlewares.use(UPLOAD_PATH, (request, response, next) => {

@@ -1,18 +1,39 @@
 import { createLlamaLlm } from '../inference/llama';
 import type { Services } from '../services';
 import { createPhoneClipboard, createPhoneDevice } from './phoneDevice';
+import { createPhoneEntitlements } from './phoneEntitlements';
 import { createPhoneFilePicker } from './phoneFilePicker';
 import { createPhoneFileSystem } from './phoneFileSystem';
+import { createPhoneImagePicker, createPhoneImageResizer } from './phoneImages';
+import { createPhoneKeyValueStore, createPhoneSecretStore } from './phoneKeyValueStore';
 import { createPhoneLlamaBinding } from './phoneLlamaBinding';
+import { createPhonePermissions } from './phonePermissions';
+import { createPhoneFileUris, createPhoneSharing } from './phoneSharing';
 import { createPhoneSqlDriver } from './phoneSqlDriver';
+import {
+  createPhoneAppLifecycle,
+  createPhoneConnectivity,
+  createPhoneKeepAwake,
+} from './phoneSystemState';
 
 export function createPhoneServices(): Services {
   return {
+    ...createPhoneFileUris(),
+    appLifecycle: createPhoneAppLifecycle(),
     clipboard: createPhoneClipboard(),
+    connectivity: createPhoneConnectivity(),
     device: createPhoneDevice(),
+    entitlements: createPhoneEntitlements(),
     filePicker: createPhoneFilePicker(),
     fileSystem: createPhoneFileSystem(),
+    imagePicker: createPhoneImagePicker(),
+    imageResizer: createPhoneImageResizer(),
+    keepAwake: createPhoneKeepAwake(),
+    keyValueStore: createPhoneKeyValueStore(),
     llm: createLlamaLlm(createPhoneLlamaBinding()),
+    permissions: createPhonePermissions(),
+    secretStore: createPhoneSecretStore(),
+    sharing: createPhoneSharing(),
     sqlDriver: createPhoneSqlDriver(),
   };
 }

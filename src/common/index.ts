@@ -2,3 +2,4 @@ export * from './abort';
 export * from './createId';
 export * from './errors';
 export * from './format';
+export * from './parseJson';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ChatListScreen } from '../screens/ChatListScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ModelLibraryScreen } from '../screens/ModelLibraryScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import type { MainTabParams } from './routes';
 import { createTabOptions, useTabBarOptions } from './useTabBarOptions';
 
@@ -25,6 +26,11 @@ export function MainTabs(): ReactElement {
         name="Models"
         component={ModelLibraryScreen}
         options={createTabOptions('Models', 'cube-outline', 'cube')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', 'cog-outline', 'cog')}
       />
     </Tabs.Navigator>
   );

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { darkColors, useColors, type Colors } from '../design';
 import { ChatScreen } from '../screens/ChatScreen';
 import { GetModelScreen } from '../screens/GetModelScreen';
+import { CustomInstructionsScreen } from '../screens/CustomInstructionsScreen';
+import { LicensesScreen } from '../screens/LicensesScreen';
+import { PremiumScreen } from '../screens/PremiumScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -32,6 +35,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="GetModel" component={GetModelScreen} />
+        <Stack.Screen name="CustomInstructions" component={CustomInstructionsScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Premium" component={PremiumScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

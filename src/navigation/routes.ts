@@ -6,13 +6,17 @@ export type MainTabParams = {
   Home: undefined;
   Chats: undefined;
   Models: undefined;
+  Settings: undefined;
 };
 
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
   /** Without `conversationId`, a new chat. */
   Chat: { conversationId?: string } | undefined;
+  CustomInstructions: undefined;
   GetModel: { task: ModelTask };
+  Licenses: undefined;
+  Premium: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -3,4 +3,7 @@ export * from './useActionRunner';
 export * from './useDraft';
 export * from './useLiveQuery';
 export * from './useOpenedRuntime';
+export * from './usePermission';
+export * from './usePremiumGate';
+export * from './useSystemState';
 export * from './useTaskModel';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { models } from '../../database/schema/models';
-import { Card, IconTile, spacing, Text, Touchable } from '../../design';
+import { Card, Icon, IconTile, spacing, Text, Touchable, type ColorName } from '../../design';
 import { findMissingTask } from '../../models';
-import { useLiveQuery } from '../../state';
+import { useIsPremium, useLiveQuery } from '../../state';
 import type { HomeTile } from './homeSections';
 
 const MIN_TILE_WIDTH = 166;
@@ -19,38 +19,62 @@ export function TileGrid({ tiles }: { tiles: HomeTile[] }): ReactElement {
   );
 }
 
-function Tile({ title, subtitle, icon, tone, route, requiredTasks }: HomeTile): ReactElement {
+function Tile({
+  title,
+  subtitle,
+  icon,
+  tone,
+  route,
+  requiredTasks,
+  isPremium,
+}: HomeTile): ReactElement {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const isLocked = !useIsPremium() && isPremium === true;
   const { data: missingTask } = useLiveQuery(['missingTask', requiredTasks], [models], database =>
     findMissingTask(database, requiredTasks)
   );
-  const caption = missingTask ? 'Get model' : subtitle;
 
-  function openTile(): void {
-    if (missingTask) navigation.navigate('GetModel', { task: missingTask });
-    else navigation.navigate(route);
+  function getState(): { caption: string; color: ColorName; onPress(): void } {
+    if (isLocked)
+      return {
+        caption: 'Premium',
+        color: 'premium',
+        onPress: () => navigation.navigate('Premium'),
+      };
+    if (missingTask)
+      return {
+        caption: 'Get model',
+        color: 'accent',
+        onPress: () => navigation.navigate('GetModel', { task: missingTask }),
+      };
+    return { caption: subtitle, color: 'textMuted', onPress: () => navigation.navigate(route) };
   }
 
+  const { caption, color, onPress } = getState();
   return (
     <Touchable
       aria-label={`${title}, ${caption}`}
-      onPress={openTile}
+      onPress={onPress}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       <Card style={styles.card}>
-        <IconTile name={icon} tone={missingTask ? 'textSecondary' : tone} />
+        <IconTile name={icon} tone={color === 'accent' ? 'textSecondary' : tone} />
         <View style={styles.texts}>
           <Text variant="label" style={styles.title}>
             {title}
           </Text>
-          <Text
-            variant="caption"
-            color={missingTask ? 'accent' : 'textMuted'}
-            font={missingTask ? 'semibold' : 'regular'}
-          >
-            {caption}
-          </Text>
+          <View style={styles.caption}>
+            {isLocked && <Icon name="lock" size={12} color="premium" />}
+            <Text
+              variant="caption"
+              color={color}
+              font={color === 'textMuted' ? 'regular' : 'semibold'}
+              style={styles.texts}
+            >
+              {caption}
+            </Text>
+          </View>
         </View>
       </Card>
     </Touchable>
@@ -69,5 +93,6 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
   },
   texts: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   title: { fontSize: 15 },
 });

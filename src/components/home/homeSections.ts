@@ -15,6 +15,7 @@ export interface HomeTile {
   route: TileRoute;
   /** The tile shows "Get model" until each of these has a model. */
   requiredTasks: ModelTask[];
+  isPremium?: boolean;
 }
 
 export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [

@@ -1,0 +1,3 @@
+export * from './eraseStoredData';
+export * from './measureStorage';
+export * from './settingsService';
