@@ -123,7 +123,7 @@ module.exports = {
     },
     {
       files: [...DOMAIN_LAYERS, ...BASE_LAYERS].map(layer => `src/${layer}/**`),
-      excludedFiles: [...TEST_FILES, 'src/native/views.ts'],
+      excludedFiles: [...TEST_FILES, 'src/native/*{View,views}.ts'],
       rules: {
         'no-restricted-imports': forbidLibraries([
           ...PHONE_ONLY_LIBRARIES,

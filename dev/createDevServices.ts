@@ -3,6 +3,7 @@ import type { Services } from '../src/services';
 import { createFakeEntitlements } from '../test/fakes/fakeEntitlements';
 import { createFakeClipboard, createFakeDevice } from './fakes/fakeDevice';
 import { takePickedFiles, type FakePhone } from './fakes/fakePhone';
+import { FakeSandboxView } from './fakes/FakeSandboxView';
 import { createFakeKeyValueStore, createFakeSecretStore } from './fakes/fakeStores';
 import { createFakeKeepAwake, createFakePermissions, createFakeSharing } from './fakes/fakeSystem';
 import type { NodeServices } from './node/nodeServices';
@@ -36,6 +37,7 @@ export function createDevServices(
     keepAwake: createFakeKeepAwake(phone),
     keyValueStore: createFakeKeyValueStore(phone),
     permissions: createFakePermissions(phone),
+    SandboxView: FakeSandboxView,
     secretStore: createFakeSecretStore(phone),
     sharing: createFakeSharing(phone),
   };

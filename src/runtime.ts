@@ -12,6 +12,7 @@ import {
 import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
 import { loadSettings, type SettingsService } from './settings';
+import { createVibecodeService, type VibecodeService } from './vibecode';
 
 /** The running app without its screens: the open database, and each feature's service. */
 export interface Runtime {
@@ -24,6 +25,7 @@ export interface Runtime {
   languageModels: LanguageModels;
   modelLibrary: ModelLibrary;
   chat: ChatService;
+  vibecode: VibecodeService;
   /** Stops all work, releases the models and closes the database. */
   close(): Promise<void>;
 }
@@ -49,6 +51,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     premium,
     modelLibrary: createModelLibrary(base),
     chat: createChatService(database, languageModels),
+    vibecode: createVibecodeService({ ...base, languageModels }),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 

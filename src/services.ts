@@ -16,6 +16,7 @@ export interface Services extends Native.FileUris {
   keyValueStore: Native.KeyValueStore;
   llm: Inference.Llm;
   permissions: Native.Permissions;
+  SandboxView: Native.SandboxView;
   secretStore: Native.SecretStore;
   sharing: Native.Sharing;
   sqlDriver: Native.SqlDriver;

@@ -8,6 +8,7 @@ import { createPhoneImagePicker, createPhoneImageResizer } from './phoneImages';
 import { createPhoneKeyValueStore, createPhoneSecretStore } from './phoneKeyValueStore';
 import { createPhoneLlamaBinding } from './phoneLlamaBinding';
 import { createPhonePermissions } from './phonePermissions';
+import { PhoneSandboxView } from './PhoneSandboxView';
 import { createPhoneFileUris, createPhoneSharing } from './phoneSharing';
 import { createPhoneSqlDriver } from './phoneSqlDriver';
 import {
@@ -32,6 +33,7 @@ export function createPhoneServices(): Services {
     keyValueStore: createPhoneKeyValueStore(),
     llm: createLlamaLlm(createPhoneLlamaBinding()),
     permissions: createPhonePermissions(),
+    SandboxView: PhoneSandboxView,
     secretStore: createPhoneSecretStore(),
     sharing: createPhoneSharing(),
     sqlDriver: createPhoneSqlDriver(),

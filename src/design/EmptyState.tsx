@@ -46,7 +46,7 @@ export function MessageCard(props: MessageProps): ReactElement {
   return (
     <Card style={styles.card}>
       <CenteredMessage {...props} />
-      <View style={styles.actions}>{props.children}</View>
+      {props.children && <View style={styles.actions}>{props.children}</View>}
     </Card>
   );
 }

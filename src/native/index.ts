@@ -6,6 +6,7 @@ export * from './fileUris';
 export * from './images';
 export * from './keyValueStore';
 export * from './permissions';
+export * from './sandboxView';
 export * from './sharing';
 export * from './sql';
 export * from './systemState';

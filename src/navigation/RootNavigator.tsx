@@ -7,6 +7,10 @@ import { GetModelScreen } from '../screens/GetModelScreen';
 import { CustomInstructionsScreen } from '../screens/CustomInstructionsScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
 import { PremiumScreen } from '../screens/PremiumScreen';
+import { VibecodeScreen } from '../screens/VibecodeScreen';
+import { VibecodeEditorScreen } from '../screens/VibecodeEditorScreen';
+import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
+import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -38,6 +42,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CustomInstructions" component={CustomInstructionsScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
+        <Stack.Screen name="Vibecode" component={VibecodeScreen} />
+        <Stack.Screen name="VibecodeEditor" component={VibecodeEditorScreen} />
+        <Stack.Screen name="VibecodeHistory" component={VibecodeHistoryScreen} />
+        <Stack.Screen name="VibecodeProject" component={VibecodeProjectScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

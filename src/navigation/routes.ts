@@ -17,6 +17,10 @@ export type RootStackParams = {
   GetModel: { task: ModelTask };
   Licenses: undefined;
   Premium: undefined;
+  Vibecode: undefined;
+  VibecodeEditor: { projectId: string; path: string; content: string };
+  VibecodeHistory: { projectId: string };
+  VibecodeProject: { projectId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -1,10 +1,11 @@
 import type { PartialReply, Prompt } from '../../../src/inference';
 import { getChatReply } from './chatReplies';
+import { getVibecodeReply } from './vibecodeReplies';
 
 /** Returns null for a prompt of another feature. */
 export type SampleResponder = (prompt: Prompt) => PartialReply | null;
 
-const FEATURE_RESPONDERS: SampleResponder[] = [];
+const FEATURE_RESPONDERS: SampleResponder[] = [getVibecodeReply];
 
 export function getSampleReply(prompt: Prompt): PartialReply {
   return FEATURE_RESPONDERS.map(getReply => getReply(prompt)).find(Boolean) ?? getChatReply(prompt);

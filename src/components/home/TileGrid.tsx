@@ -27,13 +27,24 @@ function Tile({
   route,
   requiredTasks,
   isPremium,
+  savedWorkTable,
 }: HomeTile): ReactElement {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const isLocked = !useIsPremium() && isPremium === true;
-  const { data: missingTask } = useLiveQuery(['missingTask', requiredTasks], [models], database =>
-    findMissingTask(database, requiredTasks)
+  const { data } = useLiveQuery(
+    ['tile', title],
+    savedWorkTable ? [models, savedWorkTable] : [models],
+    async database => {
+      const hasSavedWork =
+        savedWorkTable !== undefined && (await database.$count(savedWorkTable)) > 0;
+      return {
+        hasSavedWork,
+        missingTask: hasSavedWork ? null : await findMissingTask(database, requiredTasks),
+      };
+    }
   );
+  const isLocked = !useIsPremium() && isPremium === true && !data?.hasSavedWork;
+  const missingTask = data?.missingTask;
 
   function getState(): { caption: string; color: ColorName; onPress(): void } {
     if (isLocked)

@@ -1,3 +1,5 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { vibeProjects } from '../../database/schema/vibecode';
 import type { IconName, Tone } from '../../design';
 import type { ModelTask } from '../../models';
 import type { RootStackParams } from '../../navigation/routes';
@@ -16,10 +18,26 @@ export interface HomeTile {
   /** The tile shows "Get model" until each of these has a model. */
   requiredTasks: ModelTask[];
   isPremium?: boolean;
+  /** While this table has rows the tile opens, so that they stay readable without Premium or a model. */
+  savedWorkTable?: SQLiteTable;
 }
 
 export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
   { title: 'Assist', tiles: [] },
   { title: 'Find and check', tiles: [] },
-  { title: 'Make', tiles: [] },
+  {
+    title: 'Make',
+    tiles: [
+      {
+        title: 'Vibecode',
+        subtitle: 'Build a small app',
+        icon: 'code-tags',
+        tone: 'premium',
+        route: 'Vibecode',
+        requiredTasks: ['code'],
+        isPremium: true,
+        savedWorkTable: vibeProjects,
+      },
+    ],
+  },
 ];

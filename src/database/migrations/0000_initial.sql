@@ -69,3 +69,41 @@ CREATE TABLE `task_defaults` (
 	`model_id` text NOT NULL,
 	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `scam_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`input_text` text NOT NULL,
+	`verdict` text NOT NULL,
+	`score` integer NOT NULL,
+	`reasons` text NOT NULL,
+	`is_wording_checked` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `scam_checks_by_time` ON `scam_checks` (`created_at`);--> statement-breakpoint
+CREATE TABLE `vibe_projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`pending_prompt` text,
+	`error_code` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `vibe_storage` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`items` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `vibe_projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `vibe_versions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`number` integer NOT NULL,
+	`files` text NOT NULL,
+	`prompt` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `vibe_projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `vibe_versions_by_number` ON `vibe_versions` (`project_id`,`number`);

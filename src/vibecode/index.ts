@@ -1,0 +1,10 @@
+export * from './diffFiles';
+export type { GenerationProgress } from './generateFiles';
+export { parseModelOutput } from './parseModelOutput';
+export { bundleProject } from './preview/bundleProject';
+export * from './preview/createSandboxDocument';
+export { HEARTBEAT_INTERVAL_MS, REMOVE_WEBRTC_SCRIPT } from './preview/frameScripts';
+export { ENTRY_PATH, getFileType, type ProjectFiles } from './projectFiles';
+export * from './projectQueries';
+export * from './vibecodeErrors';
+export * from './vibecodeService';
