@@ -1,7 +1,25 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { existsSync, readdirSync, statSync, type Stats } from 'node:fs';
 import { join } from 'node:path';
 import type { FileSystem } from '../../src/native';
+
+const CHUNK_BYTES = 2 ** 20;
+
+/** Reuses one buffer, so a chunk is valid only until the next one is read. */
+async function* readChunks(absolutePath: string): AsyncGenerator<Uint8Array> {
+  const file = await fs.open(absolutePath);
+  const buffer = new Uint8Array(CHUNK_BYTES);
+  try {
+    for (;;) {
+      const { bytesRead } = await file.read(buffer, 0, CHUNK_BYTES);
+      if (bytesRead === 0) return;
+      yield buffer.subarray(0, bytesRead);
+    }
+  } finally {
+    await file.close();
+  }
+}
 
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   function resolvePath(path: string): string {
@@ -36,6 +54,16 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     },
     writeBytes: (path, bytes) => fs.writeFile(resolvePath(path), bytes),
     appendBytes: (path, bytes) => fs.appendFile(resolvePath(path), bytes),
+    async appendFile(sourcePath, destinationPath) {
+      for await (const chunk of readChunks(resolvePath(sourcePath))) {
+        await fs.appendFile(resolvePath(destinationPath), chunk);
+      }
+    },
+    async computeSha256(path) {
+      const hash = createHash('sha256');
+      for await (const chunk of readChunks(resolvePath(path))) hash.update(chunk);
+      return hash.digest('hex');
+    },
     readText: path => fs.readFile(resolvePath(path), 'utf8'),
     writeText: (path, text) => fs.writeFile(resolvePath(path), text),
     async moveFile(sourcePath, destinationPath) {

@@ -2,6 +2,8 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../native';
 
+const APPEND_CHUNK_BYTES = 4 * 2 ** 20;
+
 export const ROOT_DIRECTORY = `${RNFS.DocumentDirectoryPath}/atoll`;
 
 export function resolvePath(path: string): string {
@@ -34,6 +36,16 @@ export function createPhoneFileSystem(): FileSystem {
     },
     writeBytes: (path, bytes) => RNFS.writeFile(resolvePath(path), toBase64(bytes), 'base64'),
     appendBytes: (path, bytes) => RNFS.appendFile(resolvePath(path), toBase64(bytes), 'base64'),
+    async appendFile(sourcePath, destinationPath) {
+      // react-native-fs has no file-to-file append. The chunks stay in base64, so none is decoded.
+      const { size } = await RNFS.stat(resolvePath(sourcePath));
+      for (let offset = 0; offset < size; offset += APPEND_CHUNK_BYTES) {
+        const length = Math.min(APPEND_CHUNK_BYTES, size - offset);
+        const chunk = await RNFS.read(resolvePath(sourcePath), length, offset, 'base64');
+        await RNFS.appendFile(resolvePath(destinationPath), chunk, 'base64');
+      }
+    },
+    computeSha256: path => RNFS.hash(resolvePath(path), 'sha256'),
     readText: path => RNFS.readFile(resolvePath(path), 'utf8'),
     writeText: (path, text) => RNFS.writeFile(resolvePath(path), text, 'utf8'),
     moveFile: (sourcePath, destinationPath) =>

@@ -9,3 +9,15 @@ export * from './modelLibrary';
 export * from './modelQueries';
 export * from './modelTasks';
 export * from './scheduler/modelScheduler';
+export * from './catalog/catalogEntries';
+export * from './catalog/listHubOffers';
+export * from './catalog/suggestModels';
+export * from './downloads/downloadErrors';
+export { resolveHubFiles } from './downloads/downloadModel';
+export {
+  createCatalogRequest,
+  findRequestedModel,
+  isUnfinishedDownload,
+} from './downloads/downloadRows';
+export * from './downloads/downloadTypes';
+export * from './downloads/modelDownloads';

@@ -8,6 +8,9 @@ export type ModelErrorCode =
   | 'unsupported_architecture'
   | 'unsupported_version'
   | 'split_model'
+  | 'projector_only'
+  | 'projector_mismatch'
+  | 'multiple_models'
   | 'insufficient_storage'
   | 'model_missing'
   | 'model_file_missing'
@@ -23,6 +26,9 @@ export const MODEL_ERROR_TEXTS: ErrorTexts<ModelErrorCode | LlmErrorCode> = {
   unsupported_architecture: 'Atoll can’t run this type of model.',
   unsupported_version: 'This version of the GGUF format isn’t supported.',
   split_model: 'This is one part of a split model. Use a single-file version.',
+  projector_only: 'This file only adds photos to a model. Import it together with that model.',
+  projector_mismatch: 'This mmproj file belongs to a different model.',
+  multiple_models: 'These are several models. Import one at a time.',
   insufficient_storage: 'There isn’t enough free space for this model.',
   model_missing: 'This needs a model. Get one in Models.',
   model_file_missing: 'This model’s file is missing. Delete it in Models and add it again.',

@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { models } from '../database/schema/models';
 import { deleteOrphanEntries, type PickedFile } from '../native';
+import type { ModelDownloads } from './downloads/modelDownloads';
+import type { ModelFormat } from './formats/modelFormat';
 import {
   importModel,
   MODELS_DIRECTORY,
@@ -20,6 +22,7 @@ export interface ActiveImport {
 }
 
 export interface ModelLibrary {
+  formats: ModelFormat[];
   activeImports: StoreApi<ActiveImport[]>;
   importFiles(pickedFiles: PickedFile[]): Promise<Model>;
   deleteModel(modelId: string): Promise<void>;
@@ -28,9 +31,9 @@ export interface ModelLibrary {
 }
 
 export function createModelLibrary(
-  dependencies: ImportDependencies & { scheduler: ModelScheduler }
+  dependencies: ImportDependencies & { scheduler: ModelScheduler; modelDownloads: ModelDownloads }
 ): ModelLibrary {
-  const { database, fileSystem, scheduler } = dependencies;
+  const { database, fileSystem, formats, modelDownloads, scheduler } = dependencies;
   const activeImports = createStore<ActiveImport[]>(() => []);
 
   async function importFiles(pickedFiles: PickedFile[]): Promise<Model> {
@@ -65,9 +68,11 @@ export function createModelLibrary(
   }
 
   return {
+    formats,
     activeImports,
     importFiles,
     async deleteModel(modelId) {
+      await modelDownloads.pauseDownload(modelId);
       await database.delete(models).where(eq(models.id, modelId));
       await scheduler.releaseModels(modelId);
       await fileSystem.deletePath(`${MODELS_DIRECTORY}/${modelId}`);

@@ -12,6 +12,14 @@ export function listModels(database: Queryable): Promise<Model[]> {
   return database.select().from(models).orderBy(asc(models.addedAt));
 }
 
+export async function updateModel(
+  database: Queryable,
+  modelId: string,
+  changes: Partial<Model>
+): Promise<void> {
+  await database.update(models).set(changes).where(eq(models.id, modelId));
+}
+
 /** Lists the ready models that can do `task`, most suitable kind first. */
 export async function listTaskModels(database: Queryable, task: ModelTask): Promise<Model[]> {
   const { kinds } = MODEL_TASKS[task];

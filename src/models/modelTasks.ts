@@ -39,3 +39,5 @@ export const MODEL_KIND_LABELS: Record<ModelKind, string> = {
   ocr: 'Text in images',
   image_embedding: 'Photo search',
 };
+
+export const MODEL_TASK_NAMES = Object.keys(TASK_DEFINITIONS) as ModelTask[];

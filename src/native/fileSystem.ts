@@ -22,6 +22,10 @@ export interface FileSystem {
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends the content of `sourcePath`, which must be below 2 GiB, to `destinationPath`. */
+  appendFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Streams the file, and returns lower-case hex. */
+  computeSha256(path: string): Promise<string>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** `destinationPath` must not exist. */

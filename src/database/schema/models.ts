@@ -17,6 +17,14 @@ export const MODEL_KINDS = [
   'image_embedding',
 ] as const;
 
+/** What a hub model is made of, and what to apply once its files are verified. */
+export interface DownloadPlan {
+  revision?: string;
+  files: { name: string; sizeBytes: number; sha256: string; revision: string }[];
+  kind?: (typeof MODEL_KINDS)[number];
+  task?: string;
+}
+
 export const models = sqliteTable('models', {
   id: createIdColumn(),
   name: text().notNull(),
@@ -29,6 +37,7 @@ export const models = sqliteTable('models', {
   sizeBytes: integer().notNull(),
   quant: text(),
   contextLength: integer(),
+  license: text(),
   /** The settings that differ from the defaults. */
   sampling: text({ mode: 'json' }).$type<Partial<SamplingSettings>>(),
   gated: integer({ mode: 'boolean' }).notNull().default(false),
@@ -40,6 +49,8 @@ export const models = sqliteTable('models', {
   loadState: text({ enum: ['idle', 'loading', 'crashed'] })
     .notNull()
     .default('idle'),
+  /** Null for an imported model. */
+  downloadPlan: text({ mode: 'json' }).$type<DownloadPlan>(),
   downloadedBytes: integer().notNull().default(0),
   /** The directory of the model's files. */
   localPath: text(),

@@ -17,6 +17,7 @@ export interface ModelInspection {
   name: string | null;
   quant: string | null;
   contextLength: number | null;
+  license?: string;
   /** The files that the engine needs, by the role that the format gives each. */
   filesByRole: Record<string, LocalFile>;
 }

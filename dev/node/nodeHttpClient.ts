@@ -1,0 +1,87 @@
+import { open } from 'node:fs/promises';
+import { join } from 'node:path';
+import { subscribeToAbort } from '../../src/common';
+import {
+  HttpError,
+  type Downloader,
+  type HttpClient,
+  type HttpResponseHead,
+} from '../../src/native';
+
+const PROGRESS_INTERVAL_MS = 250;
+
+function getResponseHead({ status, url, headers }: Response): HttpResponseHead {
+  return { status, url, headers: Object.fromEntries(headers) };
+}
+
+async function* readChunks({ body }: Response): AsyncGenerator<Uint8Array> {
+  if (!body) return;
+  const reader = body.getReader();
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) yield chunk.value;
+}
+
+export function createNodeHttpClient(): HttpClient {
+  return {
+    async sendRequest({ url, method, headers, body, maxResponseBytes, timeoutMs, signal }) {
+      const controller = new AbortController();
+      const timer = setTimeout(
+        () => controller.abort(new HttpError('timeout', `timeoutMs of ${timeoutMs} elapsed`)),
+        timeoutMs
+      );
+      const unsubscribe = subscribeToAbort(signal, () =>
+        controller.abort(new HttpError('aborted', 'The request was aborted by its signal'))
+      );
+      try {
+        const response = await fetch(url, { method, headers, body, signal: controller.signal });
+        const chunks: Uint8Array[] = [];
+        let receivedBytes = 0;
+        for await (const chunk of readChunks(response)) {
+          receivedBytes += chunk.length;
+          if (receivedBytes > maxResponseBytes) {
+            controller.abort(
+              new HttpError(
+                'response_too_large',
+                `The body exceeds maxResponseBytes of ${maxResponseBytes}`
+              )
+            );
+            throw controller.signal.reason;
+          }
+          chunks.push(chunk);
+        }
+        return { ...getResponseHead(response), body: new Uint8Array(Buffer.concat(chunks)) };
+      } catch (error) {
+        throw controller.signal.reason ?? new HttpError('connection_failed', String(error));
+      } finally {
+        clearTimeout(timer);
+        unsubscribe();
+      }
+    },
+  };
+}
+
+export function createNodeDownloader(rootDirectory: string): Downloader {
+  return {
+    async downloadToFile({ url, headers, destinationPath, signal, onProgress }) {
+      const response = await fetch(url, { headers, signal });
+      if (!response.ok) {
+        await response.body?.cancel();
+        return getResponseHead(response);
+      }
+      const file = await open(join(rootDirectory, destinationPath), 'w');
+      let receivedBytes = 0;
+      let reportedAt = 0;
+      try {
+        for await (const chunk of readChunks(response)) {
+          await file.writeFile(chunk);
+          receivedBytes += chunk.length;
+          if (Date.now() - reportedAt < PROGRESS_INTERVAL_MS) continue;
+          reportedAt = Date.now();
+          onProgress(receivedBytes);
+        }
+      } finally {
+        await file.close();
+      }
+      return getResponseHead(response);
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export * from './hubErrors';
+export * from './hubToken';
+export * from './modelHub';
+export * from './modelScopeHub';

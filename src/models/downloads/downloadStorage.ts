@@ -1,0 +1,66 @@
+import { and, inArray, ne } from 'drizzle-orm';
+import { models } from '../../database/schema/models';
+import type { FileSystem } from '../../native';
+import { MODELS_DIRECTORY, sumSizeBytes } from '../importModel';
+import type { Model } from '../modelQueries';
+import { DownloadError } from './downloadErrors';
+import type { DownloadDependencies } from './downloadTypes';
+
+const RESERVED_BYTES = 500e6;
+const SEGMENT_PREFIX = 'segment-';
+
+export function getModelDirectory(modelId: string): string {
+  return `${MODELS_DIRECTORY}/${modelId}`;
+}
+
+/** A file has this path only once it is verified. Hub paths are untrusted, so files are numbered. */
+export function getFilePath(modelId: string, fileIndex: number): string {
+  return `${getModelDirectory(modelId)}/file-${fileIndex}`;
+}
+
+export function getPartialPath(modelId: string, fileIndex: number): string {
+  return `${getFilePath(modelId, fileIndex)}.partial`;
+}
+
+export function getSegmentPath(modelId: string, segmentId: string): string {
+  return `${getModelDirectory(modelId)}/${SEGMENT_PREFIX}${segmentId}`;
+}
+
+export async function deleteSegments(fileSystem: FileSystem, modelId: string): Promise<void> {
+  const directory = getModelDirectory(modelId);
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    if (name.startsWith(SEGMENT_PREFIX)) await fileSystem.deletePath(`${directory}/${name}`);
+  }
+}
+
+/** The files are the truth, because a kill can come between a write and its database update. */
+export async function measureDownloadedBytes(
+  fileSystem: FileSystem,
+  modelId: string
+): Promise<number> {
+  const entries = await fileSystem.listDirectory(getModelDirectory(modelId));
+  return sumSizeBytes(entries.filter(({ name }) => !name.startsWith(SEGMENT_PREFIX)));
+}
+
+/** Also reserves what the other downloads with one of `competingStatuses` have yet to fetch. */
+export async function assertSpaceAvailable(
+  { database, fileSystem }: DownloadDependencies,
+  model: Pick<Model, 'id' | 'sizeBytes' | 'downloadedBytes'>,
+  competingStatuses: Model['status'][]
+): Promise<void> {
+  const others = await database
+    .select()
+    .from(models)
+    .where(and(inArray(models.status, competingStatuses), ne(models.id, model.id)));
+  const requiredBytes = [model, ...others].reduce(
+    (total, { sizeBytes, downloadedBytes }) => total + sizeBytes - downloadedBytes,
+    RESERVED_BYTES
+  );
+  const { freeBytes } = await fileSystem.getStorageInfo();
+  if (freeBytes < requiredBytes) {
+    throw new DownloadError(
+      'insufficient_storage',
+      `requiredBytes is ${requiredBytes}, but freeBytes is ${freeBytes}`
+    );
+  }
+}

@@ -1,0 +1,3 @@
+export * from './network';
+export * from './networkActivity';
+export * from './waitForDelay';
