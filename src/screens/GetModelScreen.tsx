@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { InstalledModels } from '../components/models/InstalledModels';
+import { useState, type ReactElement } from 'react';
+import { LibraryTabs, type LibraryTab } from '../components/models/LibraryTabs';
 import { useModelImport } from '../components/models/useModelImport';
 import { Button, IconButton, Screen, StackHeader } from '../design';
 import { MODEL_TASKS } from '../models';
@@ -10,7 +10,8 @@ import { useTaskModel } from '../state';
 export function GetModelScreen({ navigation, route }: RootScreenProps<'GetModel'>): ReactElement {
   const { task } = route.params;
   const model = useTaskModel(task);
-  const importModel = useModelImport();
+  const [tab, setTab] = useState<LibraryTab>('suggested');
+  const importModel = useModelImport(() => setTab('installed'));
   const header = (
     <StackHeader title={`Models for ${MODEL_TASKS[task].label}`}>
       <IconButton
@@ -26,7 +27,7 @@ export function GetModelScreen({ navigation, route }: RootScreenProps<'GetModel'
       header={header}
       footer={model && <Button label="Continue" onPress={navigation.goBack} />}
     >
-      <InstalledModels onImport={importModel} />
+      <LibraryTabs tab={tab} task={task} onChangeTab={setTab} onImport={importModel} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
-import { InstalledModels } from '../components/models/InstalledModels';
+import { useState, type ReactElement } from 'react';
+import { LibraryTabs, type LibraryTab } from '../components/models/LibraryTabs';
 import { useModelImport } from '../components/models/useModelImport';
 import { IconButton, LargeHeader, Screen } from '../design';
 
 export function ModelLibraryScreen(): ReactElement {
-  const importModel = useModelImport();
+  const [tab, setTab] = useState<LibraryTab>('installed');
+  const importModel = useModelImport(() => setTab('installed'));
   const header = (
     <LargeHeader title="Models">
       <IconButton
@@ -17,7 +18,7 @@ export function ModelLibraryScreen(): ReactElement {
   );
   return (
     <Screen hasTabBar header={header}>
-      <InstalledModels onImport={importModel} />
+      <LibraryTabs tab={tab} onChangeTab={setTab} onImport={importModel} />
     </Screen>
   );
 }

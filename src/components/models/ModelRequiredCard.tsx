@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, MessageCard } from '../../design';
-import type { ModelTask } from '../../models';
+import { Button, ListGroup, MessageCard } from '../../design';
+import { isUnfinishedDownload, MODEL_TASKS, type ModelTask } from '../../models';
+import { DownloadRow } from './DownloadRow';
+import { useAllModels } from './useAllModels';
 
 interface ModelRequiredCardProps {
   task: ModelTask;
@@ -12,6 +14,25 @@ interface ModelRequiredCardProps {
 
 export function ModelRequiredCard({ task, title, children }: ModelRequiredCardProps): ReactElement {
   const navigation = useNavigation();
+  const download = useAllModels()?.find(
+    model => isUnfinishedDownload(model) && MODEL_TASKS[task].kinds.includes(model.kind)
+  );
+  if (download) {
+    return (
+      <>
+        <MessageCard
+          icon="cube-outline"
+          title="Your model is on its way"
+          message="Keep Atoll open until it’s here. After that it works even in airplane mode."
+        >
+          {children}
+        </MessageCard>
+        <ListGroup>
+          <DownloadRow model={download} />
+        </ListGroup>
+      </>
+    );
+  }
   return (
     <MessageCard
       icon="cube-outline"

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatBytes } from '../../common';
+import { Badge, IconButton, ListRow, MIN_TOUCH_SIZE, Spinner, Text } from '../../design';
+import {
+  createCatalogRequest,
+  findRequestedModel,
+  isSuitedToDevice,
+  isUnfinishedDownload,
+  type CatalogEntry,
+} from '../../models';
+import { useIsOnline, useRuntime } from '../../state';
+import { MODEL_KIND_ICONS } from './describeModel';
+import { DownloadRow } from './DownloadRow';
+import { FitWarning } from './FitWarning';
+import { IncompatibleModelRow } from './ModelRow';
+import { useAllModels } from './useAllModels';
+import { useDownloadStarter } from './useDownloadStarter';
+
+export function CatalogRow({
+  entry,
+  isBestFit,
+}: {
+  entry: CatalogEntry;
+  isBestFit: boolean;
+}): ReactElement {
+  const { modelDownloads, totalMemoryBytes } = useRuntime();
+  const isOnline = useIsOnline();
+  const { isStarting, beginDownload } = useDownloadStarter();
+  const model = findRequestedModel(useAllModels() ?? [], entry);
+  if (model && isUnfinishedDownload(model)) return <DownloadRow model={model} />;
+  if (model?.status === 'incompatible') return <IncompatibleModelRow model={model} />;
+
+  const isSuited = isSuitedToDevice(entry, totalMemoryBytes);
+  const control = isStarting ? (
+    <View style={styles.spinner}>
+      <Spinner label={`Starting ${entry.name}`} />
+    </View>
+  ) : (
+    <IconButton
+      icon="arrow-down"
+      variant={isBestFit && isSuited ? 'primary' : 'secondary'}
+      label={`Download ${entry.name}`}
+      disabled={!isOnline}
+      onPress={() =>
+        beginDownload(entry.sizeBytes, options =>
+          modelDownloads.startDownload(createCatalogRequest(entry), options)
+        )
+      }
+    />
+  );
+  return (
+    <ListRow
+      icon={MODEL_KIND_ICONS[entry.kind]}
+      title={entry.name}
+      subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
+      accessory={model && <Badge label="Ready" tone="success" icon="check" />}
+      control={model ? undefined : control}
+    >
+      {!isSuited && <FitWarning />}
+      {isSuited && isBestFit && (
+        <Text variant="small" font="medium" color="accent">
+          Best for this phone
+        </Text>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { width: MIN_TOUCH_SIZE } });

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { Button, Card, ListGroup, ListRow, Section, Stepper } from '../../design';
+import { DEFAULT_SAMPLING, type SamplingSettings } from '../../inference';
+import { CATALOG, updateModel, type Model } from '../../models';
+import { useActionRunner, useRuntime } from '../../state';
+
+const CONTROLS = [
+  {
+    name: 'temperature',
+    label: 'Temperature',
+    hint: 'Higher is more creative',
+    min: 0,
+    max: 2,
+    step: 0.1,
+  },
+  {
+    name: 'topP',
+    label: 'Top-p',
+    hint: 'Lower keeps to likely words',
+    min: 0.05,
+    max: 1,
+    step: 0.05,
+  },
+  {
+    name: 'topK',
+    label: 'Top-k',
+    hint: 'Words considered at each step',
+    min: 5,
+    max: 100,
+    step: 5,
+  },
+  {
+    name: 'repeatPenalty',
+    label: 'Repeat penalty',
+    hint: 'Higher repeats less',
+    min: 1,
+    max: 1.5,
+    step: 0.05,
+  },
+] as const;
+
+export function SamplingControls({ model }: { model: Model }): ReactElement {
+  const { database } = useRuntime();
+  const runAction = useActionRunner();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sampling = { ...DEFAULT_SAMPLING, ...model.sampling };
+  const catalogSampling = CATALOG.find(entry => entry.repoId === model.repoId)?.sampling ?? null;
+
+  function saveSampling(settings: Partial<SamplingSettings> | null): void {
+    runAction(() => updateModel(database, model.id, { sampling: settings }));
+  }
+
+  if (!isExpanded) {
+    return (
+      <ListGroup>
+        <ListRow
+          title="More options"
+          subtitle="Temperature and other sampling settings"
+          onPress={() => setIsExpanded(true)}
+        />
+      </ListGroup>
+    );
+  }
+  return (
+    <Section title="Sampling">
+      <Card>
+        {CONTROLS.map(({ name, ...control }) => (
+          <Stepper
+            key={name}
+            {...control}
+            value={sampling[name]}
+            onChange={value => saveSampling({ ...model.sampling, [name]: value })}
+          />
+        ))}
+        <Button
+          isCompact
+          variant="link"
+          label="Reset to recommended"
+          onPress={() => saveSampling(catalogSampling)}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { MODEL_KIND_ICONS } from '../components/models/describeModel';
+import { ModelPickerSheet } from '../components/models/ModelPickerSheet';
+import { useTaskModels } from '../components/models/useDefaultTasks';
+import { ListGroup, ListRow, Screen, ScrollContent, StackHeader } from '../design';
+import { MODEL_TASKS, setTaskDefault, type ModelTask } from '../models';
+import type { RootScreenProps } from '../navigation/routes';
+import { useActionRunner, useRuntime } from '../state';
+
+export function DefaultModelsScreen({
+  navigation,
+}: RootScreenProps<'DefaultModels'>): ReactElement {
+  const { database } = useRuntime();
+  const runAction = useActionRunner();
+  const taskModels = useTaskModels();
+  const [openTask, setOpenTask] = useState<ModelTask | null>(null);
+  return (
+    <Screen header={<StackHeader title="Default models" />}>
+      <ScrollContent>
+        <ListGroup>
+          {taskModels.map(({ task, model }) => (
+            <ListRow
+              key={task}
+              icon={MODEL_KIND_ICONS[MODEL_TASKS[task].kinds[0]]}
+              tone={model ? 'accent' : 'textSecondary'}
+              title={MODEL_TASKS[task].label}
+              subtitle={model?.name ?? 'Get model'}
+              subtitleColor={model ? 'textMuted' : 'accent'}
+              onPress={() =>
+                model ? setOpenTask(task) : navigation.navigate('GetModel', { task })
+              }
+            />
+          ))}
+        </ListGroup>
+      </ScrollContent>
+      {openTask && (
+        <ModelPickerSheet
+          task={openTask}
+          selectedModelId={taskModels.find(({ task }) => task === openTask)?.model?.id}
+          onSelect={modelId => runAction(() => setTaskDefault(database, openTask, modelId))}
+          onClose={() => setOpenTask(null)}
+        />
+      )}
+    </Screen>
+  );
+}
