@@ -52,7 +52,8 @@ function sendRequest({
       });
     };
     request.send(body);
-    request.onloadend = subscribeToAbort(signal, () => failRequest('aborted'));
+    const unsubscribe = subscribeToAbort(signal, () => failRequest('aborted'));
+    request.onloadend = unsubscribe;
   });
 }
 

@@ -28,6 +28,8 @@ export interface ModelLibrary {
   deleteModel(modelId: string): Promise<void>;
   /** Repairs what a kill left behind. Runs at launch, before any other call. */
   reconcileState(): Promise<void>;
+  /** Cancels imports. A native copy cannot be stopped, so each deletes its copy once that ends. */
+  stopWork(): Promise<void>;
 }
 
 export function createModelLibrary(
@@ -76,6 +78,9 @@ export function createModelLibrary(
       await database.delete(models).where(eq(models.id, modelId));
       await scheduler.releaseModels(modelId);
       await fileSystem.deletePath(`${MODELS_DIRECTORY}/${modelId}`);
+    },
+    async stopWork() {
+      activeImports.getState().forEach(({ controller }) => controller.abort());
     },
     async reconcileState() {
       await markCrashedModels(database);

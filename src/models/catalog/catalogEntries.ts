@@ -38,7 +38,7 @@ export const CATALOG: CatalogEntry[] = [
   {
     ...QWEN_CHAT,
     name: 'Qwen3 0.6B',
-    summary: 'Quick, simple answers',
+    summary: 'Fast and simple',
     repoId: 'Qwen/Qwen3-0.6B-GGUF',
     fileNames: ['Qwen3-0.6B-Q8_0.gguf'],
     sizeBytes: 639e6,
@@ -48,7 +48,7 @@ export const CATALOG: CatalogEntry[] = [
   {
     ...QWEN_CHAT,
     name: 'Qwen3 1.7B',
-    summary: 'Everyday questions and writing',
+    summary: 'Everyday questions',
     repoId: 'Qwen/Qwen3-1.7B-GGUF',
     fileNames: ['Qwen3-1.7B-Q8_0.gguf'],
     sizeBytes: 1.83e9,
@@ -58,7 +58,7 @@ export const CATALOG: CatalogEntry[] = [
   {
     ...QWEN_CHAT,
     name: 'Qwen3 4B',
-    summary: 'Thorough answers and tool use',
+    summary: 'Thorough answers',
     repoId: 'Qwen/Qwen3-4B-GGUF',
     fileNames: ['Qwen3-4B-Q4_K_M.gguf'],
     sizeBytes: 2.5e9,
@@ -68,7 +68,7 @@ export const CATALOG: CatalogEntry[] = [
   {
     ...QWEN_CHAT,
     name: 'Qwen3 8B',
-    summary: 'The best answers, more slowly',
+    summary: 'Smartest, but slower',
     repoId: 'Qwen/Qwen3-8B-GGUF',
     fileNames: ['Qwen3-8B-Q4_K_M.gguf'],
     sizeBytes: 5.03e9,
@@ -77,7 +77,7 @@ export const CATALOG: CatalogEntry[] = [
   },
   {
     name: 'Qwen3 VL 2B',
-    summary: 'Answers questions about photos',
+    summary: 'Understands photos',
     kind: 'vision',
     task: 'vision',
     repoId: 'Qwen/Qwen3-VL-2B-Instruct-GGUF',
@@ -89,7 +89,7 @@ export const CATALOG: CatalogEntry[] = [
   },
   {
     name: 'Qwen3 Embedding 0.6B',
-    summary: 'Recalls what you said earlier',
+    summary: 'Recalls earlier chats',
     kind: 'embedding',
     task: 'memory',
     repoId: 'Qwen/Qwen3-Embedding-0.6B-GGUF',
@@ -101,7 +101,7 @@ export const CATALOG: CatalogEntry[] = [
   },
   {
     name: 'Hy-MT3 1.8B',
-    summary: 'Translates 102 languages',
+    summary: '102 languages',
     kind: 'translation',
     task: 'translation',
     repoId: 'Tencent-Hunyuan/Hy-MT3-1.8B-GGUF',
@@ -143,7 +143,7 @@ export const CATALOG: CatalogEntry[] = [
   },
   {
     name: 'BGE-VL Base',
-    summary: 'Finds photos by description',
+    summary: 'Search by describing',
     kind: 'image_embedding',
     task: 'photo_search',
     repoId: 'BAAI/BGE-VL-base',
