@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { MODEL_KIND_ICONS } from '../components/models/describeModel';
+import { getTaskIcon } from '../components/models/describeModel';
 import { ModelPickerSheet } from '../components/models/ModelPickerSheet';
 import { useTaskModels } from '../components/models/useDefaultTasks';
 import { ListGroup, ListRow, Screen, ScrollContent, StackHeader } from '../design';
@@ -21,7 +21,7 @@ export function DefaultModelsScreen({
           {taskModels.map(({ task, model }) => (
             <ListRow
               key={task}
-              icon={MODEL_KIND_ICONS[MODEL_TASKS[task].kinds[0]]}
+              icon={getTaskIcon(task)}
               tone={model ? 'accent' : 'textSecondary'}
               title={MODEL_TASKS[task].label}
               subtitle={model?.name ?? 'Get model'}

@@ -10,7 +10,7 @@ import {
   type CatalogEntry,
 } from '../../models';
 import { useIsOnline, useRuntime } from '../../state';
-import { MODEL_KIND_ICONS } from './describeModel';
+import { getTaskIcon } from './describeModel';
 import { DownloadRow } from './DownloadRow';
 import { FitWarning } from './FitWarning';
 import { IncompatibleModelRow } from './ModelRow';
@@ -51,7 +51,7 @@ export function CatalogRow({
   );
   return (
     <ListRow
-      icon={MODEL_KIND_ICONS[entry.kind]}
+      icon={getTaskIcon(entry.task)}
       title={entry.name}
       subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
       accessory={model && <Badge label="Ready" tone="success" icon="check" />}

@@ -22,9 +22,17 @@ export function ModelRequiredCard({ task, title, children }: ModelRequiredCardPr
       <>
         <MessageCard
           icon="cube-outline"
-          title="Your model is on its way"
+          title={
+            download.status === 'downloading' ? 'Your model is on its way' : 'Finish your download'
+          }
           message="Keep Atoll open until it’s here. After that it works even in airplane mode."
         >
+          <Button
+            isCompact
+            label="See other models"
+            variant="link"
+            onPress={() => navigation.navigate('GetModel', { task })}
+          />
           {children}
         </MessageCard>
         <ListGroup>

@@ -24,7 +24,7 @@ const CONTROLS = [
   {
     name: 'topK',
     label: 'Top-k',
-    hint: 'Words considered at each step',
+    hint: 'Words to choose from',
     min: 5,
     max: 100,
     step: 5,

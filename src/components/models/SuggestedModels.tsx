@@ -4,7 +4,7 @@ import { listTaskFormats, MODEL_TASK_NAMES, MODEL_TASKS, type ModelTask } from '
 import { useRuntime } from '../../state';
 import { OfflineNotice } from '../app/OfflineNotice';
 import { CatalogRow } from './CatalogRow';
-import { MODEL_KIND_ICONS } from './describeModel';
+import { getTaskIcon } from './describeModel';
 import { useSuggestions } from './useSuggestions';
 
 interface SuggestedModelsProps {
@@ -23,7 +23,7 @@ export function SuggestedModels({ task, onImport, onShowHub }: SuggestedModelsPr
     return (
       <ScrollContent>
         <MessageCard
-          icon={MODEL_KIND_ICONS[MODEL_TASKS[task].kinds[0]]}
+          icon={getTaskIcon(task)}
           title="Bring your own model"
           message={['Import one from your files, or find one on the hub.', ...hints].join('\n\n')}
         >

@@ -1,6 +1,12 @@
 import { formatBytes } from '../../common';
 import type { IconName } from '../../design';
-import { MODEL_KIND_LABELS, type Model, type ModelKind } from '../../models';
+import {
+  MODEL_KIND_LABELS,
+  MODEL_TASKS,
+  type Model,
+  type ModelKind,
+  type ModelTask,
+} from '../../models';
 
 export const MODEL_KIND_ICONS: Record<ModelKind, IconName> = {
   llm: 'chat-outline',
@@ -16,6 +22,10 @@ export const MODEL_KIND_ICONS: Record<ModelKind, IconName> = {
   ocr: 'text-recognition',
   image_embedding: 'image-search-outline',
 };
+
+export function getTaskIcon(task: ModelTask): IconName {
+  return task === 'code' ? 'code-tags' : MODEL_KIND_ICONS[MODEL_TASKS[task].kinds[0]];
+}
 
 export function describeModel({
   kind,

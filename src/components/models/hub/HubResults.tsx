@@ -15,10 +15,10 @@ import {
 import { HUB_ERROR_TEXTS, type HubRepository } from '../../../hub';
 import { useRuntime } from '../../../state';
 
-function describeRepository({ id, sizeBytes, downloadCount }: HubRepository): string {
-  return [id.split('/')[0], formatBytes(sizeBytes), formatCount(downloadCount, 'download')].join(
-    ' · '
-  );
+function describeRepository({ id, sizeBytes, downloadCount, isGated }: HubRepository): string {
+  // The badge of a gated repository leaves no room for the count.
+  const downloads = isGated ? [] : [formatCount(downloadCount, 'download')];
+  return [id.split('/')[0], formatBytes(sizeBytes), ...downloads].join(' · ');
 }
 
 export function HubResults({
