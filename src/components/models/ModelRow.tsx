@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getErrorCodeText } from '../../common';
-import { Badge, Icon, IconButton, ListRow } from '../../design';
+import { Badge, Icon, IconButton, ListRow, spacing } from '../../design';
 import {
   exceedsDeviceMemory,
   MODEL_ERROR_TEXTS,
@@ -14,6 +15,9 @@ import { describeModel, MODEL_KIND_ICONS } from './describeModel';
 import { FitWarning } from './FitWarning';
 import { ModelDetailSheet } from './ModelDetailSheet';
 import { useDefaultTasks } from './useDefaultTasks';
+
+/** In points at the default text size. In a narrower window the badge goes under the name. */
+const MIN_INLINE_BADGE_WIDTH = 360;
 
 export function IncompatibleModelRow({ model }: { model: Model }): ReactElement {
   const { modelLibrary } = useRuntime();
@@ -43,9 +47,12 @@ export function ModelRow({ model, task }: { model: Model; task?: ModelTask }): R
   const badgeTask =
     task ?? MODEL_TASK_NAMES.find(name => MODEL_TASKS[name].kinds[0] === model.kind);
   const isDefault = useDefaultTasks(model.id).some(name => name === badgeTask);
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const badge = isDefault && <Badge label="Default" />;
   const accessory = (
     <>
-      {isDefault && <Badge label="Default" />}
+      {isBadgeInline && badge}
       <Icon name="dots-horizontal" color="textMuted" />
     </>
   );
@@ -59,8 +66,11 @@ export function ModelRow({ model, task }: { model: Model; task?: ModelTask }): R
         onPress={() => setIsOpen(true)}
       >
         {exceedsDeviceMemory(model.sizeBytes, totalMemoryBytes) && <FitWarning />}
+        {!isBadgeInline && badge && <View style={styles.badge}>{badge}</View>}
       </ListRow>
       {isOpen && <ModelDetailSheet model={model} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: spacing.xs } });
