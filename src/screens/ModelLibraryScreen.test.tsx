@@ -39,6 +39,19 @@ it('asks for the token of a gated model, then lists its files', async () => {
   expect(phone.state.getState().secrets).toEqual({ hubToken: FAKE_HUB_TOKEN });
 });
 
+it('asks for the token when the hub refuses a suggested model', async () => {
+  const hub = await startTestHub(repositories.map(entry => ({ ...entry, isGated: true })));
+  await launchApp(createTestPhone(), { hubUrl: hub.url });
+  await openTab('Models');
+  await pressControl('Suggested', 'tab');
+  await pressControl('Download Qwen3 4B');
+
+  await typeText('Access token', FAKE_HUB_TOKEN);
+  await pressControl('Save token');
+
+  expect(await screen.findByText('Ready')).toBeVisible();
+});
+
 it('shows "Needs internet" in Hub while offline', async () => {
   await openLibraryTab('Hub', { isOnline: false });
 

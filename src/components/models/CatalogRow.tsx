@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBytes } from '../../common';
+import { formatBytes, getErrorCode } from '../../common';
 import { Badge, IconButton, ListRow, MIN_TOUCH_SIZE, Spinner, Text } from '../../design';
 import {
   createCatalogRequest,
@@ -13,6 +13,7 @@ import { useIsOnline, useRuntime } from '../../state';
 import { getTaskIcon } from './describeModel';
 import { DownloadRow } from './DownloadRow';
 import { FitWarning } from './FitWarning';
+import { HubAccessSheet } from './hub/HubAccessSheet';
 import { IncompatibleModelRow } from './ModelRow';
 import { useAllModels } from './useAllModels';
 import { useDownloadStarter } from './useDownloadStarter';
@@ -27,9 +28,21 @@ export function CatalogRow({
   const { modelDownloads, totalMemoryBytes } = useRuntime();
   const isOnline = useIsOnline();
   const { isStarting, beginDownload } = useDownloadStarter();
+  const [isAskingForToken, setIsAskingForToken] = useState(false);
   const model = findRequestedModel(useAllModels() ?? [], entry);
   if (model && isUnfinishedDownload(model)) return <DownloadRow model={model} />;
   if (model?.status === 'incompatible') return <IncompatibleModelRow model={model} />;
+
+  function downloadEntry(isGated: boolean): void {
+    beginDownload(entry.sizeBytes, options =>
+      modelDownloads
+        .startDownload({ ...createCatalogRequest(entry), isGated }, options)
+        .catch(error => {
+          if (getErrorCode(error) !== 'access_denied') throw error;
+          setIsAskingForToken(true);
+        })
+    );
+  }
 
   const isSuited = isSuitedToDevice(entry, totalMemoryBytes);
   const control = isStarting ? (
@@ -42,28 +55,33 @@ export function CatalogRow({
       variant={isBestFit && isSuited ? 'primary' : 'secondary'}
       label={`Download ${entry.name}`}
       disabled={!isOnline}
-      onPress={() =>
-        beginDownload(entry.sizeBytes, options =>
-          modelDownloads.startDownload(createCatalogRequest(entry), options)
-        )
-      }
+      onPress={() => downloadEntry(false)}
     />
   );
   return (
-    <ListRow
-      icon={getTaskIcon(entry.task)}
-      title={entry.name}
-      subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
-      accessory={model && <Badge label="Ready" tone="success" icon="check" />}
-      control={model ? undefined : control}
-    >
-      {!isSuited && <FitWarning />}
-      {isSuited && isBestFit && (
-        <Text variant="small" font="medium" color="accent">
-          Best for this phone
-        </Text>
+    <>
+      <ListRow
+        icon={getTaskIcon(entry.task)}
+        title={entry.name}
+        subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
+        accessory={model && <Badge label="Ready" tone="success" icon="check" />}
+        control={model ? undefined : control}
+      >
+        {!isSuited && <FitWarning />}
+        {isSuited && isBestFit && (
+          <Text variant="small" font="medium" color="accent">
+            Best for this phone
+          </Text>
+        )}
+      </ListRow>
+      {isAskingForToken && (
+        <HubAccessSheet
+          repoId={entry.repoId}
+          onSaved={() => downloadEntry(true)}
+          onClose={() => setIsAskingForToken(false)}
+        />
       )}
-    </ListRow>
+    </>
   );
 }
 
