@@ -1,14 +1,18 @@
 import { createChatService, type ChatService } from './chat';
 import { openDatabase, type Database } from './database';
+import { createModelScopeHub, type ModelHub } from './hub';
 import { MODEL_FORMATS } from './modelFormats';
 import {
   createLanguageModels,
+  createModelDownloads,
   createModelLibrary,
   createModelScheduler,
   type LanguageModels,
+  type ModelDownloads,
   type ModelLibrary,
   type ModelScheduler,
 } from './models';
+import { createNetwork, type Network } from './network';
 import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
 import { loadSettings, type SettingsService } from './settings';
@@ -23,6 +27,9 @@ export interface Runtime {
   premium: PremiumService;
   scheduler: ModelScheduler;
   languageModels: LanguageModels;
+  network: Network;
+  hub: ModelHub;
+  modelDownloads: ModelDownloads;
   modelLibrary: ModelLibrary;
   chat: ChatService;
   vibecode: VibecodeService;
@@ -44,12 +51,25 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const database = await openDatabase(services.sqlDriver);
   const totalMemoryBytes = await services.device.getTotalMemoryBytes();
   const scheduler = createModelScheduler(database, totalMemoryBytes);
-  const base = { ...services, database, premium, scheduler, settings, formats: MODEL_FORMATS };
+  const network = createNetwork({ ...services, database });
+  const hub = createModelScopeHub({ ...services, network });
+  const base = {
+    ...services,
+    database,
+    hub,
+    network,
+    premium,
+    scheduler,
+    settings,
+    formats: MODEL_FORMATS,
+  };
 
   const languageModels = createLanguageModels(base);
+  const modelDownloads = createModelDownloads(base);
   const features = {
     premium,
-    modelLibrary: createModelLibrary(base),
+    modelDownloads,
+    modelLibrary: createModelLibrary({ ...base, modelDownloads }),
     chat: createChatService(database, languageModels),
     vibecode: createVibecodeService({ ...base, languageModels }),
   };
@@ -74,6 +94,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     settings,
     scheduler,
     languageModels,
+    network,
+    hub,
     ...features,
     close,
   };

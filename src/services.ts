@@ -7,9 +7,12 @@ export interface Services extends Native.FileUris {
   clipboard: Native.Clipboard;
   connectivity: Native.Connectivity;
   device: Native.Device;
+  downloader: Native.Downloader;
   entitlements: Native.Entitlements;
   filePicker: Native.FilePicker;
   fileSystem: Native.FileSystem;
+  httpClient: Native.HttpClient;
+  hubUrl: string;
   imagePicker: Native.ImagePicker;
   imageResizer: Native.ImageResizer;
   keepAwake: Native.KeepAwake;

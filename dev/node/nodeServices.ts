@@ -5,19 +5,22 @@ import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
 import { createPickedFileCopier } from './nodeFilePicker';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeImageResizer } from './nodeImageResizer';
+import { createNodeDownloader, createNodeHttpClient } from './nodeHttpClient';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 /** The services that need Node. The preview calls them remotely, so every function is async. */
 export interface NodeServices extends Pick<
   Services,
-  'fileSystem' | 'imageResizer' | 'llm' | 'sqlDriver'
+  'downloader' | 'fileSystem' | 'httpClient' | 'hubUrl' | 'imageResizer' | 'llm' | 'sqlDriver'
 > {
   copyPickedFile: FilePicker['copyPickedFile'];
 }
 
 export interface NodeServiceOptions {
   rootDirectory: string;
+  /** Without it, a hub request fails before it opens a socket. */
+  hubUrl?: string;
   /** The pause between the steps of a fake engine, which makes its progress visible. */
   sampleDelayMs?: number;
   /** Called whenever a fake engine answers in place of a real one. */
@@ -29,7 +32,10 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
     copyPickedFile: createPickedFileCopier(rootDirectory),
+    downloader: createNodeDownloader(rootDirectory),
     fileSystem,
+    httpClient: createNodeHttpClient(),
+    hubUrl: options.hubUrl ?? '',
     imageResizer: createNodeImageResizer(rootDirectory),
     llm: routeSampleModels(createFakeLlm(options), createLlamaLlm(createNodeLlamaBinding())),
     sqlDriver: createNodeSqlDriver(rootDirectory),

@@ -40,6 +40,7 @@
         <select id="scenario">
           <option value="common/sampleModels">Sample models</option>
           <option value="common/freshInstall">Fresh install</option>
+          <option value="models/firstRun">First run</option>
           <option value="chat/history">Chat history</option>
         </select>
       </label>

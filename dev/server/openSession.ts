@@ -6,6 +6,7 @@ import { createNodeServices } from '../node/nodeServices';
 import { openNodeRuntime } from '../node/openNodeRuntime';
 import type { Session, SessionRequest } from '../rpc/protocol';
 import { loadScenario } from '../scenarios/scenario';
+import { openPreviewHub } from './openPreviewHub';
 
 const SAMPLE_DELAY_MS = 25;
 
@@ -24,13 +25,20 @@ export async function openSession(
     await runtime.close();
   }
 
+  const hub = await openPreviewHub();
   const services = createNodeServices({
     rootDirectory,
+    hubUrl: hub.url,
     sampleDelayMs: SAMPLE_DELAY_MS,
     onSampleResponse,
   });
+  const killable = createKillableServices({
+    ...services,
+    ...scenario.overrideServices?.(services),
+  });
   return {
-    ...createKillableServices({ ...services, ...scenario.overrideServices?.(services) }),
+    services: killable.services,
+    killProcess: () => killable.killProcess().then(hub.close),
     phoneState: phone.getState(),
   };
 }

@@ -1,9 +1,12 @@
+import { MODEL_SCOPE_URL } from '../hub';
 import { createLlamaLlm } from '../inference/llama';
 import type { Services } from '../services';
 import { createPhoneClipboard, createPhoneDevice } from './phoneDevice';
+import { createPhoneDownloader } from './phoneDownloader';
 import { createPhoneEntitlements } from './phoneEntitlements';
 import { createPhoneFilePicker } from './phoneFilePicker';
 import { createPhoneFileSystem } from './phoneFileSystem';
+import { createPhoneHttpClient } from './phoneHttpClient';
 import { createPhoneImagePicker, createPhoneImageResizer } from './phoneImages';
 import { createPhoneKeyValueStore, createPhoneSecretStore } from './phoneKeyValueStore';
 import { createPhoneLlamaBinding } from './phoneLlamaBinding';
@@ -24,9 +27,12 @@ export function createPhoneServices(): Services {
     clipboard: createPhoneClipboard(),
     connectivity: createPhoneConnectivity(),
     device: createPhoneDevice(),
+    downloader: createPhoneDownloader(),
     entitlements: createPhoneEntitlements(),
     filePicker: createPhoneFilePicker(),
     fileSystem: createPhoneFileSystem(),
+    httpClient: createPhoneHttpClient(),
+    hubUrl: MODEL_SCOPE_URL,
     imagePicker: createPhoneImagePicker(),
     imageResizer: createPhoneImageResizer(),
     keepAwake: createPhoneKeepAwake(),

@@ -3,6 +3,7 @@ export * from './entitlements';
 export * from './filePicker';
 export * from './fileSystem';
 export * from './fileUris';
+export * from './httpClient';
 export * from './images';
 export * from './keyValueStore';
 export * from './permissions';

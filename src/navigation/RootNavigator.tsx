@@ -5,12 +5,16 @@ import { darkColors, useColors, type Colors } from '../design';
 import { ChatScreen } from '../screens/ChatScreen';
 import { GetModelScreen } from '../screens/GetModelScreen';
 import { CustomInstructionsScreen } from '../screens/CustomInstructionsScreen';
+import { DefaultModelsScreen } from '../screens/DefaultModelsScreen';
+import { FirstRunScreen } from '../screens/FirstRunScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
+import { NetworkActivityScreen } from '../screens/NetworkActivityScreen';
 import { PremiumScreen } from '../screens/PremiumScreen';
 import { VibecodeScreen } from '../screens/VibecodeScreen';
 import { VibecodeEditorScreen } from '../screens/VibecodeEditorScreen';
 import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
 import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
+import { useSettings } from '../state';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -33,13 +37,20 @@ function createNavigationTheme(colors: Colors): Theme {
 }
 
 export function RootNavigator(): ReactElement {
+  const { hasCompletedFirstRun } = useSettings();
   return (
     <NavigationContainer theme={createNavigationTheme(useColors())}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={hasCompletedFirstRun ? 'Main' : 'FirstRun'}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="GetModel" component={GetModelScreen} />
         <Stack.Screen name="CustomInstructions" component={CustomInstructionsScreen} />
+        <Stack.Screen name="DefaultModels" component={DefaultModelsScreen} />
+        <Stack.Screen name="FirstRun" component={FirstRunScreen} />
+        <Stack.Screen name="NetworkActivity" component={NetworkActivityScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Premium" component={PremiumScreen} />
         <Stack.Screen name="Vibecode" component={VibecodeScreen} />

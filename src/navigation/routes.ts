@@ -14,8 +14,11 @@ export type RootStackParams = {
   /** Without `conversationId`, a new chat. */
   Chat: { conversationId?: string } | undefined;
   CustomInstructions: undefined;
+  DefaultModels: undefined;
+  FirstRun: undefined;
   GetModel: { task: ModelTask };
   Licenses: undefined;
+  NetworkActivity: undefined;
   Premium: undefined;
   Vibecode: undefined;
   VibecodeEditor: { projectId: string; path: string; content: string };

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DefaultModelsRow } from '../components/models/settings/DefaultModelsRow';
+import { HubTokenRow } from '../components/models/settings/HubTokenRow';
+import { NetworkActivityRow } from '../components/models/settings/NetworkActivityRow';
 import { ClearAllDataRow } from '../components/settings/ClearAllDataRow';
 import { StorageUseCard } from '../components/settings/StorageUseCard';
 import {
@@ -50,6 +53,12 @@ export function SettingsScreen(): ReactElement {
             />
           </ListGroup>
         </Section>
+        <Section title="Models">
+          <ListGroup>
+            <DefaultModelsRow />
+            <HubTokenRow />
+          </ListGroup>
+        </Section>
         <Section title="Theme">
           <SegmentedControl
             label="Theme"
@@ -63,6 +72,7 @@ export function SettingsScreen(): ReactElement {
         </Section>
         <Section title="Privacy">
           <ListGroup>
+            <NetworkActivityRow />
             <ClearAllDataRow />
           </ListGroup>
         </Section>

@@ -54,11 +54,13 @@ CREATE TABLE `models` (
 	`size_bytes` integer NOT NULL,
 	`quant` text,
 	`context_length` integer,
+	`license` text,
 	`sampling` text,
 	`gated` integer DEFAULT false NOT NULL,
 	`status` text NOT NULL,
 	`error_code` text,
 	`load_state` text DEFAULT 'idle' NOT NULL,
+	`download_plan` text,
 	`downloaded_bytes` integer DEFAULT 0 NOT NULL,
 	`local_path` text,
 	`added_at` integer NOT NULL
@@ -70,6 +72,15 @@ CREATE TABLE `task_defaults` (
 	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `network_requests` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`host` text NOT NULL,
+	`purpose` text NOT NULL,
+	`request_count` integer DEFAULT 1 NOT NULL,
+	`started_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `network_requests_by_start` ON `network_requests` (`started_at`);--> statement-breakpoint
 CREATE TABLE `scam_checks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`input_text` text NOT NULL,
