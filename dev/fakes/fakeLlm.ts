@@ -1,3 +1,4 @@
+import { readFile, writeFile } from 'node:fs/promises';
 import { setTimeout as waitMs } from 'node:timers/promises';
 import type { Completion, CompletionRequest, Llm, PartialReply, Prompt } from '../../src/inference';
 import { isSampleGguf } from './sampleModels';
@@ -70,6 +71,11 @@ export function createFakeLlm({
       contextLength,
       countPromptTokens: async prompt => countPromptTokens(prompt),
       generateCompletion,
+      prefillPrompt: async () => undefined,
+      saveKvState: absolutePath => writeFile(absolutePath, 'sample'),
+      async loadKvState(absolutePath) {
+        await readFile(absolutePath);
+      },
       release: async () => undefined,
     }),
   };

@@ -1,9 +1,11 @@
 import { basename, dirname } from 'node:path';
 import { readGgufHeader } from '../../src/models/gguf';
 import { buildChatModel } from '../../test/models/chatModel';
+import { buildRandomBertModel } from '../../test/models/randomBertModel';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
 
 const SAMPLE_KEY = 'atoll.sample';
+const ENGLISH_EMBEDDER_KEY = 'atoll.english_embedder';
 
 /** A valid GGUF file, marked so that the fake answers for it. */
 export function buildSampleChatModel(name: string): Buffer {
@@ -16,10 +18,24 @@ export function buildSampleChatModel(name: string): Buffer {
   });
 }
 
-export async function isSampleGguf(absolutePath: string): Promise<boolean> {
-  const header = await readGgufHeader(
-    createNodeFileSystem(dirname(absolutePath)),
-    basename(absolutePath)
-  );
-  return header?.numbers.has(SAMPLE_KEY) ?? false;
+export function buildSampleEmbeddingModel(name: string): Buffer {
+  return buildRandomBertModel(1, { 'general.name': { type: 'string', value: name }, [SAMPLE_KEY]: { type: 'bool', value: true } });
+}
+
+/** A valid GGUF file, marked so that the real English embedder answers for it. */
+export function buildEnglishEmbedderModel(): Buffer {
+  return buildRandomBertModel(1, { [ENGLISH_EMBEDDER_KEY]: { type: 'bool', value: true } });
+}
+
+async function hasMetadataKey(absolutePath: string, key: string): Promise<boolean> {
+  const header = await readGgufHeader(createNodeFileSystem(dirname(absolutePath)), basename(absolutePath));
+  return header?.numbers.has(key) ?? false;
+}
+
+export function isSampleGguf(absolutePath: string): Promise<boolean> {
+  return hasMetadataKey(absolutePath, SAMPLE_KEY);
+}
+
+export function isEnglishEmbedderGguf(absolutePath: string): Promise<boolean> {
+  return hasMetadataKey(absolutePath, ENGLISH_EMBEDDER_KEY);
 }

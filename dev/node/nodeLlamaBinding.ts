@@ -18,6 +18,11 @@ export function createNodeLlamaBinding(): LlamaBinding {
           context.getFormattedChat(...formatArguments),
         tokenize: text => context.tokenize(text),
         stopCompletion: () => context.stopCompletion(),
+        initMultimodal: async projector => context.initMultimodal(projector),
+        saveSession: path => context.saveSession(path),
+        loadSession: path => context.loadSession(path),
+        clearCache: async () => context.clearCache(),
+        parallel: context.parallel,
         async completion(completionParameters, onToken) {
           const completion = runWithThreadPoolBlocked<
             NodeCompletionResult & { stopped_limited?: boolean }

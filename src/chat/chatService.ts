@@ -1,114 +1,84 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Queryable } from '../database';
-import { requireTaskModel, type LanguageModels, type Model } from '../models';
+import type { Model } from '../models';
 import { assertMessageFits } from './assertMessageFits';
+import { listDraftAttachments, listMessageAttachments } from './attachments/attachmentQueries';
+import type { ChatDependencies } from './chatDependencies';
 import { ChatError } from './chatErrors';
 import { deleteConversationRows } from './conversationQueries';
-import { generateReply, INITIAL_PROGRESS, type ReplyProgress } from './generateReply';
-import { markInterruptedMessages, type Message } from './messageQueries';
+import { createIdleWork } from './idleWork';
+import { deleteKvState, pruneKvStates } from './kvStates';
+import { deleteMessageRow, markInterruptedMessages, type Message } from './messageQueries';
+import { createRunningTurns, type RunningTurns, type StartedTurn } from './runningTurns';
 import { restartReply, storeTurn, type OutgoingMessage } from './storeTurn';
 
-export interface ActiveReply extends ReplyProgress {
-  /** Null until the turn is stored. */
-  messageId: string | null;
-}
-
-export interface StartedTurn {
-  /** Resolves when the reply has its final status. Rejects only if that cannot be stored. */
-  finished: Promise<void>;
-}
-
-export interface ChatService {
-  /** The reply in progress, by conversation id. */
-  activeReplies: StoreApi<Record<string, ActiveReply | undefined>>;
+export interface ChatService extends Pick<RunningTurns, 'activeReplies' | 'stopReply'> {
   /** Resolves once the message is stored. If it rejects, nothing was stored. */
   sendMessage(message: OutgoingMessage): Promise<StartedTurn>;
   regenerateReply(reply: Message, modelId: string | null): Promise<StartedTurn>;
-  stopReply(conversationId: string): Promise<void>;
+  /** Loads the model and evaluates the history in the background, ahead of a Send. */
+  prepareConversation(conversationId: string, model: Model): void;
+  /** Resolves when prefill and indexing have nothing left to do. */
+  waitUntilIdle(): Promise<void>;
+  deleteMessage(message: Message): Promise<void>;
   deleteConversation(conversationId: string): Promise<void>;
   reconcileState(): Promise<void>;
   stopWork(): Promise<void>;
 }
 
-interface RunningTurn {
-  controller: AbortController;
-  finished: Promise<void>;
-}
+export function createChatService(dependencies: ChatDependencies): ChatService {
+  const { appLifecycle, attachments, database } = dependencies;
+  const idleWork = createIdleWork(dependencies);
+  const { activeReplies, startTurn, stopReply, stopAllReplies } = createRunningTurns(dependencies, idleWork);
+    appLifecycle.subscribe(({ isForeground }) => (isForeground ? idleWork.startWork() : void idleWork.stopWork()));
+    attachments.pendingAttachment.subscribe(pending => pending === null && idleWork.startWork());
 
-type ReplyFactory = (model: Model, signal: AbortSignal) => Promise<Message>;
-
-export function createChatService(
-  database: Queryable,
-  languageModels: LanguageModels
-): ChatService {
-  const activeReplies = createStore<Record<string, ActiveReply | undefined>>(() => ({}));
-  const runningTurns = new Map<string, RunningTurn>();
-
-  async function startTurn(
-    conversationId: string,
-    modelId: string | null,
-    storeReply: ReplyFactory
-  ): Promise<StartedTurn> {
-    // Checked and set before the first await, so that a double tap starts one turn.
-    if (runningTurns.has(conversationId)) {
-      throw new ChatError('reply_in_progress', `Conversation ${conversationId} has a running turn`);
-    }
-    const controller = new AbortController();
-    const { signal } = controller;
-    function showProgress(messageId: string | null, progress: ReplyProgress): void {
-      activeReplies.setState({ [conversationId]: { ...progress, messageId } });
-    }
-
-    const stored = requireTaskModel(database, 'chat', modelId).then(async model => ({
-      model,
-      reply: await storeReply(model, signal),
-    }));
-    const finished = stored
-      .then(({ model, reply }) =>
-        generateReply(database, languageModels, {
-          reply,
-          model,
-          signal,
-          onProgress: progress => showProgress(reply.id, progress),
-        })
-      )
-      .finally(() => {
-        runningTurns.delete(conversationId);
-        activeReplies.setState({ [conversationId]: undefined });
-      });
-    runningTurns.set(conversationId, { controller, finished: finished.catch(() => undefined) });
-    showProgress(null, INITIAL_PROGRESS);
-
-    await stored.catch(() => finished);
-    return { finished };
+  /** Runs `deleteRows`, and deletes the files that still hold the content of those rows. */
+  async function deleteContent<Result>(conversationId: string, deleteRows: () => Promise<Result>): Promise<Result> {
+    await idleWork.stopWork();
+    await deleteKvState(dependencies, conversationId);
+    const result = await deleteRows();
+    await attachments.deleteOrphanFiles();
+    return result;
   }
 
-  async function stopReply(conversationId: string): Promise<void> {
-    const turn = runningTurns.get(conversationId);
-    turn?.controller.abort();
-    await turn?.finished;
+  async function storeMessage(message: OutgoingMessage, model: Model, signal: AbortSignal): Promise<Message> {
+    const { conversationId, draftKey, replacedMessage } = message;
+    // SQLite's text functions stop at a NUL character.
+    const text = message.text.replaceAll('\0', '').trim();
+    if (text === '') throw new ChatError('message_empty', 'text is empty after trimming');
+    const sentAttachments = replacedMessage
+      ? await listMessageAttachments(database, replacedMessage.id)
+      : await listDraftAttachments(database, draftKey ?? conversationId);
+    await assertMessageFits(dependencies, model, { text, attachments: sentAttachments }, signal);
+
+    function storeRows(): Promise<Message> {
+      return storeTurn(database, { ...message, text }, sentAttachments, model.id);
+    }
+    return replacedMessage ? deleteContent(conversationId, storeRows) : storeRows();
   }
 
   return {
     activeReplies,
     stopReply,
-    sendMessage: message =>
-      startTurn(message.conversationId, message.modelId, async (model, signal) => {
-        // SQLite's text functions stop at a NUL character.
-        const text = message.text.replaceAll('\0', '').trim();
-        if (text === '') throw new ChatError('message_empty', 'text is empty after trimming');
-        await assertMessageFits(languageModels, model, text, signal);
-        return storeTurn(database, { ...message, text }, model.id);
-      }),
+    sendMessage: message => startTurn(message.conversationId, message.modelId, (model, signal) => storeMessage(message, model, signal)),
     regenerateReply: (reply, modelId) =>
-      startTurn(reply.conversationId, modelId, model => restartReply(database, reply, model.id)),
+      startTurn(reply.conversationId, modelId, model => deleteContent(reply.conversationId, () => restartReply(database, reply, model.id))),
+    prepareConversation(conversationId, model) {
+      if (!activeReplies.getState()[conversationId]) idleWork.startWork({ conversationId, model });
+    },
+    waitUntilIdle: idleWork.waitUntilFinished,
+    deleteMessage: ({ id, conversationId }) => deleteContent(conversationId, () => deleteMessageRow(database, id)),
     async deleteConversation(conversationId) {
       await stopReply(conversationId);
-      await deleteConversationRows(database, conversationId);
+      await deleteContent(conversationId, () => deleteConversationRows(database, conversationId));
     },
-    reconcileState: () => markInterruptedMessages(database),
+    async reconcileState() {
+      await markInterruptedMessages(database);
+      await pruneKvStates(dependencies);
+    },
     async stopWork() {
-      await Promise.all([...runningTurns.keys()].map(stopReply));
+      await attachments.stopWork();
+      await stopAllReplies();
+      await idleWork.stopWork();
     },
   };
 }

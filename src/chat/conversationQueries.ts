@@ -1,6 +1,6 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
-import { conversations, drafts } from '../database/schema/chat';
+import { attachments, conversations, drafts } from '../database/schema/chat';
 
 const PREVIEW_LENGTH = 160;
 
@@ -44,7 +44,7 @@ export async function findConversation(
 export async function updateConversation(
   database: Queryable,
   conversationId: string,
-  changes: Partial<Pick<Conversation, 'title' | 'modelId' | 'updatedAt'>>
+  changes: Partial<Pick<Conversation, 'title' | 'modelId' | 'updatedAt' | 'webSearch' | 'promptStartSequence'>>
 ): Promise<void> {
   await database.update(conversations).set(changes).where(eq(conversations.id, conversationId));
 }
@@ -52,6 +52,7 @@ export async function updateConversation(
 export function deleteConversationRows(database: Queryable, conversationId: string): Promise<void> {
   return database.transaction(async transaction => {
     await transaction.delete(conversations).where(eq(conversations.id, conversationId));
+    await transaction.delete(attachments).where(eq(attachments.draftKey, conversationId));
     await transaction.delete(drafts).where(eq(drafts.key, conversationId));
   });
 }

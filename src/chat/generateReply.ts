@@ -1,14 +1,14 @@
 import { getErrorCode } from '../common';
-import type { Queryable } from '../database';
 import type { Completion, PartialReply } from '../inference';
-import type { LanguageModels, Model } from '../models';
-import { buildPrompt } from './buildPrompt';
+import type { Model } from '../models';
+import type { ChatDependencies } from './chatDependencies';
 import { ChatError } from './chatErrors';
+import { createCacheOwner } from './kvStates';
 import { listRecentMessages, updateMessage, type Message } from './messageQueries';
+import { buildTurnPrompt } from './prompt/buildTurnPrompt';
+import { findWebResults } from './prompt/findWebResults';
 
 const SAVE_INTERVAL_MS = 1000;
-/** More messages than a phone's context can hold. */
-const MAX_HISTORY_LENGTH = 400;
 
 const STATUS_BY_STOP_REASON: Record<Completion['stopReason'], Message['status']> = {
   end: 'complete',
@@ -17,7 +17,9 @@ const STATUS_BY_STOP_REASON: Record<Completion['stopReason'], Message['status']>
 };
 
 export interface ReplyProgress extends PartialReply {
-  phase: 'loading' | 'generating';
+  phase: 'searching' | 'loading' | 'summarizing' | 'generating';
+/** How much of the document is read, in phase `summarizing`. */
+summaryFraction?: number;
   reasoningMs: number | null;
 }
 
@@ -36,12 +38,12 @@ export const INITIAL_PROGRESS: ReplyProgress = {
   reasoningMs: null,
 };
 
-/** Streams the model's answer into `reply`, and leaves it with a final status whatever happens. */
+/** Streams the model's answer into `reply`, and returns the final status that it always stores. */
 export async function generateReply(
-  database: Queryable,
-  languageModels: LanguageModels,
+  dependencies: ChatDependencies,
   { reply, model, signal, onProgress }: ReplyRequest
-): Promise<void> {
+): Promise<Message['status']> {
+const { database, languageModels } = dependencies;
   let progress = INITIAL_PROGRESS;
   let firstTokenAt: number | undefined;
   let savedAt = 0;
@@ -65,45 +67,44 @@ export async function generateReply(
     }
   }
 
+  function showPhase(phase: ReplyProgress['phase'], summaryFraction?: number): void {
+    onProgress({ ...progress, phase, summaryFraction });
+  }
+
   try {
-    const history = await listRecentMessages(
-      database,
-      reply.conversationId,
-      MAX_HISTORY_LENGTH,
-      reply.sequence
-    );
-    const completion = await languageModels.runWithModel(
-      model,
-      { signal },
-      async (session, sessionSignal) => {
-        onProgress({ ...progress, phase: 'generating' });
-        const { prompt, promptTokenCount } = await buildPrompt(session, history);
-        const maxTokenCount = session.contextLength - promptTokenCount - 1;
-        return session.generateCompletion({
-          ...prompt,
-          maxTokenCount,
-          signal: sessionSignal,
-          onUpdate: handleUpdate,
-        });
-      }
-    );
+    const [question] = await listRecentMessages(database, reply.conversationId, 1, reply.sequence);
+    const webResults = await findWebResults(dependencies, { question, reply, signal, onStart: () => showPhase('searching') });
+    showPhase('loading');
+    const cacheOwner = createCacheOwner(dependencies, reply.conversationId, model);
+    const completion = await languageModels.runWithModel(model, { signal, cacheOwner }, async (session, sessionSignal) => {
+      showPhase('generating');
+      const { prompt, promptTokenCount } = await buildTurnPrompt(dependencies, session, {
+        question, reply, model, webResults, signal: sessionSignal,
+        onSummaryProgress: fraction => showPhase('summarizing', fraction),
+      });
+      showPhase('generating');
+      const maxTokenCount = session.contextLength - promptTokenCount - 1;
+      return session.generateCompletion({ ...prompt, maxTokenCount, signal: sessionSignal, onUpdate: handleUpdate });
+    });
     if (completion.stopReason === 'end' && completion.text.trim() === '') {
       throw new ChatError(
         'reply_empty',
         `The completion has no text after ${completion.generatedTokenCount} tokens`
       );
     }
+    const status = STATUS_BY_STOP_REASON[completion.stopReason];
     await saveReply({
       text: completion.text || progress.text,
       reasoning: completion.reasoning || progress.reasoning,
-      status: STATUS_BY_STOP_REASON[completion.stopReason],
+      status,
       tokens: completion.generatedTokenCount,
       tokensPerSecond: completion.tokensPerSecond,
     });
+    return status;
   } catch (error) {
     const errorCode = getErrorCode(error);
-    await saveReply(
-      errorCode === 'aborted' ? { status: 'stopped' } : { status: 'failed', errorCode }
-    );
+    const status = errorCode === 'aborted' ? 'stopped' : 'failed';
+    await saveReply({ status, errorCode: status === 'failed' ? errorCode : null });
+    return status;
   }
 }

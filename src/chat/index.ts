@@ -1,6 +1,11 @@
+export * from './attachments/attachmentQueries';
+export * from './attachments/attachmentService';
 export * from './chatErrors';
 export * from './chatService';
 export * from './conversationQueries';
 export * from './draftQueries';
+export * from './exportConversation';
 export * from './messageQueries';
+export type { ActiveReply, StartedTurn } from './runningTurns';
+export * from './searchConversations';
 export type { OutgoingMessage } from './storeTurn';

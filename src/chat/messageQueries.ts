@@ -42,7 +42,7 @@ export async function updateMessage(
   await database.update(messages).set(changes).where(eq(messages.id, messageId));
 }
 
-export async function deleteMessage(database: Queryable, messageId: string): Promise<void> {
+export async function deleteMessageRow(database: Queryable, messageId: string): Promise<void> {
   await database.delete(messages).where(eq(messages.id, messageId));
 }
 

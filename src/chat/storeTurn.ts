@@ -1,5 +1,6 @@
 import type { Queryable } from '../database';
 import { conversations } from '../database/schema/chat';
+import { updateAttachment, type Attachment } from './attachments/attachmentQueries';
 import { ChatError } from './chatErrors';
 import { updateConversation } from './conversationQueries';
 import { createTitle } from './createTitle';
@@ -16,7 +17,10 @@ export interface OutgoingMessage {
   text: string;
   /** Null selects the default model. */
   modelId: string | null;
-  /** The message being edited. It and every later message are deleted. */
+  /** The draft whose attachments are sent. Defaults to `conversationId`. */
+ draftKey?: string;
+ usesWebSearch?: boolean;
+  /** The message being edited. It and every later message are deleted, and its attachments are kept. */
   replacedMessage?: Message;
 }
 
@@ -37,16 +41,20 @@ async function appendReply(
 /** Stores the user's message and an empty reply together, and returns the reply. */
 export function storeTurn(
   database: Queryable,
-  { conversationId, text, replacedMessage }: OutgoingMessage,
+  { conversationId, text, replacedMessage, usesWebSearch = false }: OutgoingMessage,
+ attachments: Attachment[],
   modelId: string
 ): Promise<Message> {
   return database.transaction(async transaction => {
     await transaction
       .insert(conversations)
-      .values({ id: conversationId, title: createTitle(text) })
-      .onConflictDoNothing();
+      .values({ id: conversationId, title: createTitle(text), webSearch: usesWebSearch })
+      .onConflictDoUpdate({ target: conversations.id, set: { webSearch: usesWebSearch } });
+// Detached first, so that they are not deleted with `replacedMessage`.
+for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: null });
     if (replacedMessage) await deleteMessagesFrom(transaction, replacedMessage);
-    await appendMessage(transaction, { conversationId, role: 'user', text });
+    const question = await appendMessage(transaction, { conversationId, role: 'user', text });
+for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: question.id, draftKey: null });
     return appendReply(transaction, conversationId, modelId);
   });
 }

@@ -1,6 +1,8 @@
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
   content: string;
+  /** Absolute paths of images. The model must have a projector. */
+  imagePaths?: string[];
 }
 
 export interface Prompt {
@@ -49,6 +51,8 @@ export interface Completion extends PartialReply {
 
 export interface LlmLoadOptions {
   absolutePath: string;
+  /** The absolute path of a vision model's projector. */
+  projectorPath?: string;
   contextLength: number;
   sampling: SamplingSettings;
   /** Strings that the tokenizer would turn into control tokens if a message contained them. */
@@ -64,6 +68,11 @@ export interface LlmSession {
   countPromptTokens(prompt: Prompt): Promise<number>;
   /** An abort resolves with the partial reply. */
   generateCompletion(request: CompletionRequest): Promise<Completion>;
+  /** Evaluates `prompt` into the KV cache. An abort keeps the progress so far. */
+  prefillPrompt(prompt: Prompt, signal: AbortSignal): Promise<void>;
+  saveKvState(absolutePath: string): Promise<void>;
+  /** Rejects for a file that it cannot read, and leaves the KV cache empty then. */
+  loadKvState(absolutePath: string): Promise<void>;
   release(): Promise<void>;
 }
 

@@ -14,10 +14,17 @@ import type {
 /** Longer contexts cost a phone more memory and prompt time than they return. */
 const DEFAULT_CONTEXT_LENGTH = 4096;
 
+/** A caller whose prompts share a prefix, such as one conversation. */
+export interface KvCacheOwner {
+  id: string;
+  /** Called first when the model was just loaded, or another caller used it last. */
+  restoreCache(session: LlmSession): Promise<void>;
+}
+
 export interface LanguageModels {
   runWithModel<Result>(
     model: Model,
-    options: RunOptions,
+    options: RunOptions & { cacheOwner?: KvCacheOwner },
     operation: SessionOperation<LlmSession, Result>
   ): Promise<Result>;
 }
@@ -41,9 +48,10 @@ export function createLanguageModels({
   scheduler,
 }: LanguageModelDependencies): LanguageModels {
   const engine = scheduler.registerEngine<LlmSession>();
+const cacheOwnerIds = new WeakMap<LlmSession, string | undefined>();
 
   async function planLoad(model: Model): Promise<LoadPlan<LlmSession>> {
-    const { weights } = await getModelFilePaths(database, fileSystem, model.id);
+    const { weights, projector } = await getModelFilePaths(database, fileSystem, model.id);
     const header = await readGgufHeader(fileSystem, weights);
     if (!header) throw new ModelError('file_corrupt', `${weights} has no GGUF magic`);
 
@@ -54,7 +62,8 @@ export function createLanguageModels({
       loadSession: () =>
         llm.loadModel({
           absolutePath: getAbsolutePath(fileSystem, weights),
-          contextLength,
+ projectorPath: projector ? getAbsolutePath(fileSystem, projector) : undefined,
+ contextLength,
           sampling: { ...DEFAULT_SAMPLING, ...model.sampling },
           specialTokens,
         }),
@@ -62,7 +71,7 @@ export function createLanguageModels({
   }
 
   return {
-    runWithModel: (model, options, operation) =>
+    runWithModel: (model, { cacheOwner, ...options }, operation) =>
       engine.runWithModel(
         {
           ...options,
@@ -70,7 +79,11 @@ export function createLanguageModels({
           configurationKey: JSON.stringify([model.sampling, model.sizeBytes]),
           planLoad: () => planLoad(model),
         },
-        operation
+        async (session, signal) => {
+          if (cacheOwnerIds.get(session) !== cacheOwner?.id) await cacheOwner?.restoreCache(session);
+          cacheOwnerIds.set(session, cacheOwner?.id);
+          return operation(session, signal);
+        }
       ),
   };
 }

@@ -1,2 +1,3 @@
 export * from './llamaBinding';
 export * from './llamaLlm';
+export * from './llamaEmbedder';

@@ -4,15 +4,19 @@ export interface LlamaContextParameters {
   model: string;
   n_ctx: number;
   n_batch: number;
+  n_ubatch?: number;
+  embedding?: boolean;
   n_parallel: number;
   n_gpu_layers: number;
   ctx_shift: boolean;
   use_mlock: boolean;
 }
 
+export type LlamaMessagePart = { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
+
 export interface LlamaMessage {
   role: string;
-  content: string;
+  content: string | LlamaMessagePart[];
 }
 
 export interface LlamaFormatParameters {
@@ -54,6 +58,14 @@ export interface LlamaContext {
     onToken: (result: LlamaPartialResult) => void
   ): Promise<LlamaCompletionResult>;
   stopCompletion(): unknown;
+  initMultimodal(parameters: { path: string; image_max_tokens: number }): Promise<boolean>;
+  saveSession(path: string): Promise<unknown>;
+  loadSession(path: string): Promise<unknown>;
+  clearCache(): Promise<void>;
+  parallel: {
+    enable(parameters: { n_parallel: number; n_batch: number }): Promise<boolean>;
+    embedding(text: string): Promise<{ promise: Promise<{ embedding: ArrayLike<number> }> }>;
+  };
   release(): Promise<void>;
 }
 

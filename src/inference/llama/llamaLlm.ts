@@ -9,21 +9,22 @@ import type {
   PartialReply,
   Prompt,
 } from '../llm';
+import { convertMessages, MEDIA_MARKER } from './convertMessages';
 import type {
   LlamaBinding,
   LlamaCompletionResult,
   LlamaContext,
   LlamaFormatParameters,
-  LlamaMessage,
   LlamaPartialResult,
 } from './llamaBinding';
-import { openLlamaContext } from './openLlamaContext';
+import { IMAGE_TOKEN_COUNT, loadProjector, openLlamaContext } from './openLlamaContext';
 import { createSpecialTokenEscaper } from './specialTokens';
 
 /** Prompt evaluation can only be stopped between batches, so batches are small. */
 const BATCH_TOKEN_COUNT = 256;
 /** The engine prepends a BOS token that `tokenize` does not report. */
 const BOS_TOKEN_COUNT = 1;
+const STOP_INTERVAL_MS = 20;
 
 export function createLlamaLlm(binding: LlamaBinding): Llm {
   return {
@@ -36,37 +37,41 @@ export function createLlamaLlm(binding: LlamaBinding): Llm {
         ctx_shift: false,
         use_mlock: false,
       });
+      if (options.projectorPath) await loadProjector(context, options.projectorPath);
       return createSession(context, options);
     },
   };
 }
 
 function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSession {
-  const escapeSpecialTokens = createSpecialTokenEscaper(options.specialTokens);
-
-  function convertMessages({ messages }: Prompt): LlamaMessage[] {
-    return messages.map(({ role, content }) => ({ role, content: escapeSpecialTokens(content) }));
-  }
+  const escapeSpecialTokens = createSpecialTokenEscaper([...options.specialTokens, MEDIA_MARKER]);
 
   async function countPromptTokens(prompt: Prompt): Promise<number> {
     const formatted = await context.getFormattedChat(
-      convertMessages(prompt),
+      convertMessages(prompt.messages, escapeSpecialTokens),
       undefined,
       getFormatParameters(prompt)
     );
-    return (await context.tokenize(formatted.prompt)).tokens.length + BOS_TOKEN_COUNT;
+    const { tokens } = await context.tokenize(formatted.prompt);
+ const imageCount = prompt.messages.flatMap(message => message.imagePaths ?? []).length;
+ return tokens.length + BOS_TOKEN_COUNT + imageCount * IMAGE_TOKEN_COUNT;
   }
 
   async function generateCompletion(request: CompletionRequest): Promise<Completion> {
     const { signal, onUpdate } = request;
     const sampling = { ...options.sampling, ...request.sampling };
-    const unsubscribe = subscribeToAbort(signal, () => context.stopCompletion());
+    // A stop that arrives while the prompt is being formatted is lost, so it is repeated.
+    let stopTimer: ReturnType<typeof setInterval> | undefined;
+    const unsubscribe = subscribeToAbort(signal, () => {
+      context.stopCompletion();
+      stopTimer = setInterval(() => context.stopCompletion(), STOP_INTERVAL_MS);
+    });
     try {
       // The engine keeps sampling parameters between calls, so every call passes all of them.
       const result = await context.completion(
         {
           ...getFormatParameters(request),
-          messages: convertMessages(request),
+          messages: convertMessages(request.messages, escapeSpecialTokens),
           n_predict: request.maxTokenCount,
           temperature: sampling.temperature,
           top_p: sampling.topP,
@@ -74,7 +79,6 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
           penalty_repeat: sampling.repeatPenalty,
         },
         partialResult => {
-          // A stop that arrives while the prompt is being formatted is lost, so it is repeated.
           if (signal?.aborted) context.stopCompletion();
           else onUpdate?.(convertReply(partialResult));
         }
@@ -86,6 +90,7 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
       });
     } finally {
       unsubscribe();
+ clearInterval(stopTimer);
     }
   }
 
@@ -93,6 +98,22 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
     contextLength: options.contextLength,
     countPromptTokens,
     generateCompletion,
+    async prefillPrompt(prompt, signal) {
+      // With `n_predict: 0`, llama.node corrupts its cache.
+      await generateCompletion({ ...prompt, maxTokenCount: 1, signal });
+    },
+    async saveKvState(absolutePath) {
+      await context.saveSession(absolutePath);
+    },
+    async loadKvState(absolutePath) {
+      try {
+        await context.loadSession(absolutePath);
+      } catch (error) {
+        // A failed load leaves a token list that no longer describes the cache.
+        await context.clearCache();
+        throw error;
+      }
+    },
     release: () => context.release(),
   };
 }

@@ -1,0 +1,34 @@
+import { and, asc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import type { Queryable } from '../../database';
+import { attachments, messages } from '../../database/schema/chat';
+
+export type Attachment = typeof attachments.$inferSelect;
+
+export function listDraftAttachments(database: Queryable, draftKey: string): Promise<Attachment[]> {
+  return database.select().from(attachments).where(and(eq(attachments.draftKey, draftKey), eq(attachments.status, 'ready'))).orderBy(asc(attachments.createdAt));
+}
+
+export function listMessageAttachments(database: Queryable, messageId: string): Promise<Attachment[]> {
+  return database.select().from(attachments).where(eq(attachments.messageId, messageId)).orderBy(asc(attachments.createdAt));
+}
+
+/** Lists the sent attachments, oldest first. */
+export function listConversationAttachments(database: Queryable, conversationId: string): Promise<Attachment[]> {
+  return database.select(getTableColumns(attachments)).from(attachments)
+    .innerJoin(messages, eq(messages.id, attachments.messageId))
+    .where(eq(messages.conversationId, conversationId))
+    .orderBy(asc(messages.sequence), asc(attachments.createdAt));
+}
+
+export async function listAttachmentPaths(database: Queryable): Promise<string[]> {
+  const rows = await database.select({ localPath: attachments.localPath }).from(attachments).where(isNotNull(attachments.localPath));
+  return rows.flatMap(row => row.localPath ?? []);
+}
+
+export async function updateAttachment(database: Queryable, attachmentId: string, changes: Partial<Attachment>): Promise<void> {
+  await database.update(attachments).set(changes).where(eq(attachments.id, attachmentId));
+}
+
+export async function deleteAttachmentRow(database: Queryable, attachmentId: string): Promise<void> {
+  await database.delete(attachments).where(eq(attachments.id, attachmentId));
+}

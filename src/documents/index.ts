@@ -1,0 +1,2 @@
+export * from './documentErrors';
+export * from './extractPages';
