@@ -13,7 +13,9 @@ async function printFixtures(): Promise<void> {
   const page = await browser.newPage();
   for (const fileName of readdirSync(DIRECTORY).filter(name => name.endsWith('.txt'))) {
     const lines = readFileSync(join(DIRECTORY, fileName), 'utf8').trim().split('\n');
-    await page.setContent(`<body style="${STYLE}">${lines.map(line => `<p dir="auto">${line}</p>`).join('')}`);
+    await page.setContent(
+      `<body style="${STYLE}">${lines.map(line => `<p dir="auto">${line}</p>`).join('')}`
+    );
     await page.pdf({ path: join(DIRECTORY, fileName.replace('.txt', '.pdf')), format: 'A5' });
   }
   await browser.close();

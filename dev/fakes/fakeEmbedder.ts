@@ -22,5 +22,7 @@ export function routeSampleEmbedders(realEmbedder: Embedder): Embedder {
     if (await isEnglishEmbedderGguf(absolutePath)) return createEnglishEmbedder();
     return (await isSampleGguf(absolutePath)) ? createFakeEmbedder() : realEmbedder;
   }
-  return { loadModel: async options => (await selectEmbedder(options.absolutePath)).loadModel(options) };
+  return {
+    loadModel: async options => (await selectEmbedder(options.absolutePath)).loadModel(options),
+  };
 }

@@ -19,7 +19,10 @@ export function buildSampleChatModel(name: string): Buffer {
 }
 
 export function buildSampleEmbeddingModel(name: string): Buffer {
-  return buildRandomBertModel(1, { 'general.name': { type: 'string', value: name }, [SAMPLE_KEY]: { type: 'bool', value: true } });
+  return buildRandomBertModel(1, {
+    'general.name': { type: 'string', value: name },
+    [SAMPLE_KEY]: { type: 'bool', value: true },
+  });
 }
 
 /** A valid GGUF file, marked so that the real English embedder answers for it. */
@@ -28,7 +31,10 @@ export function buildEnglishEmbedderModel(): Buffer {
 }
 
 async function hasMetadataKey(absolutePath: string, key: string): Promise<boolean> {
-  const header = await readGgufHeader(createNodeFileSystem(dirname(absolutePath)), basename(absolutePath));
+  const header = await readGgufHeader(
+    createNodeFileSystem(dirname(absolutePath)),
+    basename(absolutePath)
+  );
   return header?.numbers.has(key) ?? false;
 }
 

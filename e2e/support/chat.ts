@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openApp, openTab, pressControl, typeText } from './app';
+import { openApp, openTab, pickFiles, pressControl, typeText } from './app';
 
 export async function openConversation(page: Page, scenario: string, title: RegExp): Promise<void> {
   await openApp(page, scenario);
@@ -12,8 +12,21 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
   await pressControl(page, 'Send');
 }
 
-export async function startChat(page: Page, scenario: string, text: string): Promise<void> {
+export async function openNewChat(page: Page, scenario: string): Promise<void> {
   await openApp(page, scenario);
   await pressControl(page, 'Ask anything');
+}
+
+export async function attachFile(
+  page: Page,
+  menuItem: string,
+  files: Record<string, Buffer>
+): Promise<void> {
+  await pressControl(page, 'Attach');
+  await pickFiles(page, menuItem, files);
+}
+
+export async function startChat(page: Page, scenario: string, text: string): Promise<void> {
+  await openNewChat(page, scenario);
   await sendMessage(page, text);
 }

@@ -2,6 +2,7 @@ import type { Database } from '../database';
 import type { MemoryService } from '../memory';
 import type { LanguageModels } from '../models';
 import type { AppLifecycle, FileSystem, WebSearch } from '../native';
+import type { SettingsService } from '../settings';
 import type { AttachmentService } from './attachments/attachmentService';
 
 export interface ChatDependencies {
@@ -12,5 +13,5 @@ export interface ChatDependencies {
   languageModels: LanguageModels;
   memory: MemoryService;
   webSearch?: WebSearch;
-  getSettings(): { customInstructions: string; isWebSearchEnabled: boolean };
+  settings: SettingsService;
 }

@@ -9,7 +9,7 @@ import {
 } from '../../test/support/chat';
 import { waitUntil } from '../../test/support/waitUntil';
 import { clearCrashMarker, listModels } from '../models';
-import { deleteMessage, findConversation } from '.';
+import { findConversation } from '.';
 
 const neverLoadingLlm = { loadModel: () => new Promise(() => {}) };
 
@@ -127,7 +127,7 @@ describe('sendMessage', () => {
     const { runtime } = await startChatRuntime({ llm });
     await completeTurn(runtime, 'First');
     await completeTurn(runtime, 'Second');
-    await deleteMessage(runtime.database, (await listMessages(runtime))[index].id);
+    await runtime.chat.deleteMessage((await listMessages(runtime))[index]);
 
     await completeTurn(runtime, 'Third');
 
@@ -200,7 +200,7 @@ describe('a model that crashed the app while loading', () => {
 it('keeps an answer whose question was deleted when asked to regenerate it', async () => {
   const { runtime } = await startChatRuntime({ llm: createRecordingLlm().llm });
   const reply = await completeTurn(runtime, 'Hello');
-  await deleteMessage(runtime.database, (await listMessages(runtime))[0].id);
+  await runtime.chat.deleteMessage((await listMessages(runtime))[0]);
 
   await expect(runtime.chat.regenerateReply(reply, null)).rejects.toMatchObject({
     code: 'question_missing',

@@ -44,7 +44,9 @@ export async function findConversation(
 export async function updateConversation(
   database: Queryable,
   conversationId: string,
-  changes: Partial<Pick<Conversation, 'title' | 'modelId' | 'updatedAt' | 'webSearch' | 'promptStartSequence'>>
+  changes: Partial<
+    Pick<Conversation, 'title' | 'modelId' | 'updatedAt' | 'webSearch' | 'promptStartSequence'>
+  >
 ): Promise<void> {
   await database.update(conversations).set(changes).where(eq(conversations.id, conversationId));
 }

@@ -3,9 +3,6 @@ import { listConversationAttachments, type Attachment } from './attachments/atta
 import type { Conversation } from './conversationQueries';
 import { listRecentMessages, type Message } from './messageQueries';
 
-const RESERVED_FILE_NAME_PATTERN = /[\\/:*?"<>|#%.\s]+/g;
-const MAX_FILE_NAME_LENGTH = 48;
-
 function escapeMarkdown(text: string): string {
   return text.replace(/[\\`*_[\]<>]/g, '\\$&');
 }
@@ -13,20 +10,22 @@ function escapeMarkdown(text: string): string {
 function formatMessage(message: Message, attachments: Attachment[]): string[] {
   return [
     message.role === 'user' ? '## You' : '## Atoll',
-    ...attachments.filter(attachment => attachment.messageId === message.id).map(({ name }) => `*Attached: ${escapeMarkdown(name)}*`),
+    ...attachments
+      .filter(attachment => attachment.messageId === message.id)
+      .map(({ name }) => `*Attached: ${escapeMarkdown(name)}*`),
     message.text,
     ...(message.webResults ?? []).map(({ title, url }) => `- [${escapeMarkdown(title)}](<${url}>)`),
   ];
 }
 
-export async function formatConversation(database: Queryable, { id, title }: Conversation): Promise<string> {
+export async function formatConversation(
+  database: Queryable,
+  { id, title }: Conversation
+): Promise<string> {
   const messages = await listRecentMessages(database, id, Number.MAX_SAFE_INTEGER);
   const attachments = await listConversationAttachments(database, id);
-  const blocks = messages.filter(message => message.text !== '').flatMap(message => formatMessage(message, attachments));
+  const blocks = messages
+    .filter(message => message.text !== '')
+    .flatMap(message => formatMessage(message, attachments));
   return `${[`# ${escapeMarkdown(title)}`, ...blocks].join('\n\n')}\n`;
-}
-
-export function createExportFileName(title: string): string {
-  const name = Array.from(title.replace(RESERVED_FILE_NAME_PATTERN, ' ')).slice(0, MAX_FILE_NAME_LENGTH).join('').trim();
-  return `${name || 'Chat'}.md`;
 }

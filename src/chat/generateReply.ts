@@ -18,8 +18,8 @@ const STATUS_BY_STOP_REASON: Record<Completion['stopReason'], Message['status']>
 
 export interface ReplyProgress extends PartialReply {
   phase: 'searching' | 'loading' | 'summarizing' | 'generating';
-/** How much of the document is read, in phase `summarizing`. */
-summaryFraction?: number;
+  /** How much of the document is read, in phase `summarizing`. */
+  summaryFraction?: number;
   reasoningMs: number | null;
 }
 
@@ -43,7 +43,7 @@ export async function generateReply(
   dependencies: ChatDependencies,
   { reply, model, signal, onProgress }: ReplyRequest
 ): Promise<Message['status']> {
-const { database, languageModels } = dependencies;
+  const { database, languageModels } = dependencies;
   let progress = INITIAL_PROGRESS;
   let firstTokenAt: number | undefined;
   let savedAt = 0;
@@ -73,19 +73,37 @@ const { database, languageModels } = dependencies;
 
   try {
     const [question] = await listRecentMessages(database, reply.conversationId, 1, reply.sequence);
-    const webResults = await findWebResults(dependencies, { question, reply, signal, onStart: () => showPhase('searching') });
+    const webResults = await findWebResults(dependencies, {
+      question,
+      reply,
+      signal,
+      onStart: () => showPhase('searching'),
+    });
     showPhase('loading');
     const cacheOwner = createCacheOwner(dependencies, reply.conversationId, model);
-    const completion = await languageModels.runWithModel(model, { signal, cacheOwner }, async (session, sessionSignal) => {
-      showPhase('generating');
-      const { prompt, promptTokenCount } = await buildTurnPrompt(dependencies, session, {
-        question, reply, model, webResults, signal: sessionSignal,
-        onSummaryProgress: fraction => showPhase('summarizing', fraction),
-      });
-      showPhase('generating');
-      const maxTokenCount = session.contextLength - promptTokenCount - 1;
-      return session.generateCompletion({ ...prompt, maxTokenCount, signal: sessionSignal, onUpdate: handleUpdate });
-    });
+    const completion = await languageModels.runWithModel(
+      model,
+      { signal, cacheOwner },
+      async (session, sessionSignal) => {
+        showPhase('generating');
+        const { prompt, promptTokenCount } = await buildTurnPrompt(dependencies, session, {
+          question,
+          reply,
+          model,
+          webResults,
+          signal: sessionSignal,
+          onSummaryProgress: fraction => showPhase('summarizing', fraction),
+        });
+        showPhase('generating');
+        const maxTokenCount = session.contextLength - promptTokenCount - 1;
+        return session.generateCompletion({
+          ...prompt,
+          maxTokenCount,
+          signal: sessionSignal,
+          onUpdate: handleUpdate,
+        });
+      }
+    );
     if (completion.stopReason === 'end' && completion.text.trim() === '') {
       throw new ChatError(
         'reply_empty',

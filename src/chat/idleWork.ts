@@ -1,4 +1,4 @@
-import { assertNotAborted } from '../common';
+import { assertNotAborted, getErrorCode } from '../common';
 import type { Model } from '../models';
 import type { ChatDependencies } from './chatDependencies';
 import { createCacheOwner, saveKvState } from './kvStates';
@@ -19,16 +19,24 @@ export interface IdleWork {
 }
 
 /** Trims the history and evaluates it, so that the next Send evaluates only new tokens. */
-function prefillConversation(dependencies: ChatDependencies, target: PrefillTarget, signal: AbortSignal): Promise<void> {
+function prefillConversation(
+  dependencies: ChatDependencies,
+  target: PrefillTarget,
+  signal: AbortSignal
+): Promise<void> {
   const { conversationId, model } = target;
   const cacheOwner = createCacheOwner(dependencies, conversationId, model);
-  return dependencies.languageModels.runWithModel(model, { priority: 'background', signal, cacheOwner }, async (session, sessionSignal) => {
-    const history = await loadHistory(dependencies, session, target);
-    assertNotAborted(sessionSignal);
-    await session.prefillPrompt(createPrompt(history), sessionSignal);
-    assertNotAborted(sessionSignal);
-    await saveKvState(dependencies, session, conversationId, model);
-  });
+  return dependencies.languageModels.runWithModel(
+    model,
+    { priority: 'background', signal, cacheOwner },
+    async (session, sessionSignal) => {
+      const history = await loadHistory(dependencies, session, target);
+      assertNotAborted(sessionSignal);
+      await session.prefillPrompt(createPrompt(history), sessionSignal);
+      assertNotAborted(sessionSignal);
+      await saveKvState(dependencies, session, conversationId, model);
+    }
+  );
 }
 
 export function createIdleWork(dependencies: ChatDependencies): IdleWork {
@@ -38,8 +46,15 @@ export function createIdleWork(dependencies: ChatDependencies): IdleWork {
 
   // Send does the same work itself when it is missing, and reports any error then.
   async function runWork(target: PrefillTarget | undefined, signal: AbortSignal): Promise<void> {
-    if (target && !signal.aborted) await prefillConversation(dependencies, target, signal).catch(() => undefined);
-    if (!signal.aborted) await memory.updateIndex(signal).catch(() => undefined);
+    if (target && !signal.aborted)
+      await prefillConversation(dependencies, target, signal).catch(() => undefined);
+    let isPreempted = true;
+    while (isPreempted && !signal.aborted) {
+      isPreempted = await memory.updateIndex(signal).then(
+        () => false,
+        error => getErrorCode(error) === 'aborted'
+      );
+    }
   }
 
   return {

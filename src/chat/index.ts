@@ -9,3 +9,4 @@ export * from './messageQueries';
 export type { ActiveReply, StartedTurn } from './runningTurns';
 export * from './searchConversations';
 export type { OutgoingMessage } from './storeTurn';
+export * from './attachments/listCitations';

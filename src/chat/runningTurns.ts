@@ -22,16 +22,27 @@ type ReplyFactory = (model: Model, signal: AbortSignal) => Promise<Message>;
 export interface RunningTurns {
   /** The reply in progress, by conversation id. */
   activeReplies: StoreApi<Record<string, ActiveReply | undefined>>;
-  startTurn(conversationId: string, modelId: string | null, storeReply: ReplyFactory): Promise<StartedTurn>;
+  startTurn(
+    conversationId: string,
+    modelId: string | null,
+    storeReply: ReplyFactory
+  ): Promise<StartedTurn>;
   stopReply(conversationId: string): Promise<void>;
   stopAllReplies(): Promise<void>;
 }
 
-export function createRunningTurns(dependencies: ChatDependencies, idleWork: IdleWork): RunningTurns {
+export function createRunningTurns(
+  dependencies: ChatDependencies,
+  idleWork: IdleWork
+): RunningTurns {
   const activeReplies = createStore<Record<string, ActiveReply | undefined>>(() => ({}));
   const turns = new Map<string, { controller: AbortController; finished: Promise<void> }>();
 
-  async function startTurn(conversationId: string, modelId: string | null, storeReply: ReplyFactory): Promise<StartedTurn> {
+  async function startTurn(
+    conversationId: string,
+    modelId: string | null,
+    storeReply: ReplyFactory
+  ): Promise<StartedTurn> {
     // Checked and set before the first await, so that a double tap starts one turn.
     if (turns.has(conversationId)) {
       throw new ChatError('reply_in_progress', `Conversation ${conversationId} has a running turn`);
@@ -43,12 +54,22 @@ export function createRunningTurns(dependencies: ChatDependencies, idleWork: Idl
       activeReplies.setState({ [conversationId]: { ...progress, messageId } });
     }
 
-    const stored = requireTaskModel(dependencies.database, 'chat', modelId).then(async model => ({ model, reply: await storeReply(model, signal) }));
+    const stored = requireTaskModel(dependencies.database, 'chat', modelId).then(async model => ({
+      model,
+      reply: await storeReply(model, signal),
+    }));
     const finished = stored
       .then(async ({ model, reply }) => {
-        const status = await generateReply(dependencies, { reply, model, signal, onProgress: progress => showProgress(reply.id, progress) });
+        const status = await generateReply(dependencies, {
+          reply,
+          model,
+          signal,
+          onProgress: progress => showProgress(reply.id, progress),
+        });
         // A model that failed or was stopped while loading is not loaded again unasked.
-        idleWork.startWork(status === 'complete' || status === 'truncated' ? { conversationId, model } : undefined);
+        idleWork.startWork(
+          status === 'complete' || status === 'truncated' ? { conversationId, model } : undefined
+        );
       })
       .finally(() => {
         turns.delete(conversationId);
@@ -68,7 +89,9 @@ export function createRunningTurns(dependencies: ChatDependencies, idleWork: Idl
   }
 
   return {
-    activeReplies, startTurn, stopReply,
+    activeReplies,
+    startTurn,
+    stopReply,
     async stopAllReplies() {
       await Promise.all([...turns.keys()].map(stopReply));
     },

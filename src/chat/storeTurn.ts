@@ -18,8 +18,8 @@ export interface OutgoingMessage {
   /** Null selects the default model. */
   modelId: string | null;
   /** The draft whose attachments are sent. Defaults to `conversationId`. */
- draftKey?: string;
- usesWebSearch?: boolean;
+  draftKey?: string;
+  usesWebSearch?: boolean;
   /** The message being edited. It and every later message are deleted, and its attachments are kept. */
   replacedMessage?: Message;
 }
@@ -42,7 +42,7 @@ async function appendReply(
 export function storeTurn(
   database: Queryable,
   { conversationId, text, replacedMessage, usesWebSearch = false }: OutgoingMessage,
- attachments: Attachment[],
+  attachments: Attachment[],
   modelId: string
 ): Promise<Message> {
   return database.transaction(async transaction => {
@@ -50,11 +50,12 @@ export function storeTurn(
       .insert(conversations)
       .values({ id: conversationId, title: createTitle(text), webSearch: usesWebSearch })
       .onConflictDoUpdate({ target: conversations.id, set: { webSearch: usesWebSearch } });
-// Detached first, so that they are not deleted with `replacedMessage`.
-for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: null });
+    // Detached first, so that they are not deleted with `replacedMessage`.
+    for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: null });
     if (replacedMessage) await deleteMessagesFrom(transaction, replacedMessage);
     const question = await appendMessage(transaction, { conversationId, role: 'user', text });
-for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: question.id, draftKey: null });
+    for (const { id } of attachments)
+      await updateAttachment(transaction, id, { messageId: question.id, draftKey: null });
     return appendReply(transaction, conversationId, modelId);
   });
 }

@@ -3,7 +3,14 @@ import { AppError, type ErrorTexts } from '../common';
 export const MAX_DOCUMENT_MEBIBYTES = 50;
 export const MAX_PDF_PAGE_COUNT = 1000;
 
-export type DocumentErrorCode = 'document_too_large' | 'document_too_long' | 'document_empty' | 'document_locked' | 'document_scanned' | 'document_damaged' | 'document_unsupported';
+export type DocumentErrorCode =
+  | 'document_too_large'
+  | 'document_too_long'
+  | 'document_empty'
+  | 'document_locked'
+  | 'document_scanned'
+  | 'document_damaged'
+  | 'document_unsupported';
 
 export class DocumentError extends AppError<DocumentErrorCode> {}
 

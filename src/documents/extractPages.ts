@@ -33,7 +33,10 @@ export function assertDocumentSize(sizeBytes: number): void {
   }
 }
 
-async function readFileBytes(fileSystem: FileSystem, { path, signal }: ExtractionRequest): Promise<Uint8Array> {
+async function readFileBytes(
+  fileSystem: FileSystem,
+  { path, signal }: ExtractionRequest
+): Promise<Uint8Array> {
   const sizeBytes = (await fileSystem.getFileSize(path)) ?? 0;
   if (sizeBytes === 0) throw new DocumentError('document_empty', `${path} has no bytes`);
   assertDocumentSize(sizeBytes);
@@ -46,8 +49,12 @@ async function readFileBytes(fileSystem: FileSystem, { path, signal }: Extractio
 }
 
 async function openDocument(bytes: Uint8Array, fileName: string): Promise<PageSource> {
-  const isPdf = /\.pdf$/i.test(fileName) || latin1toString(bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
-  return isPdf ? (await import('./openPdf')).openPdf(bytes) : (await import('./openTextFile')).openTextFile(bytes);
+  const isPdf =
+    /\.pdf$/i.test(fileName) ||
+    latin1toString(bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
+  return isPdf
+    ? (await import('./openPdf')).openPdf(bytes)
+    : (await import('./openTextFile')).openTextFile(bytes);
 }
 
 /** A timer, unlike a promise, lets touches and rendering run. */
@@ -56,7 +63,10 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /** Passes each page of a PDF or text file to `onPage`. Throws a DocumentError when none has text. */
-export async function extractPages(fileSystem: FileSystem, request: ExtractionRequest): Promise<ExtractionSummary> {
+export async function extractPages(
+  fileSystem: FileSystem,
+  request: ExtractionRequest
+): Promise<ExtractionSummary> {
   const source = await openDocument(await readFileBytes(fileSystem, request), request.fileName);
   const { kind, pageCount } = source;
   let emptyPageCount = 0;
@@ -72,7 +82,10 @@ export async function extractPages(fileSystem: FileSystem, request: ExtractionRe
     await source.close();
   }
   if (emptyPageCount === pageCount) {
-    throw new DocumentError(kind === 'pdf' ? 'document_scanned' : 'document_empty', `None of ${pageCount} pages has text`);
+    throw new DocumentError(
+      kind === 'pdf' ? 'document_scanned' : 'document_empty',
+      `None of ${pageCount} pages has text`
+    );
   }
   return { kind, pageCount, emptyPageCount };
 }

@@ -2,6 +2,7 @@ import { convertToReadingOrder, countRtlLetters, reverseRtlText } from './reorde
 
 /** The narrowest gap between words, as a share of the font size. */
 const WORD_GAP_RATIO = 0.15;
+const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\n]/gu;
 /** Kangxi radicals, ligatures and Arabic letter forms, which fonts report for ordinary letters. */
 const PRESENTATION_FORM_PATTERN = /[\u2F00-\u2FDF\uF900-\uFDFF\uFE70-\uFEFC]+/g;
 /** These radicals share a glyph with a character too, but Unicode does not normalize them. */
@@ -68,8 +69,10 @@ function joinLine(items: TextItem[]): string {
 
 /** Joins the items of one page into text in reading order. */
 export function joinTextItems(items: TextItem[]): string {
-  return splitLines(items).map(joinLine).join('\n')
-    .replaceAll('\0', '')
+  return splitLines(items)
+    .map(joinLine)
+    .join('\n')
+    .replace(CONTROL_CHARACTER_PATTERN, ' ')
     .replace(PRESENTATION_FORM_PATTERN, forms => forms.normalize('NFKC'))
     .replace(RADICAL_PATTERN, radical => RADICAL_CHARACTERS[RADICALS.indexOf(radical)]);
 }

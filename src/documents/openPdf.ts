@@ -10,10 +10,16 @@ function throwDocumentError(cause: Error): never {
 }
 
 export async function openPdf(bytes: Uint8Array): Promise<PageSource> {
-  const loadingTask = getDocument({ data: bytes, useSystemFonts: true, useWasm: false, verbosity: 0 });
+  const loadingTask = getDocument({
+    data: bytes,
+    useSystemFonts: true,
+    useWasm: false,
+    verbosity: 0,
+  });
   try {
     const pdf = await loadingTask.promise.catch(throwDocumentError);
-    if (pdf.numPages > MAX_PDF_PAGE_COUNT) throw new DocumentError('document_too_long', `numPages is ${pdf.numPages}`);
+    if (pdf.numPages > MAX_PDF_PAGE_COUNT)
+      throw new DocumentError('document_too_long', `numPages is ${pdf.numPages}`);
 
     async function readTextLayer(pageNumber: number): Promise<string> {
       const page = await pdf.getPage(pageNumber);

@@ -9,7 +9,8 @@ const PAGE_LENGTH = 4000;
 export function openTextFile(bytes: Uint8Array): PageSource {
   // Follows the byte order mark, and reads UTF-8 without one.
   const text = legacyHookDecode(bytes, 'utf-8');
-  if (text.includes('\0')) throw new DocumentError('document_unsupported', 'The text has a NUL character');
+  if (text.includes('\0'))
+    throw new DocumentError('document_unsupported', 'The text has a NUL character');
   const pages = splitText(text, PAGE_LENGTH);
   return {
     kind: 'text',

@@ -6,9 +6,17 @@ const LTR_LETTER_PATTERN = new RegExp(`[${LTR_LETTERS}]`, 'g');
 const RTL_RUN_PATTERN = new RegExp(`[${RTL_LETTERS}](?:[^${LTR_LETTERS}]*[${RTL_LETTERS}])?`, 'g');
 /** Words that start with a left-to-right letter, or one number. */
 const LTR_RUN_PATTERN = new RegExp(
-  `[${LTR_LETTERS}](?:[^${RTL_LETTERS}]*[${LTR_LETTERS}${DIGITS}])?|[${DIGITS}]+(?:[.,:/-][${DIGITS}]+)*|[^]`, 'gu'
+  `[${LTR_LETTERS}](?:[^${RTL_LETTERS}]*[${LTR_LETTERS}${DIGITS}])?|[${DIGITS}]+(?:[.,:/-][${DIGITS}]+)*|[^]`,
+  'gu'
 );
-const MIRRORED_BRACKETS: Record<string, string> = { '(': ')', ')': '(', '[': ']', ']': '[', '«': '»', '»': '«' };
+const MIRRORED_BRACKETS: Record<string, string> = {
+  '(': ')',
+  ')': '(',
+  '[': ']',
+  ']': '[',
+  '«': '»',
+  '»': '«',
+};
 
 export function countRtlLetters(text: string): number {
   return text.match(RTL_LETTER_PATTERN)?.length ?? 0;
@@ -25,6 +33,7 @@ function convertRtlRun(visualText: string): string {
 
 /** Converts a line from the left-to-right order of its glyphs to the order in which it is read. */
 export function convertToReadingOrder(visualLine: string): string {
-  const isRtlLine = countRtlLetters(visualLine) >= (visualLine.match(LTR_LETTER_PATTERN)?.length ?? 0);
+  const isRtlLine =
+    countRtlLetters(visualLine) >= (visualLine.match(LTR_LETTER_PATTERN)?.length ?? 0);
   return isRtlLine ? convertRtlRun(visualLine) : visualLine.replace(RTL_RUN_PATTERN, convertRtlRun);
 }

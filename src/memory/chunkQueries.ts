@@ -1,4 +1,4 @@
-import { and, asc, eq, getTableColumns, inArray, isNull, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, inArray, ne, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { messages } from '../database/schema/chat';
 import { memoryChunks, replyChunks } from '../database/schema/memory';
@@ -24,12 +24,26 @@ type ChunkSource = { sourceMessageId: string } | { attachmentId: string; pageNum
 const { id, text, sourceMessageId, attachmentId, pageNumber } = getTableColumns(memoryChunks);
 
 /** Select these from `memoryChunks` with a left join of `messages` on `SOURCE_MESSAGE_JOIN`. */
-export const CHUNK_COLUMNS = { id, text, sourceMessageId, attachmentId, pageNumber, sequence: messages.sequence, role: messages.role };
+export const CHUNK_COLUMNS = {
+  id,
+  text,
+  sourceMessageId,
+  attachmentId,
+  pageNumber,
+  sequence: messages.sequence,
+  role: messages.role,
+};
 export const SOURCE_MESSAGE_JOIN = eq(messages.id, sourceMessageId);
 
-export async function insertChunks(database: Queryable, source: ChunkSource, sourceText: string): Promise<void> {
+export async function insertChunks(
+  database: Queryable,
+  source: ChunkSource,
+  sourceText: string
+): Promise<void> {
   const parts = splitText(sourceText, MAX_CHUNK_LENGTH).map(part => part.trim());
-  await database.insert(memoryChunks).values(parts.map(part => ({ ...source, text: part, searchText: createSearchText(part) })));
+  await database
+    .insert(memoryChunks)
+    .values(parts.map(part => ({ ...source, text: part, searchText: createSearchText(part) })));
 }
 
 /** Chunks a batch of finished messages that have no chunk yet. Returns false when none was left. */
@@ -38,49 +52,89 @@ export function chunkNextMessages(database: Queryable, conversationId?: string):
     const pendingMessages = await transaction
       .select({ id: messages.id, text: messages.text })
       .from(messages)
-      .where(and(
+      .where(
+        and(
           conversationId === undefined ? undefined : eq(messages.conversationId, conversationId),
           notExists(transaction.select({ id }).from(memoryChunks).where(SOURCE_MESSAGE_JOIN)),
           inArray(messages.role, ['user', 'assistant']),
           ne(messages.status, 'streaming'),
           ne(messages.text, '')
-      ))
+        )
+      )
+      .orderBy(sql`${messages}.rowid`)
       .limit(MESSAGE_BATCH_SIZE);
-    for (const message of pendingMessages) await insertChunks(transaction, { sourceMessageId: message.id }, message.text);
+    for (const message of pendingMessages)
+      await insertChunks(transaction, { sourceMessageId: message.id }, message.text);
     return pendingMessages.length > 0;
   });
 }
 
 /** Lists the chunks in `scope` in the order of their source. */
-export function listChunks(database: Queryable, scope: SQL | undefined, limit: number = Number.MAX_SAFE_INTEGER): Promise<Chunk[]> {
-  return database.select(CHUNK_COLUMNS).from(memoryChunks).leftJoin(messages, SOURCE_MESSAGE_JOIN).where(scope).orderBy(asc(messages.sequence), asc(id)).limit(limit);
+export function listChunks(
+  database: Queryable,
+  scope: SQL | undefined,
+  limit: number = Number.MAX_SAFE_INTEGER
+): Promise<Chunk[]> {
+  return database
+    .select(CHUNK_COLUMNS)
+    .from(memoryChunks)
+    .leftJoin(messages, SOURCE_MESSAGE_JOIN)
+    .where(scope)
+    .orderBy(asc(messages.sequence), asc(id))
+    .limit(limit);
 }
 
-export function listDocumentChunks(database: Queryable, documentIds: string[], limit?: number): Promise<Chunk[]> {
+export function listDocumentChunks(
+  database: Queryable,
+  documentIds: string[],
+  limit?: number
+): Promise<Chunk[]> {
   return listChunks(database, inArray(attachmentId, documentIds), limit);
 }
 
-export async function saveReplyChunks(database: Queryable, replyId: string, chunkIds: number[]): Promise<void> {
+export async function saveReplyChunks(
+  database: Queryable,
+  replyId: string,
+  chunkIds: number[]
+): Promise<void> {
   if (chunkIds.length === 0) return;
   // Selecting skips a chunk whose message was deleted since its retrieval.
   await database.insert(replyChunks).select(
-    database.select({ replyId: sql<string>`${replyId}`.as('reply_id'), chunkId: id }).from(memoryChunks).where(inArray(id, chunkIds))
+    database
+      .select({ replyId: sql<string>`${replyId}`.as('reply_id'), chunkId: id })
+      .from(memoryChunks)
+      .where(inArray(id, chunkIds))
   );
 }
 
-function isInReply(database: Queryable, replyId: string): SQL {
-  return inArray(id, database.select({ id: replyChunks.chunkId }).from(replyChunks).where(eq(replyChunks.replyId, replyId)));
+export interface RecalledChunk extends Chunk {
+  sourceMessageId: string;
+  isForgotten: boolean;
 }
 
-export function listRecalledChunks(database: Queryable, replyId: string): Promise<Chunk[]> {
-  return listChunks(database, and(isInReply(database, replyId), isNull(attachmentId), eq(memoryChunks.isForgotten, false)));
+/** Lists the chunks of messages that were in the prompt of a reply. */
+export function listRecalledChunks(database: Queryable, replyId: string): Promise<RecalledChunk[]> {
+  return database
+    .select({
+      ...CHUNK_COLUMNS,
+      sourceMessageId: messages.id,
+      isForgotten: memoryChunks.isForgotten,
+    })
+    .from(replyChunks)
+    .innerJoin(memoryChunks, eq(id, replyChunks.chunkId))
+    .innerJoin(messages, SOURCE_MESSAGE_JOIN)
+    .where(eq(replyChunks.replyId, replyId))
+    .orderBy(asc(id));
 }
 
-export function listCitedChunks(database: Queryable, replyId: string): Promise<Chunk[]> {
-  return listChunks(database, and(isInReply(database, replyId), isNull(sourceMessageId)));
-}
-
-/** The message stays in its conversation, but is never recalled again. */
-export async function forgetMessage(database: Queryable, messageId: string): Promise<void> {
-  await database.update(memoryChunks).set({ isForgotten: true, embedding: null, embeddingModelId: null }).where(eq(sourceMessageId, messageId));
+/** A forgotten message stays in its conversation, but is not recalled. */
+export async function setMessageForgotten(
+  database: Queryable,
+  messageId: string,
+  isForgotten: boolean
+): Promise<void> {
+  await database
+    .update(memoryChunks)
+    .set({ isForgotten, embedding: null, embeddingModelId: null })
+    .where(eq(sourceMessageId, messageId));
 }

@@ -1,4 +1,12 @@
-export { forgetMessage, insertChunks, listCitedChunks, listDocumentChunks, listRecalledChunks, saveReplyChunks, type Chunk } from './chunkQueries';
+export {
+  insertChunks,
+  listDocumentChunks,
+  listRecalledChunks,
+  saveReplyChunks,
+  setMessageForgotten,
+  type Chunk,
+  type RecalledChunk,
+} from './chunkQueries';
 export * from './findPassages';
 export * from './memoryService';
 export * from './recallMessages';

@@ -34,11 +34,23 @@ export function createMemoryService(dependencies: EmbeddingDependencies): Memory
     const { id, text, embeddingModelId, isForgotten } = memoryChunks;
     const isRemembered = eq(isForgotten, false);
     // Unlike "not equal", two ranges can use the index.
-    const isPending = or(isNull(embeddingModelId), lt(embeddingModelId, model.id), gt(embeddingModelId, model.id));
-    const chunks = await database.select({ id, text }).from(memoryChunks).where(and(isRemembered, isPending)).orderBy(desc(id)).limit(EMBEDDING_BATCH_SIZE);
+    const isPending = or(
+      isNull(embeddingModelId),
+      lt(embeddingModelId, model.id),
+      gt(embeddingModelId, model.id)
+    );
+    const chunks = await database
+      .select({ id, text })
+      .from(memoryChunks)
+      .where(and(isRemembered, isPending))
+      .orderBy(desc(id))
+      .limit(EMBEDDING_BATCH_SIZE);
     for (const chunk of chunks) {
       const { bytes } = await embedText(model, chunk.text, { priority: 'background', signal });
-      await database.update(memoryChunks).set({ embedding: bytes, embeddingModelId: model.id }).where(and(eq(id, chunk.id), isRemembered));
+      await database
+        .update(memoryChunks)
+        .set({ embedding: bytes, embeddingModelId: model.id })
+        .where(and(eq(id, chunk.id), isRemembered));
     }
     return chunks.length > 0;
   }

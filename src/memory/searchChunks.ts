@@ -32,7 +32,11 @@ function createSimilarityExpression(embedding: Embedding | null): SQL<number> {
     then coalesce(1 - vec_distance_cosine(${memoryChunks.embedding}, ${embedding.bytes}), 0) else 0 end`;
 }
 
-export async function findSimilarChunks(database: Queryable, { embedding, scope }: ChunkQuery, limit: number): Promise<ScoredChunk[]> {
+export async function findSimilarChunks(
+  database: Queryable,
+  { embedding, scope }: ChunkQuery,
+  limit: number
+): Promise<ScoredChunk[]> {
   if (!embedding) return [];
   const score = createSimilarityExpression(embedding).as('score');
   return database
@@ -45,17 +49,30 @@ export async function findSimilarChunks(database: Queryable, { embedding, scope 
 }
 
 /** Ranks by BM25. Among similar keyword matches, the one closer in meaning wins. */
-export async function findKeywordChunks(database: Queryable, { text, embedding, scope }: ChunkQuery, limit: number): Promise<ScoredChunk[]> {
+export async function findKeywordChunks(
+  database: Queryable,
+  { text, embedding, scope }: ChunkQuery,
+  limit: number
+): Promise<ScoredChunk[]> {
   const matchQuery = createAnyKeywordQuery(text);
   if (!matchQuery) return [];
-  const score = sql<number>`-bm25(memory_search) * (1 + max(0, ${createSimilarityExpression(embedding)}))`.as('score');
+  const score =
+    sql<number>`-bm25(memory_search) * (1 + max(0, ${createSimilarityExpression(embedding)}))`.as(
+      'score'
+    );
   // A cross join makes SQLite run the full-text query once, not once for each chunk in scope.
   return database
     .select({ ...CHUNK_COLUMNS, score })
     .from(sql`memory_search`)
     .crossJoin(memoryChunks)
     .leftJoin(messages, SOURCE_MESSAGE_JOIN)
-    .where(and(sql`memory_search match ${matchQuery}`, eq(memoryChunks.id, sql`memory_search.rowid`), scope))
+    .where(
+      and(
+        sql`memory_search match ${matchQuery}`,
+        eq(memoryChunks.id, sql`memory_search.rowid`),
+        scope
+      )
+    )
     .orderBy(desc(score))
     .limit(limit);
 }

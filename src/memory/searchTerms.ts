@@ -13,7 +13,9 @@ const STOP_WORDS = new Set(
   for from had has have he her hers him his how i if in into is it its just kind ll m many me mention
   mentioned much my of on or our please re remember remind s said say she should so some t tell than
   that the their them then there these they this those to told type us ve was we were what when where
-  which who whom whose why will with would you your 的 了 是 我 你 吗 呢 什 么 什么 何 私`.split(/\s+/)
+  which who whom whose why will with would you your 的 了 是 我 你 吗 呢 什 么 什么 何 私`.split(
+    /\s+/
+  )
 );
 
 function normalizeText(text: string): string {
@@ -44,7 +46,11 @@ function listKeywords(word: string): string[] {
 
 /** An FTS5 query for any keyword of `text`, or null when it has none. */
 export function createAnyKeywordQuery(text: string): string | null {
-  const keywords = new Set(listWords(text).flatMap(listKeywords).filter(word => !STOP_WORDS.has(word)));
+  const keywords = new Set(
+    listWords(text)
+      .flatMap(listKeywords)
+      .filter(word => !STOP_WORDS.has(word))
+  );
   // The question of a long message is usually at its end.
   return [...keywords].slice(-MAX_TERM_COUNT).map(quotePhrase).join(' OR ') || null;
 }

@@ -48,7 +48,7 @@ export function createLanguageModels({
   scheduler,
 }: LanguageModelDependencies): LanguageModels {
   const engine = scheduler.registerEngine<LlmSession>();
-const cacheOwnerIds = new WeakMap<LlmSession, string | undefined>();
+  const cacheOwnerIds = new WeakMap<LlmSession, string | undefined>();
 
   async function planLoad(model: Model): Promise<LoadPlan<LlmSession>> {
     const { weights, projector } = await getModelFilePaths(database, fileSystem, model.id);
@@ -62,8 +62,8 @@ const cacheOwnerIds = new WeakMap<LlmSession, string | undefined>();
       loadSession: () =>
         llm.loadModel({
           absolutePath: getAbsolutePath(fileSystem, weights),
- projectorPath: projector ? getAbsolutePath(fileSystem, projector) : undefined,
- contextLength,
+          projectorPath: projector ? getAbsolutePath(fileSystem, projector) : undefined,
+          contextLength,
           sampling: { ...DEFAULT_SAMPLING, ...model.sampling },
           specialTokens,
         }),
@@ -80,7 +80,8 @@ const cacheOwnerIds = new WeakMap<LlmSession, string | undefined>();
           planLoad: () => planLoad(model),
         },
         async (session, signal) => {
-          if (cacheOwnerIds.get(session) !== cacheOwner?.id) await cacheOwner?.restoreCache(session);
+          if (cacheOwnerIds.get(session) !== cacheOwner?.id)
+            await cacheOwner?.restoreCache(session);
           cacheOwnerIds.set(session, cacheOwner?.id);
           return operation(session, signal);
         }

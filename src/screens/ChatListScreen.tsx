@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { listConversations } from '../chat';
+import { StyleSheet, View } from 'react-native';
 import { ChatIllustration } from '../components/chat/ChatIllustration';
 import { ConversationRow } from '../components/chat/ConversationRow';
-import { conversations, messages } from '../database/schema/chat';
-import { Button, EmptyState, IconButton, LargeHeader, LoadingState, Screen } from '../design';
-import { useLiveQuery } from '../state';
+import { useConversationList } from '../components/chat/useConversationList';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LargeHeader,
+  LoadingState,
+  Screen,
+  SearchField,
+  spacing,
+} from '../design';
 
 const PAGE_SIZE = 40;
 
 export function ChatListScreen(): ReactElement {
   const navigation = useNavigation();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { data: summaries } = useLiveQuery(
-    ['conversations', limit],
-    [conversations, messages],
-    database => listConversations(database, limit)
-  );
+  const [query, setQuery] = useState('');
+  const summaries = useConversationList(query, limit);
+  const hasNoChats = summaries?.length === 0 && query === '';
 
   function openNewChat(): void {
     navigation.navigate('Chat');
@@ -36,7 +42,24 @@ export function ChatListScreen(): ReactElement {
   return (
     <Screen hasTabBar header={header}>
       {!summaries && <LoadingState />}
-      {summaries?.length === 0 && (
+      {summaries && !hasNoChats && (
+        <View style={styles.search}>
+          <SearchField
+            label="Search chats"
+            placeholder="Search chats"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      {summaries?.length === 0 && query !== '' && (
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="No chat has all of these words. Try fewer or different ones."
+        />
+      )}
+      {hasNoChats && (
         <EmptyState
           illustration={<ChatIllustration />}
           title="No chats yet"
@@ -48,6 +71,8 @@ export function ChatListScreen(): ReactElement {
       {!!summaries?.length && (
         <FlashList
           data={summaries}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
           keyExtractor={summary => summary.id}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <ConversationRow key={item.id} conversation={item} />}
@@ -57,3 +82,7 @@ export function ChatListScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,10 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { createId } from '../common';
 import { ConversationView } from '../components/chat/ConversationView';
 import type { RootScreenProps } from '../navigation/routes';
 
-export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
-  const [newConversationId] = useState(createId);
-  const conversationId = route.params?.conversationId ?? newConversationId;
-  return <ConversationView key={conversationId} conversationId={conversationId} />;
+export function ChatScreen({ route: { params } }: RootScreenProps<'Chat'>): ReactElement {
+  const conversationId = useMemo(() => params?.conversationId ?? createId(), [params]);
+  return (
+    <ConversationView
+      key={conversationId}
+      conversationId={conversationId}
+      sharedContent={params?.attachment}
+    />
+  );
 }

@@ -20,15 +20,23 @@ export const evaluateFile: EvaluationTask = async (runtime, absolutePath) => {
   await importModelBytes(runtime, { 'english.gguf': buildEnglishEmbedderModel() });
   await database.transaction(async transaction => {
     await transaction.insert(conversations).values({ id: conversationId, title: 'Evaluation' });
-    for (const { role, text } of messages) await appendMessage(transaction, { conversationId, role, text });
+    for (const { role, text } of messages)
+      await appendMessage(transaction, { conversationId, role, text });
   });
   await memory.updateIndex();
 
   const rows = [];
   for (const text of queries) {
     const embedding = await memory.embedQuery(text);
-    const chunks = await recallMessages(database, { conversationId, endSequence: messages.length + 1, text, embedding });
-    rows.push({ messageIds: [...new Set(chunks.map(chunk => messages[Number(chunk.sequence) - 1].id))] });
+    const chunks = await recallMessages(database, {
+      conversationId,
+      endSequence: messages.length + 1,
+      text,
+      embedding,
+    });
+    rows.push({
+      messageIds: [...new Set(chunks.map(chunk => messages[Number(chunk.sequence) - 1].id))],
+    });
   }
   return rows;
 };

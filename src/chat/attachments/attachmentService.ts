@@ -1,24 +1,38 @@
 import { Mutex } from 'async-mutex';
-import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../../common';
 import type { Queryable } from '../../database';
 import { attachments } from '../../database/schema/chat';
 import { assertDocumentSize } from '../../documents';
-import { deleteOrphanEntries, type FilePicker, type FileSystem, type ImageResizer, type PickedFile } from '../../native';
+import {
+  deleteOrphanEntries,
+  getAbsolutePath,
+  type ResizeOptions,
+  type FilePicker,
+  type FileSystem,
+  type ImageResizer,
+  type PickedFile,
+} from '../../native';
 import { ChatError } from '../chatErrors';
-import { deleteAttachmentRow, listAttachmentPaths, listDraftAttachments } from './attachmentQueries';
+import {
+  deleteAbandonedAttachments,
+  deleteAttachmentRow,
+  listAttachmentPaths,
+  listDraftAttachments,
+} from './attachmentQueries';
 import { storeDocument } from './storeDocument';
 
 const ATTACHMENTS_DIRECTORY = 'attachments';
 const MAX_ATTACHMENT_COUNT = 4;
 /** Projectors scale larger images down themselves. */
-const MAX_IMAGE_SIDE_LENGTH = 1024;
+const IMAGE_OPTIONS: ResizeOptions = { maxWidth: 1024, maxHeight: 1024, format: 'jpeg' };
+
+/** What another feature can open a chat with. `path` is relative to the app's directory, and is copied. */
+export type SharedContent =
+  { type: 'text'; name: string; text: string } | { type: 'image'; path: string };
 
 export type AttachmentSource =
-  | { type: 'file'; file: PickedFile }
-  | { type: 'text'; name: string; text: string }
-  | { type: 'photo'; uri: string };
+  SharedContent | { type: 'file'; file: PickedFile } | { type: 'photo'; file: PickedFile };
 
 export interface PendingAttachment {
   draftKey: string;
@@ -48,22 +62,34 @@ interface AttachmentDependencies {
 }
 
 function getSourceName(source: AttachmentSource): string {
-  if (source.type === 'photo') return 'Photo';
+  if (source.type === 'photo' || source.type === 'image') return 'Photo';
   return source.type === 'file' ? source.file.name : source.name;
 }
 
-export function createAttachmentService({ database, filePicker, fileSystem, imageResizer }: AttachmentDependencies): AttachmentService {
+export function createAttachmentService({
+  database,
+  filePicker,
+  fileSystem,
+  imageResizer,
+}: AttachmentDependencies): AttachmentService {
   const pendingAttachment = createStore<PendingAttachment | null>(() => null);
   const mutex = new Mutex();
 
-  async function storeAttachment(pending: PendingAttachment, source: AttachmentSource): Promise<void> {
+  async function storeAttachment(
+    pending: PendingAttachment,
+    source: AttachmentSource
+  ): Promise<void> {
     const { draftKey, name, controller } = pending;
     const path = `${ATTACHMENTS_DIRECTORY}/${createId()}`;
     await fileSystem.createDirectory(ATTACHMENTS_DIRECTORY);
-    if (source.type === 'photo') {
+    if (source.type === 'photo' || source.type === 'image') {
+      const sourceUri =
+        source.type === 'photo' ? source.file.uri : getAbsolutePath(fileSystem, source.path);
       const localPath = `${path}.jpg`;
-      await imageResizer.resizeImage(source.uri, localPath, MAX_IMAGE_SIDE_LENGTH);
-      await database.insert(attachments).values({ draftKey, name, localPath, kind: 'image', status: 'ready' });
+      await imageResizer.writeUprightCopy(sourceUri, localPath, IMAGE_OPTIONS);
+      await database
+        .insert(attachments)
+        .values({ draftKey, name, localPath, kind: 'image', status: 'ready' });
       return;
     }
     try {
@@ -74,8 +100,13 @@ export function createAttachmentService({ database, filePicker, fileSystem, imag
         await filePicker.copyPickedFile(source.file, path);
       }
       await storeDocument(database, fileSystem, {
-        draftKey, name, path, signal: controller.signal,
-        onProgress: (pageNumber, pageCount) => pendingAttachment.setState({ pageNumber, pageCount }),
+        draftKey,
+        name,
+        path,
+        fileName: source.type === 'file' ? name : '',
+        signal: controller.signal,
+        onProgress: (pageNumber, pageCount) =>
+          pendingAttachment.setState({ pageNumber, pageCount }),
       });
     } finally {
       await fileSystem.deletePath(path);
@@ -85,7 +116,9 @@ export function createAttachmentService({ database, filePicker, fileSystem, imag
   async function deleteOrphanFiles(): Promise<void> {
     // The file of a pending attachment has no row yet.
     await mutex.runExclusive(async () => {
-      const names = (await listAttachmentPaths(database)).map(path => path.slice(ATTACHMENTS_DIRECTORY.length + 1));
+      const names = (await listAttachmentPaths(database)).map(path =>
+        path.slice(ATTACHMENTS_DIRECTORY.length + 1)
+      );
       await deleteOrphanEntries(fileSystem, ATTACHMENTS_DIRECTORY, names);
     });
   }
@@ -96,9 +129,18 @@ export function createAttachmentService({ database, filePicker, fileSystem, imag
     addAttachment: (draftKey, source) =>
       mutex.runExclusive(async () => {
         if ((await listDraftAttachments(database, draftKey)).length >= MAX_ATTACHMENT_COUNT) {
-          throw new ChatError('too_many_attachments', `The draft has ${MAX_ATTACHMENT_COUNT} attachments`);
+          throw new ChatError(
+            'too_many_attachments',
+            `The draft has ${MAX_ATTACHMENT_COUNT} attachments`
+          );
         }
-        const pending = { draftKey, name: getSourceName(source), pageNumber: 0, pageCount: 0, controller: new AbortController() };
+        const pending = {
+          draftKey,
+          name: getSourceName(source),
+          pageNumber: 0,
+          pageCount: 0,
+          controller: new AbortController(),
+        };
         pendingAttachment.setState(pending, true);
         try {
           await storeAttachment(pending, source);
@@ -111,7 +153,7 @@ export function createAttachmentService({ database, filePicker, fileSystem, imag
       await deleteOrphanFiles();
     },
     async reconcileState() {
-      await database.delete(attachments).where(eq(attachments.status, 'extracting'));
+      await deleteAbandonedAttachments(database);
       await deleteOrphanFiles();
     },
     async stopWork() {

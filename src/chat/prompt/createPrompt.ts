@@ -31,10 +31,14 @@ export function getPromptBudget(contextLength: number): number {
 }
 
 function formatReferences(references: Reference[]): string {
-  const inSourceOrder = [...references].sort((left, right) => (left.chunk?.id ?? 0) - (right.chunk?.id ?? 0));
+  const inSourceOrder = [...references].sort(
+    (left, right) => (left.chunk?.id ?? 0) - (right.chunk?.id ?? 0)
+  );
   const headings = [...new Set(references.map(reference => reference.heading))];
   const sections = headings.map(heading => {
-    const texts = inSourceOrder.filter(reference => reference.heading === heading).map(reference => reference.text);
+    const texts = inSourceOrder
+      .filter(reference => reference.heading === heading)
+      .map(reference => reference.text);
     return `[${heading}]\n${texts.join('\n')}\n[End]\n\n`;
   });
   return sections.join('');
@@ -44,8 +48,13 @@ function formatReferences(references: Reference[]): string {
  * The engine reuses its KV cache up to the first token that differs from the last prompt. So
  * nothing that changes between turns, `references` above all, comes before the newest message.
  */
-export function createPrompt({ customInstructions, messages }: History, references: Reference[] = []): Prompt {
-  const promptMessages: PromptMessage[] = [{ role: 'system', content: `${SYSTEM_PROMPT}\n\n${customInstructions}`.trim() }];
+export function createPrompt(
+  { customInstructions, messages }: History,
+  references: Reference[] = []
+): Prompt {
+  const promptMessages: PromptMessage[] = [
+    { role: 'system', content: `${SYSTEM_PROMPT}\n\n${customInstructions}`.trim() },
+  ];
   messages.forEach(({ role, content: text, imagePaths = [] }, index) => {
     const content = index === messages.length - 1 ? formatReferences(references) + text : text;
     const previous = promptMessages[promptMessages.length - 1];

@@ -11,11 +11,18 @@ const MAX_SNIPPET_LENGTH = 400;
 const WEB_URL_PATTERN = /^https?:\/\/[^\s/]/i;
 
 interface WebSearchRequest {
- question: Message; reply: Message; signal: AbortSignal; onStart(): void;
+  question: Message;
+  reply: Message;
+  signal: AbortSignal;
+  onStart(): void;
 }
 
 /** Returns null when the search fails or times out. */
-async function searchWeb(webSearch: WebSearch, text: string, signal: AbortSignal): Promise<WebResult[] | null> {
+async function searchWeb(
+  webSearch: WebSearch,
+  text: string,
+  signal: AbortSignal
+): Promise<WebResult[] | null> {
   const controller = new AbortController();
   const unsubscribe = subscribeToAbort(signal, () => controller.abort());
   const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
@@ -35,8 +42,11 @@ async function searchWeb(webSearch: WebSearch, text: string, signal: AbortSignal
 }
 
 /** Searches only when the setting and the conversation's toggle are both on. A failure is noted on `reply`. */
-export async function findWebResults({ database, getSettings, webSearch }: ChatDependencies, { question, reply, signal, onStart }: WebSearchRequest): Promise<WebResult[]> {
-  if (!webSearch || !getSettings().isWebSearchEnabled) return [];
+export async function findWebResults(
+  { database, settings, webSearch }: ChatDependencies,
+  { question, reply, signal, onStart }: WebSearchRequest
+): Promise<WebResult[]> {
+  if (!webSearch || !settings.store.getState().isWebSearchEnabled) return [];
   if (!(await findConversation(database, reply.conversationId))?.webSearch) return [];
   onStart();
   const results = await searchWeb(webSearch, question.text, signal);

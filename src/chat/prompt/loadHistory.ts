@@ -37,19 +37,34 @@ function listInlineDocuments(messageAttachments: Attachment[], budget: number): 
   return totalLength <= budget * INLINE_LENGTH_RATIO ? shortDocuments : [];
 }
 
-function formatContent({ text }: Message, messageAttachments: Attachment[], budget: number): string {
+function formatContent(
+  { text }: Message,
+  messageAttachments: Attachment[],
+  budget: number
+): string {
   const inlineDocuments = listInlineDocuments(messageAttachments, budget);
   const parts = messageAttachments.map(attachment =>
-    inlineDocuments.includes(attachment) ? `[Attached: ${attachment.name}]\n${attachment.extractedText}\n[End]` : `[Attached: ${attachment.name}]`
+    inlineDocuments.includes(attachment)
+      ? `[Attached: ${attachment.name}]\n${attachment.extractedText}\n[End]`
+      : `[Attached: ${attachment.name}]`
   );
   return [...parts, text].join('\n\n');
 }
 
 /** Reads the messages that are in the prompt, drops a block of them if needed, and stores the new start. */
-export async function loadHistory({ database, fileSystem, getSettings }: ChatDependencies, session: LlmSession, { conversationId, model, replySequence }: HistoryRequest): Promise<LoadedHistory> {
+export async function loadHistory(
+  { database, fileSystem, settings }: ChatDependencies,
+  session: LlmSession,
+  { conversationId, model, replySequence }: HistoryRequest
+): Promise<LoadedHistory> {
   const budget = getPromptBudget(session.contextLength);
   const storedStart = (await findConversation(database, conversationId))?.promptStartSequence ?? 0;
-  const stored = await listRecentMessages(database, conversationId, MAX_HISTORY_LENGTH, replySequence);
+  const stored = await listRecentMessages(
+    database,
+    conversationId,
+    MAX_HISTORY_LENGTH,
+    replySequence
+  );
   const attachments = await listConversationAttachments(database, conversationId);
 
   function listAttachments(message: Message): Attachment[] {
@@ -58,25 +73,45 @@ export async function loadHistory({ database, fileSystem, getSettings }: ChatDep
   function convertMessage(message: Message): HistoryMessage[] {
     const { role, sequence, text } = message;
     if (text === '' || (role !== 'user' && role !== 'assistant')) return [];
-    const localPaths = model.kind === 'vision' ? listAttachments(message).flatMap(attachment => attachment.localPath ?? []) : [];
+    const localPaths =
+      model.kind === 'vision'
+        ? listAttachments(message).flatMap(attachment => attachment.localPath ?? [])
+        : [];
     const imagePaths = localPaths.map(path => getAbsolutePath(fileSystem, path));
-    return [{ role, sequence, imagePaths, content: formatContent(message, listAttachments(message), budget) }];
+    return [
+      {
+        role,
+        sequence,
+        imagePaths,
+        content: formatContent(message, listAttachments(message), budget),
+      },
+    ];
   }
 
   const lastSequence = stored.at(-1)?.sequence ?? 0;
   // An edit or a deletion can remove every message from the stored start on.
   const start = storedStart <= lastSequence ? storedStart : 0;
   const messages = stored.filter(message => message.sequence >= start).flatMap(convertMessage);
-  if (replySequence === undefined) messages.push({ role: 'user', content: '.', sequence: lastSequence + 1 });
+  if (replySequence === undefined)
+    messages.push({ role: 'user', content: '.', sequence: lastSequence + 1 });
 
   const allDocuments = attachments.filter(attachment => attachment.kind !== 'image');
-  const reservedRatio = (allDocuments.length > 0 ? DOCUMENT_REFERENCE_RATIO : REFERENCE_RATIO) + (replySequence === undefined ? NEXT_MESSAGE_RATIO : 0);
-  const { customInstructions } = getSettings();
-  const history = await trimHistory(session, { customInstructions, messages }, budget * (1 - reservedRatio));
+  const reservedRatio =
+    (allDocuments.length > 0 ? DOCUMENT_REFERENCE_RATIO : REFERENCE_RATIO) +
+    (replySequence === undefined ? NEXT_MESSAGE_RATIO : 0);
+  const { customInstructions } = settings.store.getState();
+  const history = await trimHistory(
+    session,
+    { customInstructions, messages },
+    budget * (1 - reservedRatio)
+  );
 
   const promptStartSequence = history.messages[0].sequence;
-  if (promptStartSequence !== storedStart && promptStartSequence <= lastSequence) await updateConversation(database, conversationId, { promptStartSequence });
-  const inlineDocuments = stored.filter(message => message.sequence >= promptStartSequence).flatMap(message => listInlineDocuments(listAttachments(message), budget));
+  if (promptStartSequence !== storedStart && promptStartSequence <= lastSequence)
+    await updateConversation(database, conversationId, { promptStartSequence });
+  const inlineDocuments = stored
+    .filter(message => message.sequence >= promptStartSequence)
+    .flatMap(message => listInlineDocuments(listAttachments(message), budget));
   return {
     ...history,
     documents: allDocuments.filter(attachment => !inlineDocuments.includes(attachment)),

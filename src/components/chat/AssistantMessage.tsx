@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../chat';
-import { IconButton, spacing, Spinner, Text } from '../../design';
+import { IconButton, spacing, Text } from '../../design';
 import { Markdown } from '../markdown/Markdown';
 import { Reasoning } from './Reasoning';
 import { ReplyNotice } from './ReplyNotice';
+import { ReplySources } from './ReplySources';
+import { ReplyWaiting } from './ReplyWaiting';
 import { useLiveReply } from './useLiveReply';
 import type { MessageCommands } from './useMessageCommands';
 
@@ -24,7 +26,6 @@ export function AssistantMessage({
   const liveReply = useLiveReply(message);
   const { text, reasoning, reasoningMs } = liveReply ?? message;
   const isStreaming = message.status === 'streaming';
-  const waitingText = liveReply?.phase === 'generating' ? 'Reading…' : 'Loading the model…';
 
   return (
     <View style={styles.message}>
@@ -35,15 +36,9 @@ export function AssistantMessage({
           isActive={isStreaming && text === ''}
         />
       )}
-      {isStreaming && text === '' && reasoning === '' && (
-        <View style={styles.waiting}>
-          <Spinner color="textMuted" label={waitingText} />
-          <Text variant="small" color="textMuted">
-            {waitingText}
-          </Text>
-        </View>
-      )}
+      {isStreaming && text === '' && reasoning === '' && <ReplyWaiting liveReply={liveReply} />}
       {text !== '' && <Markdown text={text} isStreaming={isStreaming} />}
+      {!isStreaming && text !== '' && <ReplySources reply={message} />}
       <ReplyNotice message={message} commands={commands} />
       {!isStreaming && text !== '' && (
         <View style={styles.toolbar}>
@@ -87,7 +82,6 @@ function describeOutcome({ status, tokensPerSecond }: Message): string {
 
 const styles = StyleSheet.create({
   message: { gap: spacing.sm, paddingTop: spacing.xs },
-  waiting: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,15 +14,22 @@ import {
 } from '../../design';
 import type { Model } from '../../models';
 import { ModelPickerSheet } from '../models/ModelPickerSheet';
+import { MemoryIndicator } from './MemoryIndicator';
 import { useConversationActions } from './useConversationActions';
 
 interface ChatHeaderProps {
   conversation: Conversation | null;
   model: Model | null;
+  lastReplyId: string | undefined;
   onSelectModel(modelId: string): void;
 }
 
-export function ChatHeader({ conversation, model, onSelectModel }: ChatHeaderProps): ReactElement {
+export function ChatHeader({
+  conversation,
+  model,
+  lastReplyId,
+  onSelectModel,
+}: ChatHeaderProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const title = conversation?.title ?? 'New chat';
   const titleButton = model && (
@@ -49,6 +56,7 @@ export function ChatHeader({ conversation, model, onSelectModel }: ChatHeaderPro
   return (
     <>
       <StackHeader title={titleButton ?? title}>
+        {lastReplyId && <MemoryIndicator replyId={lastReplyId} />}
         {conversation && <ConversationMenuButton conversation={conversation} />}
       </StackHeader>
       {isPickerOpen && (

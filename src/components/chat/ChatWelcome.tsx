@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Attachment } from '../../chat';
 import {
   ListGroup,
   ListRow,
@@ -11,7 +12,14 @@ import {
   type Tone,
 } from '../../design';
 
-const EXAMPLES: { title: string; text: string; icon: IconName; tone: Tone }[] = [
+interface Example {
+  title: string;
+  text: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const EXAMPLES: Example[] = [
   {
     title: 'Plan',
     text: 'Plan three easy dinners for this week',
@@ -32,11 +40,40 @@ const EXAMPLES: { title: string; text: string; icon: IconName; tone: Tone }[] = 
   },
 ];
 
-export function ChatWelcome({
-  onSelectExample,
-}: {
+const DOCUMENT_EXAMPLES: Example[] = [
+  { title: 'Summarize', text: 'Summarize this document', icon: 'text-short', tone: 'success' },
+  {
+    title: 'Find',
+    text: 'Which dates and amounts does it mention?',
+    icon: 'text-search',
+    tone: 'warning',
+  },
+];
+
+const PHOTO_EXAMPLES: Example[] = [
+  {
+    title: 'Describe',
+    text: 'What is in this photo?',
+    icon: 'image-search-outline',
+    tone: 'success',
+  },
+  { title: 'Read', text: 'Read the text in this photo', icon: 'text-recognition', tone: 'warning' },
+];
+
+const EXAMPLES_BY_KIND = { image: PHOTO_EXAMPLES, pdf: DOCUMENT_EXAMPLES, text: DOCUMENT_EXAMPLES };
+
+interface ChatWelcomeProps {
+  attachmentKind: Attachment['kind'] | undefined;
+  usesWebSearch: boolean;
   onSelectExample(text: string): void;
-}): ReactElement {
+}
+
+export function ChatWelcome({
+  attachmentKind,
+  usesWebSearch,
+  onSelectExample,
+}: ChatWelcomeProps): ReactElement {
+  const examples = attachmentKind ? EXAMPLES_BY_KIND[attachmentKind] : EXAMPLES;
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
@@ -45,11 +82,13 @@ export function ChatWelcome({
           What’s on your mind?
         </Text>
         <Text variant="small" color="textMuted" align="center">
-          Nothing you write here leaves this phone.
+          {usesWebSearch
+            ? 'With Search on, your message goes to the search service.'
+            : 'Nothing you write here leaves this phone.'}
         </Text>
       </View>
       <ListGroup>
-        {EXAMPLES.map(({ text, ...example }) => (
+        {examples.map(({ text, ...example }) => (
           <ListRow
             key={text}
             {...example}

@@ -1,64 +1,88 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { CHAT_ERROR_TEXTS, type Message } from '../../chat';
 import { getErrorCode, getErrorText } from '../../common';
 import { createThemedStyles, IconButton, Notice, PlainInput, radius, spacing } from '../../design';
-import { useDraft, useRuntime } from '../../state';
+import type { Model } from '../../models';
+import { useRuntime } from '../../state';
+import { AttachButton } from './attachments/AttachButton';
+import { AttachmentProgress, DraftAttachments } from './attachments/DraftAttachments';
+import type { DraftAttachmentState } from './attachments/useDraftAttachments';
+import { VisionModelNotice } from './attachments/VisionModelNotice';
+import { useComposerText } from './useComposerText';
 
 /** A double tap and Stop are not failures to the user. */
 const SILENT_ERROR_CODES = ['reply_in_progress', 'aborted'];
+// What is sent when the user attaches something and writes nothing.
+const PHOTO_QUESTION = 'What is in this photo?';
+const DOCUMENT_QUESTION = 'Summarize this.';
 
 interface ComposerProps {
   conversationId: string;
   draftKey: string;
+  draft: DraftAttachmentState;
+  model: Model;
   editedMessage: Message | null;
+  /** Controls beside the Attach button. */
+  children?: ReactNode;
   onEndEditing(): void;
+  onSelectModel(modelId: string): void;
   onSend(text: string, replacedMessage?: Message): Promise<void>;
 }
 
 export function Composer({
   conversationId,
   draftKey,
+  draft,
+  model,
   editedMessage,
+  children,
   onEndEditing,
+  onSelectModel,
   onSend,
 }: ComposerProps): ReactElement {
   const styles = useStyles();
   const { chat } = useRuntime();
   const inputRef = useRef<TextInput>(null);
   const isReplying = useStore(chat.activeReplies, replies => replies[conversationId] !== undefined);
-  const [draftText, setDraftText] = useDraft(draftKey);
-  const [editedText, setEditedText] = useState('');
-  const [errorText, setErrorText] = useState<string | null>(null);
-  const text = editedMessage ? editedText : draftText;
+  const [text, setText] = useComposerText(draftKey, editedMessage);
+  const [sendErrorText, setSendErrorText] = useState<string | null>(null);
+  const errorText = sendErrorText ?? draft.errorText;
+  const attachments = editedMessage ? [] : draft.attachments;
+  const hasPhoto = attachments.some(attachment => attachment.kind === 'image');
+  const needsVisionModel = hasPhoto && model.kind !== 'vision';
+  const canSend =
+    (text.trim() !== '' || attachments.length > 0) && !draft.isReading && !needsVisionModel;
 
   useEffect(() => {
-    if (!editedMessage) return;
-    setEditedText(editedMessage.text);
-    inputRef.current?.focus();
+    if (editedMessage) inputRef.current?.focus();
   }, [editedMessage]);
 
   function changeText(newText: string): void {
-    setErrorText(null);
-    if (editedMessage) setEditedText(newText);
-    else setDraftText(newText);
+    setSendErrorText(null);
+    draft.clearError();
+    setText(newText);
   }
 
   async function sendText(): Promise<void> {
     try {
-      await onSend(text, editedMessage ?? undefined);
+      await onSend(
+        text.trim() || (hasPhoto ? PHOTO_QUESTION : DOCUMENT_QUESTION),
+        editedMessage ?? undefined
+      );
       changeText('');
       onEndEditing();
     } catch (error) {
       if (!SILENT_ERROR_CODES.includes(getErrorCode(error)))
-        setErrorText(getErrorText(error, CHAT_ERROR_TEXTS));
+        setSendErrorText(getErrorText(error, CHAT_ERROR_TEXTS));
     }
   }
 
   return (
     <>
       {errorText && <Notice text={errorText} />}
+      {needsVisionModel && <VisionModelNotice onSelectModel={onSelectModel} />}
       {editedMessage && (
         <Notice
           tone="accent"
@@ -68,16 +92,24 @@ export function Composer({
         />
       )}
       <View style={styles.composer}>
+        <DraftAttachments attachments={attachments} />
+        {draft.isReading && <AttachmentProgress />}
         <PlainInput
           ref={inputRef}
           multiline
           label="Message"
-          placeholder="Message"
+          placeholder={attachments.length > 0 ? 'Ask about this' : 'Message'}
           value={text}
           onChangeText={changeText}
+          onFocus={() => chat.prepareConversation(conversationId, model)}
           style={styles.input}
         />
         <View style={styles.controls}>
+          <AttachButton
+            disabled={draft.isReading || editedMessage !== null}
+            onAttach={draft.addAttachment}
+          />
+          <View style={styles.options}>{children}</View>
           {isReplying ? (
             <IconButton
               icon="stop"
@@ -90,7 +122,7 @@ export function Composer({
               icon="arrow-up"
               variant="primary"
               label="Send"
-              disabled={text.trim() === ''}
+              disabled={!canSend}
               onPress={sendText}
             />
           )}
@@ -118,9 +150,11 @@ const useStyles = createThemedStyles(colors =>
     },
     controls: {
       flexDirection: 'row',
-      justifyContent: 'flex-end',
+      alignItems: 'center',
+      gap: spacing.sm,
       padding: spacing.sm,
       paddingTop: 0,
     },
+    options: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   })
 );

@@ -5,25 +5,38 @@ import {
   NEW_CHAT_DRAFT_KEY,
   updateConversation,
   type Message,
+  type SharedContent,
 } from '../../chat';
 import { conversations, messages as messagesTable } from '../../database/schema/chat';
 import { LoadingState, Screen, ScrollContent } from '../../design';
 import { useActionRunner, useLiveQuery, useRuntime, useTaskModel } from '../../state';
 import { ModelRequiredCard } from '../models/ModelRequiredCard';
+import { useDraftAttachments } from './attachments/useDraftAttachments';
 import { ChatHeader } from './ChatHeader';
 import { ChatWelcome } from './ChatWelcome';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { ModelMissingNotice } from './ModelMissingNotice';
 import { useMessageCommands } from './useMessageCommands';
+import { WebSearchChip } from './WebSearchChip';
 
 const PAGE_SIZE = 40;
 
-export function ConversationView({ conversationId }: { conversationId: string }): ReactElement {
+interface ConversationViewProps {
+  conversationId: string;
+  /** Is attached to the next message. */
+  sharedContent?: SharedContent;
+}
+
+export function ConversationView({
+  conversationId,
+  sharedContent,
+}: ConversationViewProps): ReactElement {
   const { database } = useRuntime();
   const runAction = useActionRunner();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [pickedModelId, setPickedModelId] = useState<string | null>(null);
+  const [pickedWebSearch, setPickedWebSearch] = useState<boolean | null>(null);
   const [editedMessage, setEditedMessage] = useState<Message | null>(null);
 
   const { data: conversation } = useLiveQuery(
@@ -37,7 +50,19 @@ export function ConversationView({ conversationId }: { conversationId: string })
     () => listRecentMessages(database, conversationId, limit)
   );
   const model = useTaskModel('chat', pickedModelId ?? conversation?.modelId ?? null);
-  const commands = useMessageCommands(conversationId, model?.id ?? null, setEditedMessage);
+  // Shared content gets a draft of its own, so that it does not join an unsent new chat.
+  const draftKey = conversation === null && !sharedContent ? NEW_CHAT_DRAFT_KEY : conversationId;
+  const draft = useDraftAttachments(draftKey, sharedContent);
+  const usesWebSearch = pickedWebSearch ?? conversation?.webSearch ?? false;
+  const commands = useMessageCommands(
+    { conversationId, draftKey, modelId: model?.id ?? null, usesWebSearch },
+    setEditedMessage
+  );
+
+  function toggleWebSearch(webSearch: boolean): void {
+    setPickedWebSearch(webSearch);
+    runAction(() => updateConversation(database, conversationId, { webSearch }));
+  }
 
   function selectModel(modelId: string): void {
     setPickedModelId(modelId);
@@ -53,19 +78,36 @@ export function ConversationView({ conversationId }: { conversationId: string })
   }
 
   const isEmpty = messages.length === 0;
-  const composer = (
+  const lastReply = messages.findLast(message => message.role === 'assistant');
+  const composer = model && (
     <Composer
       conversationId={conversationId}
-      draftKey={conversation ? conversationId : NEW_CHAT_DRAFT_KEY}
+      draftKey={draftKey}
+      draft={draft}
+      model={model}
+      onSelectModel={selectModel}
       editedMessage={editedMessage}
       onEndEditing={() => setEditedMessage(null)}
       onSend={commands.sendText}
-    />
+    >
+      <WebSearchChip
+        isOn={usesWebSearch}
+        hasFailed={lastReply?.hasWebSearchFailed ?? false}
+        onChange={toggleWebSearch}
+      />
+    </Composer>
   );
   return (
     <Screen
-      header={<ChatHeader conversation={conversation} model={model} onSelectModel={selectModel} />}
-      footer={model ? composer : !isEmpty && <ModelMissingNotice />}
+      header={
+        <ChatHeader
+          conversation={conversation}
+          model={model}
+          lastReplyId={lastReply?.id}
+          onSelectModel={selectModel}
+        />
+      }
+      footer={composer ?? (!isEmpty && <ModelMissingNotice />)}
     >
       {!isEmpty && (
         <MessageList
@@ -74,7 +116,13 @@ export function ConversationView({ conversationId }: { conversationId: string })
           onLoadEarlier={() => messages.length === limit && setLimit(limit + PAGE_SIZE)}
         />
       )}
-      {isEmpty && model && <ChatWelcome onSelectExample={commands.sendExample} />}
+      {isEmpty && model && !draft.isReading && (
+        <ChatWelcome
+          attachmentKind={draft.attachments.at(-1)?.kind}
+          usesWebSearch={usesWebSearch}
+          onSelectExample={commands.sendExample}
+        />
+      )}
       {isEmpty && !model && (
         <ScrollContent>
           <ModelRequiredCard task="chat" title="Chat needs a model" />

@@ -12,6 +12,7 @@ import {
 } from '../../design';
 import { useServices } from '../../state';
 import { AssistantMessage } from './AssistantMessage';
+import { SentAttachments } from './attachments/SentAttachments';
 import type { MessageCommands } from './useMessageCommands';
 
 interface MessageItemProps {
@@ -58,6 +59,7 @@ export const MessageItem = memo(function MessageItemView({
   if (message.role === 'user') {
     return (
       <View style={styles.item}>
+        <SentAttachments messageId={message.id} />
         <Pressable
           {...getAccessibilityActionProps(actions)}
           onLongPress={openMenu}

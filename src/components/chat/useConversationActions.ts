@@ -1,12 +1,14 @@
-import { updateConversation, type Conversation } from '../../chat';
+import { formatConversation, updateConversation, type Conversation } from '../../chat';
 import { useDialogs, type MenuAction } from '../../design';
+import { createFileName } from '../../native';
 import { useActionRunner, useRuntime } from '../../state';
 
 export function useConversationActions(
-  { id, title }: Conversation,
+  conversation: Conversation,
   onDeleted?: () => void
 ): MenuAction[] {
-  const { chat, database } = useRuntime();
+  const { id, title } = conversation;
+  const { chat, database, services } = useRuntime();
   const { confirmAction, promptForText } = useDialogs();
   const runAction = useActionRunner();
 
@@ -17,6 +19,11 @@ export function useConversationActions(
       initialText: title,
     });
     if (newTitle) await updateConversation(database, id, { title: newTitle });
+  }
+
+  async function exportConversation(): Promise<void> {
+    const markdown = await formatConversation(database, conversation);
+    await services.sharing.shareTextFile(markdown, createFileName(title, 'md'));
   }
 
   async function deleteConversation(): Promise<void> {
@@ -33,6 +40,7 @@ export function useConversationActions(
 
   return [
     { label: 'Rename', icon: 'pencil-outline', onPress: () => runAction(renameConversation) },
+    { label: 'Export', icon: 'export-variant', onPress: () => runAction(exportConversation) },
     {
       label: 'Delete',
       icon: 'trash-can-outline',

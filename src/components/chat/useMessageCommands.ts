@@ -1,5 +1,10 @@
 import { useMemo } from 'react';
-import { CHAT_ERROR_TEXTS, deleteMessage, listRecentMessages, type Message } from '../../chat';
+import {
+  CHAT_ERROR_TEXTS,
+  listRecentMessages,
+  type Message,
+  type OutgoingMessage,
+} from '../../chat';
 import { useDialogs } from '../../design';
 import { clearCrashMarker } from '../../models';
 import { useActionRunner, useCopyText, useRuntime } from '../../state';
@@ -18,8 +23,12 @@ export interface MessageCommands {
 
 /** The result keeps its identity, so that it does not re-render the messages that receive it. */
 export function useMessageCommands(
-  conversationId: string,
-  modelId: string | null,
+  {
+    conversationId,
+    draftKey,
+    modelId,
+    usesWebSearch,
+  }: Omit<OutgoingMessage, 'text' | 'replacedMessage'>,
   editMessage: (message: Message) => void
 ): MessageCommands {
   const { chat, database } = useRuntime();
@@ -29,7 +38,14 @@ export function useMessageCommands(
 
   return useMemo(() => {
     async function sendText(text: string, replacedMessage?: Message): Promise<void> {
-      const turn = await chat.sendMessage({ conversationId, text, modelId, replacedMessage });
+      const turn = await chat.sendMessage({
+        conversationId,
+        draftKey,
+        text,
+        modelId,
+        usesWebSearch,
+        replacedMessage,
+      });
       runAction(() => turn.finished);
     }
 
@@ -53,7 +69,7 @@ export function useMessageCommands(
         confirmLabel: 'Delete message',
         isDestructive: true,
       });
-      if (isConfirmed) await deleteMessage(database, message.id);
+      if (isConfirmed) await chat.deleteMessage(message);
     }
 
     return {
@@ -69,5 +85,16 @@ export function useMessageCommands(
           await regenerateReply(reply);
         }),
     };
-  }, [chat, database, conversationId, modelId, editMessage, confirmAction, copyText, runAction]);
+  }, [
+    chat,
+    database,
+    conversationId,
+    draftKey,
+    modelId,
+    usesWebSearch,
+    editMessage,
+    confirmAction,
+    copyText,
+    runAction,
+  ]);
 }

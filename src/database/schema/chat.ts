@@ -13,8 +13,8 @@ export const conversations = sqliteTable(
       .default('chat'),
     modelId: text().references(() => models.id, { onDelete: 'set null' }),
     webSearch: integer({ mode: 'boolean' }).notNull().default(false),
-/** Messages before this sequence have left the prompt. */
-promptStartSequence: integer().notNull().default(0),
+    /** Messages before this sequence have left the prompt. */
+    promptStartSequence: integer().notNull().default(0),
     createdAt: createTimestampColumn(),
     updatedAt: createTimestampColumn(),
   },
@@ -43,9 +43,9 @@ export const messages = sqliteTable(
     toolCallId: text(),
     tokens: integer().notNull().default(0),
     tokensPerSecond: real(),
-/** The results that were in the prompt of this reply. */
-webResults: text({ mode: 'json' }).$type<WebResult[]>(),
-hasWebSearchFailed: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The results that were in the prompt of this reply. */
+    webResults: text({ mode: 'json' }).$type<WebResult[]>(),
+    hasWebSearchFailed: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: createTimestampColumn(),
   },
   table => [
@@ -61,27 +61,33 @@ export const drafts = sqliteTable('drafts', {
 });
 
 /** An attachment belongs to the draft with `draftKey` until it is sent, and then to `messageId`. */
-export const attachments = sqliteTable('attachments', {
-  id: createIdColumn(),
-  messageId: text().references(() => messages.id, { onDelete: 'cascade' }),
-  draftKey: text(),
-  kind: text({ enum: ['image', 'pdf', 'text'] }).notNull(),
-  name: text().notNull(),
-  status: text({ enum: ['extracting', 'ready'] }).notNull(),
-  /** Set for an image. A document is kept as its chunks. */
-  localPath: text(),
-  pageCount: integer().notNull().default(0),
-  emptyPageCount: integer().notNull().default(0),
-  /** The whole text of a short document. */
-  extractedText: text(),
-  /** Notes on the whole of a long document, kept from the first request for a summary. */
-  summaryNotes: text(),
-  createdAt: createTimestampColumn(),
-}, table => [index('attachments_by_message').on(table.messageId)]);
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    id: createIdColumn(),
+    messageId: text().references(() => messages.id, { onDelete: 'cascade' }),
+    draftKey: text(),
+    kind: text({ enum: ['image', 'pdf', 'text'] }).notNull(),
+    name: text().notNull(),
+    status: text({ enum: ['extracting', 'ready'] }).notNull(),
+    /** Set for an image. A document is kept as its chunks. */
+    localPath: text(),
+    pageCount: integer().notNull().default(0),
+    emptyPageCount: integer().notNull().default(0),
+    /** The whole text of a short document. */
+    extractedText: text(),
+    /** Notes on the whole of a long document, kept from the first request for a summary. */
+    summaryNotes: text(),
+    createdAt: createTimestampColumn(),
+  },
+  table => [index('attachments_by_message').on(table.messageId)]
+);
 
 /** A conversation whose KV cache is in a file. */
 export const kvStates = sqliteTable('kv_states', {
-  conversationId: text().primaryKey().references(() => conversations.id, { onDelete: 'cascade' }),
+  conversationId: text()
+    .primaryKey()
+    .references(() => conversations.id, { onDelete: 'cascade' }),
   /** Identifies the model and the context length that the file is valid for. */
   modelKey: text().notNull(),
   sizeBytes: integer().notNull(),

@@ -3,7 +3,9 @@ import { attachments, messages } from './chat';
 import { createBytesColumn, createTimestampColumn } from './columns';
 
 /** A passage of a message or of a document. Triggers mirror it into the FTS5 table `memory_search`. */
-export const memoryChunks = sqliteTable('memory_chunks', {
+export const memoryChunks = sqliteTable(
+  'memory_chunks',
+  {
     id: integer().primaryKey({ autoIncrement: true }),
     sourceMessageId: text().references(() => messages.id, { onDelete: 'cascade' }),
     attachmentId: text().references(() => attachments.id, { onDelete: 'cascade' }),
@@ -26,9 +28,18 @@ export const memoryChunks = sqliteTable('memory_chunks', {
 );
 
 /** The chunks that were in the prompt of a reply. */
-export const replyChunks = sqliteTable('reply_chunks', {
-    replyId: text().notNull().references(() => messages.id, { onDelete: 'cascade' }),
-    chunkId: integer().notNull().references(() => memoryChunks.id, { onDelete: 'cascade' }),
+export const replyChunks = sqliteTable(
+  'reply_chunks',
+  {
+    replyId: text()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    chunkId: integer()
+      .notNull()
+      .references(() => memoryChunks.id, { onDelete: 'cascade' }),
   },
-  table => [primaryKey({ columns: [table.replyId, table.chunkId] }), index('reply_chunks_by_chunk').on(table.chunkId)]
+  table => [
+    primaryKey({ columns: [table.replyId, table.chunkId] }),
+    index('reply_chunks_by_chunk').on(table.chunkId),
+  ]
 );

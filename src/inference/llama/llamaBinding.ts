@@ -12,7 +12,8 @@ export interface LlamaContextParameters {
   use_mlock: boolean;
 }
 
-export type LlamaMessagePart = { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
+export type LlamaMessagePart =
+  { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
 
 export interface LlamaMessage {
   role: string;

@@ -6,7 +6,11 @@ import { openLlamaContext } from './openLlamaContext';
 const RESERVED_TOKEN_COUNT = 8;
 const TRUNCATION_RATIO = 0.8;
 
-async function truncateText(context: LlamaContext, text: string, maxTokenCount: number): Promise<string> {
+async function truncateText(
+  context: LlamaContext,
+  text: string,
+  maxTokenCount: number
+): Promise<string> {
   let characters = Array.from(text);
   while ((await context.tokenize(characters.join(''))).tokens.length > maxTokenCount) {
     characters = characters.slice(0, Math.floor(characters.length * TRUNCATION_RATIO));
@@ -19,14 +23,24 @@ export function createLlamaEmbedder(binding: LlamaBinding): Embedder {
     async loadModel({ absolutePath, contextLength }) {
       // A model without causal attention must evaluate the whole text in one batch.
       const context = await openLlamaContext(binding, {
-        model: absolutePath, n_ctx: contextLength, n_batch: contextLength, n_ubatch: contextLength,
-        n_parallel: 1, embedding: true, ctx_shift: false, use_mlock: false,
+        model: absolutePath,
+        n_ctx: contextLength,
+        n_batch: contextLength,
+        n_ubatch: contextLength,
+        n_parallel: 1,
+        embedding: true,
+        ctx_shift: false,
+        use_mlock: false,
       });
       // `context.embedding()` returns wrong vectors after its first call. The parallel API does not.
       await context.parallel.enable({ n_parallel: 1, n_batch: contextLength });
       return {
         async embedText(text) {
-          const truncatedText = await truncateText(context, text, contextLength - RESERVED_TOKEN_COUNT);
+          const truncatedText = await truncateText(
+            context,
+            text,
+            contextLength - RESERVED_TOKEN_COUNT
+          );
           const { promise } = await context.parallel.embedding(truncatedText);
           return Float32Array.from((await promise).embedding);
         },

@@ -53,8 +53,8 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
       getFormatParameters(prompt)
     );
     const { tokens } = await context.tokenize(formatted.prompt);
- const imageCount = prompt.messages.flatMap(message => message.imagePaths ?? []).length;
- return tokens.length + BOS_TOKEN_COUNT + imageCount * IMAGE_TOKEN_COUNT;
+    const imageCount = prompt.messages.flatMap(message => message.imagePaths ?? []).length;
+    return tokens.length + BOS_TOKEN_COUNT + imageCount * IMAGE_TOKEN_COUNT;
   }
 
   async function generateCompletion(request: CompletionRequest): Promise<Completion> {
@@ -90,7 +90,7 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
       });
     } finally {
       unsubscribe();
- clearInterval(stopTimer);
+      clearInterval(stopTimer);
     }
   }
 
