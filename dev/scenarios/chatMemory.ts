@@ -74,7 +74,10 @@ export const allModels: Scenario = {
   async seedData(runtime) {
     await seedLongChat(runtime);
     await importModelBytes(runtime, { 'memory.gguf': buildSampleEmbeddingModel('Sample memory') });
-    const { id } = await importSizedModel(runtime, 'Sample Vision', 1.2e9);
-    await runtime.database.update(models).set({ kind: 'vision' }).where(eq(models.id, id));
+    await importSizedModel(runtime, 'Sample Vision', 1.2e9);
+    await runtime.database
+      .update(models)
+      .set({ kind: 'vision' })
+      .where(eq(models.name, 'Sample Vision'));
   },
 };

@@ -9,6 +9,14 @@ function readFixture(fileName) {
   return readFileSync(join(__dirname, '../../test/documents', fileName));
 }
 
+/** Leaves out Arabic vowel marks, because a PDF has no Unicode value for a stacked pair of them. */
+function splitWords(text) {
+  return text
+    .replace(/[\u064B-\u0652]/g, '')
+    .trim()
+    .split(/\s+/);
+}
+
 async function extractTexts(fileName, content, sizeBytes?) {
   const directory = createTemporaryDirectory();
   writeFileSync(join(directory, fileName), content);
@@ -38,11 +46,7 @@ describe('a PDF', () => {
   it.each(['arabic', 'hebrew'])('in %s has its words in reading order', async name => {
     const [text] = await extractTexts('a.pdf', readFixture(`${name}.pdf`));
 
-    expect(text.split(/\s+/)).toEqual(
-      String(readFixture(`${name}.txt`))
-        .trim()
-        .split(/\s+/)
-    );
+    expect(splitWords(text)).toEqual(splitWords(String(readFixture(`${name}.txt`))));
   });
 
   it('in CJK has its characters in reading order', async () => {
@@ -74,6 +78,12 @@ it.each([
   ['document_unsupported', 'a.docx', 'PK\x03\x04\0\0'],
 ])('refuses with %s for %s', async (code, fileName, content) => {
   await expect(extractTexts(fileName, content)).rejects.toMatchObject({ code });
+});
+
+it('reads a long text file without loss', async () => {
+  const text = '犬と猫。'.repeat(30_000);
+
+  expect((await extractTexts('a.txt', text)).join('')).toBe(text);
 });
 
 it('refuses a file over the size limit', async () => {

@@ -3,6 +3,7 @@ import { assertNotAborted } from '../common';
 import type { FileSystem } from '../native';
 import { DocumentError, MAX_DOCUMENT_MEBIBYTES } from './documentErrors';
 import type { PageSource } from './pageSource';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const MEBIBYTE = 1024 * 1024;
 /** Small enough that decoding one block from the native side does not hold up the UI. */
@@ -48,18 +49,16 @@ async function readFileBytes(
   return bytes;
 }
 
-async function openDocument(bytes: Uint8Array, fileName: string): Promise<PageSource> {
+async function openDocument(
+  bytes: Uint8Array,
+  { fileName, signal }: ExtractionRequest
+): Promise<PageSource> {
   const isPdf =
     /\.pdf$/i.test(fileName) ||
     latin1toString(bytes.subarray(0, PDF_SIGNATURE.length)) === PDF_SIGNATURE;
   return isPdf
     ? (await import('./openPdf')).openPdf(bytes)
-    : (await import('./openTextFile')).openTextFile(bytes);
-}
-
-/** A timer, unlike a promise, lets touches and rendering run. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
+    : (await import('./openTextFile')).openTextFile(bytes, signal);
 }
 
 /** Passes each page of a PDF or text file to `onPage`. Throws a DocumentError when none has text. */
@@ -67,7 +66,7 @@ export async function extractPages(
   fileSystem: FileSystem,
   request: ExtractionRequest
 ): Promise<ExtractionSummary> {
-  const source = await openDocument(await readFileBytes(fileSystem, request), request.fileName);
+  const source = await openDocument(await readFileBytes(fileSystem, request), request);
   const { kind, pageCount } = source;
   let emptyPageCount = 0;
   try {

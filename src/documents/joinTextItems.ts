@@ -2,7 +2,10 @@ import { convertToReadingOrder, countRtlLetters, reverseRtlText } from './reorde
 
 /** The narrowest gap between words, as a share of the font size. */
 const WORD_GAP_RATIO = 0.15;
-const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\n]/gu;
+/** Further back than an accent is drawn, as a share of the font size. */
+const BACKWARD_JUMP_RATIO = 1.5;
+/** PDF.js reports these for glyphs that have no Unicode value. */
+const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/gu;
 /** Kangxi radicals, ligatures and Arabic letter forms, which fonts report for ordinary letters. */
 const PRESENTATION_FORM_PATTERN = /[\u2F00-\u2FDF\uF900-\uFDFF\uFE70-\uFEFC]+/g;
 /** These radicals share a glyph with a character too, but Unicode does not normalize them. */
@@ -62,9 +65,22 @@ function joinRtlLine(items: TextItem[]): string {
   return convertToReadingOrder(visualLine);
 }
 
+/** PDF.js adds a space for a gap, but not where the text jumps back, as between the labels of a chart. */
+function joinLtrLine(items: TextItem[]): string {
+  const runs = items.map(createGlyphRun);
+  const texts = runs.map(({ visualText, start, fontSize }, index) => {
+    const previous = runs[index - 1];
+    const hasJumpedBack =
+      previous && previous.start + previous.width - start > fontSize * BACKWARD_JUMP_RATIO;
+    return hasJumpedBack ? ` ${visualText}` : visualText;
+  });
+  return texts.join('');
+}
+
 function joinLine(items: TextItem[]): string {
-  const text = items.map(item => item.str).join('');
-  return countRtlLetters(text) > 0 ? joinRtlLine(items) : text;
+  return items.some(item => countRtlLetters(item.str) > 0)
+    ? joinRtlLine(items)
+    : joinLtrLine(items);
 }
 
 /** Joins the items of one page into text in reading order. */
@@ -72,7 +88,8 @@ export function joinTextItems(items: TextItem[]): string {
   return splitLines(items)
     .map(joinLine)
     .join('\n')
-    .replace(CONTROL_CHARACTER_PATTERN, ' ')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .replace(/ {2,}/g, ' ')
     .replace(PRESENTATION_FORM_PATTERN, forms => forms.normalize('NFKC'))
     .replace(RADICAL_PATTERN, radical => RADICAL_CHARACTERS[RADICALS.indexOf(radical)]);
 }

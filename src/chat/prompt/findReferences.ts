@@ -7,7 +7,7 @@ import { createPrompt, getPromptBudget, type Reference } from './createPrompt';
 import type { LoadedHistory } from './loadHistory';
 import { isSummaryRequest, summarizeDocument } from './summarizeDocument';
 
-export const RECALL_HEADING = 'Earlier in this chat';
+const RECALL_HEADING = 'Earlier in this chat';
 /** Leaves room for the headings of the notes. */
 const SUMMARY_ROOM_RATIO = 0.8;
 

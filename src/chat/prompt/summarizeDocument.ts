@@ -7,10 +7,10 @@ import { ChatError } from '../chatErrors';
 import { getPromptBudget } from './createPrompt';
 import { findLargestFit } from './findLargestFit';
 
-export const NOTES_INSTRUCTION =
+const NOTES_INSTRUCTION =
   'Summarize this part of a document in a few sentences, in its own language.';
 const SUMMARY_REQUEST_PATTERN =
-  /summar|sum (it|this|that) up|overview|\bgist\b|tl;?dr|(key|main) (points|ideas|takeaways)|what('|’| i)s (this|it|the)( \w+)? about|resumen|res[uú]m[aei](r|lo|me)\b|resum[oa]\b|résum|zusammenfass|fasse? .*zusammen|riass|samenvat|кратк|перескаж|要約|まとめ|总结|總結|摘要|概括|요약|لخ[ّ]?ص|تلخيص|סכם|סיכום|सारांश/i;
+  /summar|sum (it|this|that) up|overview|\bgist\b|tl;?dr|(key|main) (points|ideas|takeaways)|what('|’| i)s (this|it|the)( \w+)? about|resumen|res[uú]m[aei](r|lo|me)\b|resum[oa]\b|résum(e|é d)|zusammenfass|fasse? .*zusammen|riass|samenvat|кратк|перескаж|要約|まとめ|总结|總結|摘要|概括|요약|لخ[ّ]?ص|تلخيص|סכם|סיכום|सारांश/i;
 /** The share of the prompt budget that the notes on one part may take. */
 const NOTE_RATIO = 0.08;
 /** More chunks than one prompt holds. */

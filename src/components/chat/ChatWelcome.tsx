@@ -64,12 +64,15 @@ const EXAMPLES_BY_KIND = { image: PHOTO_EXAMPLES, pdf: DOCUMENT_EXAMPLES, text: 
 
 interface ChatWelcomeProps {
   attachmentKind: Attachment['kind'] | undefined;
+  /** Hides the examples while an attachment is being read. */
+  isBusy: boolean;
   usesWebSearch: boolean;
   onSelectExample(text: string): void;
 }
 
 export function ChatWelcome({
   attachmentKind,
+  isBusy,
   usesWebSearch,
   onSelectExample,
 }: ChatWelcomeProps): ReactElement {
@@ -87,17 +90,19 @@ export function ChatWelcome({
             : 'Nothing you write here leaves this phone.'}
         </Text>
       </View>
-      <ListGroup>
-        {examples.map(({ text, ...example }) => (
-          <ListRow
-            key={text}
-            {...example}
-            subtitle={text}
-            accessory={null}
-            onPress={() => onSelectExample(text)}
-          />
-        ))}
-      </ListGroup>
+      {!isBusy && (
+        <ListGroup>
+          {examples.map(({ text, ...example }) => (
+            <ListRow
+              key={text}
+              {...example}
+              subtitle={text}
+              accessory={null}
+              onPress={() => onSelectExample(text)}
+            />
+          ))}
+        </ListGroup>
+      )}
     </ScrollContent>
   );
 }

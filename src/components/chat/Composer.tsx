@@ -153,7 +153,6 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       gap: spacing.sm,
       padding: spacing.sm,
-      paddingTop: 0,
     },
     options: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   })

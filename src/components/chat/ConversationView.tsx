@@ -116,8 +116,9 @@ export function ConversationView({
           onLoadEarlier={() => messages.length === limit && setLimit(limit + PAGE_SIZE)}
         />
       )}
-      {isEmpty && model && !draft.isReading && (
+      {isEmpty && model && (
         <ChatWelcome
+          isBusy={draft.isReading}
           attachmentKind={draft.attachments.at(-1)?.kind}
           usesWebSearch={usesWebSearch}
           onSelectExample={commands.sendExample}
