@@ -12,7 +12,7 @@ test('memory', async ({ page }) => {
   await captureScreen(page, 'memory-empty', 'Nothing was recalled');
   await pressControl(page, 'Close');
   await sendMessage(page, 'What is my dog called?');
-  await captureScreen(page, 'memory-recalled', '2 recalled');
+  await captureScreen(page, 'memory-recalled', 'tokens/s');
   await pressControl(page, /2 recalled/);
   await pressControl(page, 'Forget');
   await captureScreen(page, 'memory-sheet', 'Forgotten');

@@ -32,9 +32,10 @@ export function createChatService(dependencies: ChatDependencies): ChatService {
     idleWork
   );
   const unsubscribeFunctions = [
-    appLifecycle.subscribe(({ isForeground }) =>
-      isForeground ? idleWork.startWork() : void idleWork.stopWork()
-    ),
+    appLifecycle.subscribe(({ isForeground }) => {
+      if (isForeground) idleWork.startWork();
+      else void idleWork.stopWork();
+    }),
     attachments.pendingAttachment.subscribe(pending => pending === null && idleWork.startWork()),
   ];
 

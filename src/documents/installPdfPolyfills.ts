@@ -1,4 +1,4 @@
-// What PDF.js needs beyond src/installPolyfills.ts. Node 20 lacks most of it too.
+// What PDF.js needs beyond src/adapters/installPolyfills.ts. Node 20 lacks most of it too.
 
 // Metro cannot bundle 'core-js/actual/iterator': it resolves 'esnext.iterator.zip' as a .zip asset.
 import 'core-js/actual/set/intersection';

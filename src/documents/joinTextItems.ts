@@ -88,7 +88,8 @@ export function joinTextItems(items: TextItem[]): string {
   return splitLines(items)
     .map(joinLine)
     .join('\n')
-    .replace(CONTROL_CHARACTER_PATTERN, '')
+    .replaceAll('\0', '')
+    .replace(CONTROL_CHARACTER_PATTERN, ' ')
     .replace(/ {2,}/g, ' ')
     .replace(PRESENTATION_FORM_PATTERN, forms => forms.normalize('NFKC'))
     .replace(RADICAL_PATTERN, radical => RADICAL_CHARACTERS[RADICALS.indexOf(radical)]);

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { messages } from '../../database/schema/chat';
 import { memoryChunks, replyChunks } from '../../database/schema/memory';
 import { Badge, IconButton, MIN_TOUCH_SIZE, Touchable } from '../../design';
 import { listRecalledChunks } from '../../memory';
 import { useLiveQuery } from '../../state';
 import { MemorySheet } from './MemorySheet';
+
+/** On a narrower screen the badge shows only its count, which leaves room for the title. */
+const MIN_LABELED_WIDTH = 360;
 
 export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -14,6 +17,7 @@ export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement 
     [replyChunks, memoryChunks, messages],
     database => listRecalledChunks(database, replyId)
   );
+  const { width } = useWindowDimensions();
   const label = `${chunks.length} recalled`;
   return (
     <>
@@ -31,7 +35,7 @@ export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement 
           onPress={() => setIsSheetOpen(true)}
           style={styles.target}
         >
-          <Badge icon="brain" label={label} />
+          <Badge icon="brain" label={width < MIN_LABELED_WIDTH ? `${chunks.length}` : label} />
         </Touchable>
       )}
       {isSheetOpen && <MemorySheet chunks={chunks} onClose={() => setIsSheetOpen(false)} />}
@@ -40,5 +44,5 @@ export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
