@@ -10,31 +10,47 @@ export function createNodeLlamaBinding(): LlamaBinding {
     async openContext(parameters): Promise<LlamaContext> {
       const { loadModel } = await import('@fugood/llama.node');
       const context = await loadModel({ ...parameters, n_threads: THREAD_COUNT });
-      let lastCompletion: Promise<unknown> = Promise.resolve();
+      let callsSettled: Promise<unknown> = Promise.resolve();
       let released: Promise<void> | undefined;
 
+      // llama.node crashes when any call overlaps or follows the release of its context.
+      async function callEngine<Result>(call: () => Result | Promise<Result>): Promise<Result> {
+        if (released) throw new Error('The context was released');
+        const result = call();
+        callsSettled = Promise.allSettled([callsSettled, result]).then(() => undefined);
+        return result;
+      }
+
+      function stopCompletion(): void {
+        if (!released) context.stopCompletion();
+      }
+
       return {
-        getFormattedChat: async (...formatArguments) =>
-          context.getFormattedChat(...formatArguments),
-        tokenize: text => context.tokenize(text),
-        stopCompletion: () => context.stopCompletion(),
-        initMultimodal: async projector => context.initMultimodal(projector),
-        saveSession: path => context.saveSession(path),
-        loadSession: path => context.loadSession(path),
-        clearCache: async () => context.clearCache(),
-        parallel: context.parallel,
+        stopCompletion,
+        getFormattedChat: (...formatArguments) =>
+          callEngine(() => context.getFormattedChat(...formatArguments)),
+        tokenize: text => callEngine(() => context.tokenize(text)),
+        initMultimodal: projector => callEngine(() => context.initMultimodal(projector)),
+        saveSession: path => callEngine(() => context.saveSession(path)),
+        loadSession: path => callEngine(() => context.loadSession(path)),
+        clearCache: () => callEngine(() => context.clearCache()),
+        parallel: {
+          enable: options => callEngine(() => context.parallel.enable(options)),
+          embedding: async text => ({
+            promise: callEngine(async () => (await context.parallel.embedding(text)).promise),
+          }),
+        },
         async completion(completionParameters, onToken) {
-          const completion = runWithThreadPoolBlocked<
-            NodeCompletionResult & { stopped_limited?: boolean }
-          >(() => context.completion(completionParameters, onToken));
-          lastCompletion = completion.catch(() => undefined);
-          const result = await completion;
+          const result = await callEngine(() =>
+            runWithThreadPoolBlocked<NodeCompletionResult & { stopped_limited?: boolean }>(() =>
+              context.completion(completionParameters, onToken)
+            )
+          );
           return { ...result, stopped_limit: result.stopped_limited ?? false };
         },
         release() {
-          // Releasing during a completion crashes llama.node.
-          if (!released) context.stopCompletion();
-          released ??= lastCompletion.then(() => context.release());
+          stopCompletion();
+          released ??= callsSettled.then(() => context.release());
           return released;
         },
       };
