@@ -1,3 +1,4 @@
+import './src/adapters/installPolyfills';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { createPhoneServices } from './src/adapters';

@@ -6,6 +6,7 @@ import { takePickedFiles, type FakePhone } from './fakes/fakePhone';
 import { FakeSandboxView } from './fakes/FakeSandboxView';
 import { createFakeKeyValueStore, createFakeSecretStore } from './fakes/fakeStores';
 import { createFakeKeepAwake, createFakePermissions, createFakeSharing } from './fakes/fakeSystem';
+import { createFakeWebSearch } from './fakes/fakeWebSearch';
 import type { NodeServices } from './node/nodeServices';
 
 /** What the preview's browser does differently from a test. */
@@ -40,5 +41,6 @@ export function createDevServices(
     SandboxView: FakeSandboxView,
     secretStore: createFakeSecretStore(phone),
     sharing: createFakeSharing(phone),
+    webSearch: createFakeWebSearch(phone),
   };
 }

@@ -1,6 +1,12 @@
-import { createChatService, type ChatService } from './chat';
+import {
+  createAttachmentService,
+  createChatService,
+  type AttachmentService,
+  type ChatService,
+} from './chat';
 import { openDatabase, type Database } from './database';
 import { createModelScopeHub, type ModelHub } from './hub';
+import { createMemoryService, type MemoryService } from './memory';
 import { MODEL_FORMATS } from './modelFormats';
 import {
   createLanguageModels,
@@ -31,6 +37,8 @@ export interface Runtime {
   hub: ModelHub;
   modelDownloads: ModelDownloads;
   modelLibrary: ModelLibrary;
+  memory: MemoryService;
+  attachments: AttachmentService;
   chat: ChatService;
   vibecode: VibecodeService;
   /** Stops all work, releases the models and closes the database. */
@@ -66,12 +74,15 @@ export async function openRuntime(services: Services): Promise<Runtime> {
 
   const languageModels = createLanguageModels(base);
   const modelDownloads = createModelDownloads(base);
+  const memory = createMemoryService(base);
+  const attachments = createAttachmentService(base);
   const features = {
     premium,
     modelDownloads,
     modelLibrary: createModelLibrary({ ...base, modelDownloads }),
-    chat: createChatService(database, languageModels),
     vibecode: createVibecodeService({ ...base, languageModels }),
+    attachments,
+    chat: createChatService({ ...base, attachments, languageModels, memory }),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 
@@ -96,6 +107,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     languageModels,
     network,
     hub,
+    memory,
     ...features,
     close,
   };

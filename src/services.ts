@@ -8,6 +8,7 @@ export interface Services extends Native.FileUris {
   connectivity: Native.Connectivity;
   device: Native.Device;
   downloader: Native.Downloader;
+  embedder: Inference.Embedder;
   entitlements: Native.Entitlements;
   filePicker: Native.FilePicker;
   fileSystem: Native.FileSystem;
@@ -23,4 +24,6 @@ export interface Services extends Native.FileUris {
   secretStore: Native.SecretStore;
   sharing: Native.Sharing;
   sqlDriver: Native.SqlDriver;
+  /** The phone has none, which hides the controls for it. */
+  webSearch?: Native.WebSearch;
 }

@@ -1,6 +1,7 @@
-import { createLlamaLlm } from '../../src/inference/llama';
+import { createLlamaEmbedder, createLlamaLlm } from '../../src/inference/llama';
 import type { FilePicker } from '../../src/native';
 import type { Services } from '../../src/services';
+import { routeSampleEmbedders } from '../fakes/fakeEmbedder';
 import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
 import { createPickedFileCopier } from './nodeFilePicker';
 import { createNodeFileSystem } from './nodeFileSystem';
@@ -12,7 +13,14 @@ import { createNodeSqlDriver } from './nodeSqlDriver';
 /** The services that need Node. The preview calls them remotely, so every function is async. */
 export interface NodeServices extends Pick<
   Services,
-  'downloader' | 'fileSystem' | 'httpClient' | 'hubUrl' | 'imageResizer' | 'llm' | 'sqlDriver'
+  | 'downloader'
+  | 'embedder'
+  | 'fileSystem'
+  | 'httpClient'
+  | 'hubUrl'
+  | 'imageResizer'
+  | 'llm'
+  | 'sqlDriver'
 > {
   copyPickedFile: FilePicker['copyPickedFile'];
 }
@@ -33,6 +41,7 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   return {
     copyPickedFile: createPickedFileCopier(rootDirectory),
     downloader: createNodeDownloader(rootDirectory),
+    embedder: routeSampleEmbedders(createLlamaEmbedder(createNodeLlamaBinding())),
     fileSystem,
     httpClient: createNodeHttpClient(),
     hubUrl: options.hubUrl ?? '',

@@ -1,5 +1,5 @@
 import { MODEL_SCOPE_URL } from '../hub';
-import { createLlamaLlm } from '../inference/llama';
+import { createLlamaEmbedder, createLlamaLlm } from '../inference/llama';
 import type { Services } from '../services';
 import { createPhoneClipboard, createPhoneDevice } from './phoneDevice';
 import { createPhoneDownloader } from './phoneDownloader';
@@ -28,6 +28,7 @@ export function createPhoneServices(): Services {
     connectivity: createPhoneConnectivity(),
     device: createPhoneDevice(),
     downloader: createPhoneDownloader(),
+    embedder: createLlamaEmbedder(createPhoneLlamaBinding()),
     entitlements: createPhoneEntitlements(),
     filePicker: createPhoneFilePicker(),
     fileSystem: createPhoneFileSystem(),

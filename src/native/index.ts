@@ -11,3 +11,4 @@ export * from './sandboxView';
 export * from './sharing';
 export * from './sql';
 export * from './systemState';
+export * from './webSearch';

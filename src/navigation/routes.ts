@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SharedContent } from '../chat';
 import type { ModelTask } from '../models';
 
 export type MainTabParams = {
@@ -11,8 +12,8 @@ export type MainTabParams = {
 
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
-  /** Without `conversationId`, a new chat. */
-  Chat: { conversationId?: string } | undefined;
+  /** Without `conversationId`, a new chat. `attachment` is added to its message. */
+  Chat: { conversationId?: string; attachment?: SharedContent } | undefined;
   CustomInstructions: undefined;
   DefaultModels: undefined;
   FirstRun: undefined;

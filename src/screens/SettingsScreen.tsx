@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DefaultModelsRow } from '../components/models/settings/DefaultModelsRow';
 import { HubTokenRow } from '../components/models/settings/HubTokenRow';
 import { NetworkActivityRow } from '../components/models/settings/NetworkActivityRow';
+import { WebSearchSetting } from '../components/chat/WebSearchSetting';
 import { ClearAllDataRow } from '../components/settings/ClearAllDataRow';
 import { StorageUseCard } from '../components/settings/StorageUseCard';
 import {
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => navigation.navigate('CustomInstructions')}
             />
           </ListGroup>
+          <WebSearchSetting />
         </Section>
         <Section title="Models">
           <ListGroup>

@@ -1,9 +1,27 @@
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`message_id` text,
+	`draft_key` text,
+	`kind` text NOT NULL,
+	`name` text NOT NULL,
+	`status` text NOT NULL,
+	`local_path` text,
+	`page_count` integer DEFAULT 0 NOT NULL,
+	`empty_page_count` integer DEFAULT 0 NOT NULL,
+	`extracted_text` text,
+	`summary_notes` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_by_message` ON `attachments` (`message_id`);--> statement-breakpoint
 CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
 	`mode` text DEFAULT 'chat' NOT NULL,
 	`model_id` text,
 	`web_search` integer DEFAULT false NOT NULL,
+	`prompt_start_sequence` integer DEFAULT 0 NOT NULL,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`model_id`) REFERENCES `models`(`id`) ON UPDATE no action ON DELETE set null
@@ -13,6 +31,14 @@ CREATE INDEX `conversations_by_update` ON `conversations` (`updated_at`);--> sta
 CREATE TABLE `drafts` (
 	`key` text PRIMARY KEY NOT NULL,
 	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `kv_states` (
+	`conversation_id` text PRIMARY KEY NOT NULL,
+	`model_key` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`saved_at` integer NOT NULL,
+	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `messages` (
@@ -28,12 +54,41 @@ CREATE TABLE `messages` (
 	`tool_call_id` text,
 	`tokens` integer DEFAULT 0 NOT NULL,
 	`tokens_per_second` real,
+	`web_results` text,
+	`has_web_search_failed` integer DEFAULT false NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_by_sequence` ON `messages` (`conversation_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
+CREATE TABLE `memory_chunks` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`source_message_id` text,
+	`attachment_id` text,
+	`page_number` integer,
+	`text` text NOT NULL,
+	`search_text` text NOT NULL,
+	`embedding` blob,
+	`embedding_model_id` text,
+	`is_forgotten` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`source_message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`attachment_id`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `memory_chunks_by_message` ON `memory_chunks` (`source_message_id`);--> statement-breakpoint
+CREATE INDEX `memory_chunks_by_attachment` ON `memory_chunks` (`attachment_id`);--> statement-breakpoint
+CREATE INDEX `memory_chunks_by_model` ON `memory_chunks` (`is_forgotten`,`embedding_model_id`);--> statement-breakpoint
+CREATE TABLE `reply_chunks` (
+	`reply_id` text NOT NULL,
+	`chunk_id` integer NOT NULL,
+	PRIMARY KEY(`reply_id`, `chunk_id`),
+	FOREIGN KEY (`reply_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`chunk_id`) REFERENCES `memory_chunks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reply_chunks_by_chunk` ON `reply_chunks` (`chunk_id`);--> statement-breakpoint
 CREATE TABLE `model_files` (
 	`model_id` text NOT NULL,
 	`role` text NOT NULL,
