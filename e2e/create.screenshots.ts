@@ -1,0 +1,117 @@
+import { test } from '@playwright/test';
+import sharp from 'sharp';
+import {
+  findControl,
+  findText,
+  openTab,
+  pressControl,
+  setPhoneState,
+  typeText,
+} from './support/app';
+import { captureScreen } from './support/captureScreen';
+import { choosePhoto, openCreate, openGallery, PHOTO } from './support/create';
+
+test('create without models', async ({ page }) => {
+  await openCreate(page, 'common/freshInstall');
+  await captureScreen(page, 'create-image-no-model', 'Get an image model');
+  await openCreate(page, 'create/noModels', 'Video');
+  await captureScreen(page, 'create-video-no-model', 'Get a depth model');
+  await openTab(page, 'Music');
+  await captureScreen(page, 'create-music-no-model', 'Get a music model');
+});
+
+test('create an image', async ({ page }) => {
+  await openCreate(page, 'create/freeUser');
+  await captureScreen(page, 'create-image-empty', 'Describe an image');
+  await typeText(page, 'Prompt', 'red kite over sea');
+  await pressControl(page, /^More options/);
+  await typeText(page, 'Seed', '48216');
+  await captureScreen(page, 'create-image-options', 'Negative prompt');
+  await pressControl(page, 'Generate');
+  await captureScreen(page, 'create-image-done', 'Saved to Gallery');
+});
+
+test('create with a queue', async ({ page }) => {
+  await openCreate(page, 'create/stalledJobs');
+  await typeText(page, 'Prompt', 'red kite over sea');
+  await pressControl(page, 'Generate');
+  await captureScreen(page, 'create-image-running', 'Step 3 of 4');
+  await openTab(page, 'Music');
+  await pressControl(page, 'Upbeat funk, 110 BPM');
+  await pressControl(page, 'Add to queue');
+  await captureScreen(page, 'create-music-queued', 'Waiting in the queue');
+  await pressControl(page, 'Cancel');
+  await captureScreen(page, 'create-music-running', 'Step 6 of 8');
+  await openTab(page, 'Video');
+  await choosePhoto(page);
+  await pressControl(page, 'Add to queue');
+  await pressControl(page, 'Open Gallery');
+  await captureScreen(page, 'gallery-jobs', 'In progress');
+  await setPhoneState(page, { isForeground: false });
+  await findText(page, 'Stopped when Atoll left').waitFor();
+  await setPhoneState(page, { isForeground: true });
+  await captureScreen(page, 'gallery-interrupted', 'Frame 34 of 75');
+  await pressControl(page, 'New creation');
+  await openTab(page, 'Video');
+  await captureScreen(page, 'create-video-running', 'Frame 34 of 75');
+});
+
+test('create without enough memory', async ({ page }) => {
+  await openCreate(page, 'create/lowMemory');
+  await typeText(page, 'Prompt', 'red kite over sea');
+  await pressControl(page, 'Generate');
+  await captureScreen(page, 'create-image-failed', 'needs more memory');
+});
+
+test('create an upscale', async ({ page }) => {
+  await openCreate(page, 'common/freshInstall', 'Upscale');
+  await captureScreen(page, 'create-upscale-empty', 'Enlarge a small photo');
+  await choosePhoto(page, await sharp(PHOTO).resize(2000).toBuffer());
+  await captureScreen(page, 'create-upscale-reduced', 'This photo is reduced');
+  await choosePhoto(page, await sharp(PHOTO).resize(150).toBuffer());
+  await findText(page, 'From 150').waitFor();
+  await pressControl(page, '4×', 'tab');
+  await pressControl(page, 'Upscale photo');
+  await captureScreen(page, 'create-upscale-done', 'Saved to Gallery');
+  await setPhoneState(page, { permissionAnswer: 'denied' });
+  await pressControl(page, 'Take photo');
+  await findControl(page, 'Open Settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'create-camera-denied', 'The camera is off');
+});
+
+test('create a video and music', async ({ page }) => {
+  await openCreate(page, 'create/ready', 'Video');
+  await captureScreen(page, 'create-video-empty', 'Add camera motion');
+  await choosePhoto(page);
+  await captureScreen(page, 'create-video-photo', 'Change photo');
+  await pressControl(page, 'Make video');
+  await captureScreen(page, 'create-video-done', 'Saved to Gallery');
+  await openTab(page, 'Music');
+  await captureScreen(page, 'create-music-empty', 'Describe a sound');
+  await pressControl(page, 'Warm piano with soft strings');
+  await pressControl(page, 'Generate');
+  await captureScreen(page, 'create-music-done', '0:00 / 0:15');
+});
+
+test('gallery', async ({ page }) => {
+  await openGallery(page, 'common/freshInstall');
+  await captureScreen(page, 'gallery-empty', 'Nothing here yet');
+  await openGallery(page, 'create/gallery');
+  await captureScreen(page, 'gallery-grid', 'Today');
+  for (const [name, label] of Object.entries({
+    video: 'Camera motion',
+    music: /^Audio/,
+    upscale: 'Upscaled photo',
+  })) {
+    await pressControl(page, label);
+    await captureScreen(page, `gallery-detail-${name}`, 'Use these settings');
+    await pressControl(page, 'Back');
+  }
+  await pressControl(page, 'Image: red kite over sea');
+  await captureScreen(page, 'gallery-detail-image', '48216');
+  await setPhoneState(page, { permissionAnswer: 'denied' });
+  await pressControl(page, 'Save to Photos');
+  await captureScreen(page, 'gallery-save-denied', 'Saving to Photos is off');
+  await pressControl(page, 'Delete creation');
+  await captureScreen(page, 'gallery-delete', 'Delete this creation?');
+});

@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Video, { ViewType, type VideoRef } from 'react-native-video';
+import type { PlayerViewProps } from '../native';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+export function PhonePlayerView({
+  uri,
+  isPaused,
+  isLooping,
+  seekRequest,
+  onLoad,
+  onProgress,
+  onEnd,
+  onError,
+}: PlayerViewProps): ReactElement {
+  const videoRef = useRef<VideoRef>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    if (isLoaded) videoRef.current?.seek(seekRequest.timeSec);
+  }, [isLoaded, seekRequest]);
+
+  return (
+    <Video
+      ref={videoRef}
+      source={{ uri }}
+      paused={isPaused}
+      repeat={isLooping}
+      resizeMode="contain"
+      ignoreSilentSwitch="ignore"
+      // Android's default SurfaceView ignores the rounded corners of its parent.
+      viewType={ViewType.TEXTURE}
+      progressUpdateInterval={PROGRESS_INTERVAL_MS}
+      onLoad={({ duration }) => {
+        setIsLoaded(true);
+        onLoad(duration);
+      }}
+      onProgress={({ currentTime }) => onProgress(currentTime)}
+      // iOS also reports the end of each repetition.
+      onEnd={isLooping ? undefined : onEnd}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

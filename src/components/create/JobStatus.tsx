@@ -1,0 +1,145 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { formatTimeLeft, getErrorCodeText } from '../../common';
+import { CREATION_ERROR_TEXTS, type Creation, type JobProgress } from '../../creations';
+import { Button, IconButton, ProgressBar, spacing, Text } from '../../design';
+import { useActionRunner, useRuntime } from '../../state';
+import { getCreationTitle } from '../gallery/describeCreation';
+
+const TICK_MS = 1000;
+const STAGE_LABELS: Record<JobProgress['stage'], string> = {
+  loading: 'Loading the model',
+  sampling: 'Step',
+  decoding: 'Adding detail',
+  upscaling: 'Upscaling',
+  depth: 'Finding depth',
+  rendering: 'Frame',
+  saving: 'Saving',
+};
+
+export function useJobProgress({ id, status }: Creation): JobProgress | null {
+  return useStore(useRuntime().creations.progress, progress =>
+    status === 'running' && progress?.creationId === id ? progress : null
+  );
+}
+
+/** Counts down between progress reports, which can be many seconds apart. */
+function TimeLeft({ estimatedEndAt }: { estimatedEndAt: number }): ReactElement {
+  const [, setTickCount] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setTickCount(count => count + 1), TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <Text variant="small" color="textMuted">
+      {formatTimeLeft((estimatedEndAt - Date.now()) / 1000)}
+    </Text>
+  );
+}
+
+function RunningStatus({ job }: { job: Creation }): ReactElement {
+  const progress = useJobProgress(job);
+  const label = STAGE_LABELS[progress?.stage ?? 'loading'];
+  return (
+    <>
+      <View style={styles.stage}>
+        <Text variant="small" font="medium">
+          {progress?.step ? `${label} ${progress.step.number} of ${progress.step.count}` : label}
+        </Text>
+        {progress?.estimatedEndAt ? <TimeLeft estimatedEndAt={progress.estimatedEndAt} /> : null}
+      </View>
+      <ProgressBar label="Progress" fraction={progress?.fraction ?? 0} />
+    </>
+  );
+}
+
+function getStatusText({ status, errorCode }: Creation): string {
+  if (status === 'queued') return 'Waiting in the queue';
+  return status === 'canceled' && errorCode === null
+    ? 'Canceled'
+    : getErrorCodeText(errorCode, CREATION_ERROR_TEXTS);
+}
+
+/** The state of a job that has no result yet, with Cancel or Retry. */
+export function JobStatus({
+  job,
+  showsTitle,
+}: {
+  job: Creation;
+  showsTitle?: boolean;
+}): ReactElement {
+  const { creations } = useRuntime();
+  const runAction = useActionRunner(CREATION_ERROR_TEXTS);
+  const { id, status } = job;
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        {showsTitle && (
+          <Text variant="label" numberOfLines={1}>
+            {getCreationTitle(job)}
+          </Text>
+        )}
+        {status === 'running' ? (
+          <RunningStatus job={job} />
+        ) : (
+          <Text
+            variant="small"
+            color={status === 'failed' ? 'danger' : 'textSecondary'}
+            aria-live="polite"
+          >
+            {getStatusText(job)}
+          </Text>
+        )}
+      </View>
+      {status === 'running' || status === 'queued' ? (
+        <Button
+          isCompact
+          variant="link"
+          label="Cancel"
+          onPress={() => runAction(() => creations.cancelJob(id))}
+        />
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            isCompact
+            variant="link"
+            label="Retry"
+            onPress={() => runAction(() => creations.retryJob(id))}
+          />
+          <IconButton
+            icon="close"
+            iconSize={20}
+            label="Dismiss"
+            onPress={() => runAction(() => creations.deleteCreation(id))}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  stage: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  buttons: { flexDirection: 'row' },
+});

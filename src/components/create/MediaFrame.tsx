@@ -1,0 +1,40 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Creation } from '../../creations';
+import { createThemedStyles, radius } from '../../design';
+import { getAspectRatio } from '../gallery/describeCreation';
+
+const MIN_HEIGHT = 200;
+const PLAYER_CONTROLS_HEIGHT = 60;
+
+interface MediaFrameProps {
+  creation: Pick<Creation, 'type' | 'width' | 'height'>;
+  maxHeight: number;
+  children: ReactNode;
+}
+
+/** A rounded panel of full width, whose height follows the creation's shape. */
+export function MediaFrame({ creation, maxHeight, children }: MediaFrameProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const pictureHeight = creation.type === 'music' ? 0 : width / getAspectRatio(creation);
+  const contentHeight = pictureHeight + (creation.type === 'video' ? PLAYER_CONTROLS_HEIGHT : 0);
+  const height = Math.min(maxHeight, Math.max(MIN_HEIGHT, contentHeight));
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[useStyles().frame, { height }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    frame: {
+      borderRadius: radius.composer,
+      overflow: 'hidden',
+      backgroundColor: colors.surfaceRaised,
+    },
+  })
+);

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Creation } from '../../creations';
+import {
+  Card,
+  createThemedStyles,
+  Icon,
+  IconButton,
+  radius,
+  spacing,
+  Text,
+  Touchable,
+  type IconName,
+} from '../../design';
+import { useCopyText } from '../../state';
+import { listCreationFacts } from './describeCreation';
+import type { CreationActions } from './useCreationActions';
+
+export function CreationFacts({ creation }: { creation: Creation }): ReactElement {
+  const styles = useStyles();
+  const copyText = useCopyText();
+  const { prompt } = creation;
+  return (
+    <Card>
+      {prompt !== null && (
+        <View style={styles.promptRow}>
+          <Text selectable style={styles.prompt}>
+            {prompt}
+          </Text>
+          <IconButton
+            icon="content-copy"
+            iconSize={18}
+            label="Copy prompt"
+            onPress={() => copyText(prompt)}
+          />
+        </View>
+      )}
+      <View style={styles.facts}>
+        {Object.entries(listCreationFacts(creation)).map(([label, value]) => (
+          <View key={label} accessible style={styles.fact}>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Text variant="small" font="medium">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function ActionTile({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
+      <Icon name={icon} color="textPrimary" />
+      <Text variant="caption" font="medium" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CreationActionTiles({
+  creation: { type },
+  actions,
+}: {
+  creation: Creation;
+  actions: CreationActions;
+}): ReactElement {
+  return (
+    <View style={useStyles().tiles}>
+      <ActionTile icon="export-variant" label="Share" onPress={actions.shareCreation} />
+      {type !== 'music' && (
+        <ActionTile icon="tray-arrow-down" label="Save to Photos" onPress={actions.saveToPhotos} />
+      )}
+      {type === 'image' && (
+        <ActionTile icon="magnify-plus-outline" label="Upscale" onPress={actions.upscaleImage} />
+      )}
+      {(type === 'image' || type === 'upscale') && (
+        <ActionTile icon="movie-open-outline" label="Animate" onPress={actions.animateImage} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    promptRow: { flexDirection: 'row', marginVertical: -10, marginEnd: -spacing.md },
+    prompt: { flex: 1, paddingVertical: 10 },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+    fact: { maxWidth: '100%' },
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tile: {
+      flexGrow: 1,
+      minHeight: 60,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      padding: spacing.sm,
+      borderRadius: radius.button,
+      backgroundColor: colors.surfaceRaised,
+    },
+  })
+);

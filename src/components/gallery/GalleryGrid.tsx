@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatTimestamp } from '../../common';
+import type { CreationSummary } from '../../creations';
+import { radius, spacing, Text, type IconName } from '../../design';
+import { useServices } from '../../state';
+import { ThumbnailCell } from '../media/ThumbnailCell';
+import { CREATION_TYPES } from './describeCreation';
+import { groupGalleryRows, type GalleryRow } from './groupGalleryRows';
+import { SoundArtwork } from './SoundArtwork';
+
+const MIN_COLUMN_COUNT = 3;
+const TARGET_CELL_WIDTH = 140;
+const CELL_GAP = 3;
+
+interface GalleryGridProps {
+  summaries: CreationSummary[];
+  header: ReactElement;
+  onEndReached(): void;
+}
+
+export function GalleryGrid({ summaries, header, onEndReached }: GalleryGridProps): ReactElement {
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(useWindowDimensions().width / TARGET_CELL_WIDTH)
+  );
+  const rows = useMemo(() => groupGalleryRows(summaries, columnCount), [summaries, columnCount]);
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => row.items[0].id}
+      getItemType={row => (row.title ? 'titled' : 'plain')}
+      renderItem={({ item }) => <GridRow row={item} columnCount={columnCount} />}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function GridRow({
+  row: { title, isLastOfPeriod, items },
+  columnCount,
+}: {
+  row: GalleryRow;
+  columnCount: number;
+}): ReactElement {
+  return (
+    <View>
+      {title !== null && (
+        <Text role="heading" variant="small" font="semibold" color="textMuted" style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View
+        style={[styles.row, title !== null && styles.firstRow, isLastOfPeriod && styles.lastRow]}
+      >
+        {Array.from({ length: columnCount }, (_value, index) => (
+          <View key={index} style={styles.column}>
+            {items[index] && <CreationCell summary={items[index]} />}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function getBadge({
+  type,
+  durationSec,
+}: CreationSummary): { icon: IconName; text?: string } | undefined {
+  if (durationSec !== null) return { icon: 'play', text: formatTimestamp(durationSec) };
+  return type === 'upscale' ? { icon: 'magnify-plus-outline' } : undefined;
+}
+
+function CreationCell({ summary }: { summary: CreationSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { getFileUri } = useServices();
+  const { id, type, prompt, thumbnailPath } = summary;
+  const { label } = CREATION_TYPES[type];
+  return (
+    <ThumbnailCell
+      label={prompt ? `${label}: ${prompt}` : label}
+      uri={thumbnailPath && getFileUri(thumbnailPath)}
+      badge={getBadge(summary)}
+      onPress={() => navigation.navigate('Creation', { creationId: id })}
+    >
+      {type === 'music' && <SoundArtwork creationId={id} barCount={9} />}
+    </ThumbnailCell>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  title: { marginTop: spacing.lg, marginBottom: spacing.sm, marginHorizontal: spacing.xs },
+  row: { flexDirection: 'row', gap: CELL_GAP, marginBottom: CELL_GAP, overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  column: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+export * from './creationErrors';
+export * from './creationQueries';
+export * from './creationService';
+export * from './creationSettings';
+export * from './formats/diffusionFormat';
+export * from './formats/imageModelFormats';
+export * from './formats/musicFormat';
+export * from './imagePresets';
+export type { JobProgress } from './jobQueue';
+export { MAX_PHOTO_LENGTH, type Photo } from './preparePhoto';

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatRelativeDate } from '../common';
+import { PermissionCard } from '../components/app/PermissionCard';
+import { MediaFrame } from '../components/create/MediaFrame';
+import { useCreation } from '../components/create/useJobs';
+import { CreationActionTiles, CreationFacts } from '../components/gallery/CreationDetails';
+import { CreationMedia } from '../components/gallery/CreationMedia';
+import {
+  CREATION_TYPES,
+  getAspectRatio,
+  getCreationTitle,
+} from '../components/gallery/describeCreation';
+import { useCreationActions } from '../components/gallery/useCreationActions';
+import { ZoomableImage } from '../components/media/ZoomableImage';
+import type { Creation } from '../creations';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  LoadingState,
+  Screen,
+  ScrollContent,
+  SegmentedControl,
+  spacing,
+  StackHeader,
+  Text,
+} from '../design';
+import type { RootScreenProps } from '../navigation/routes';
+import { useServices } from '../state';
+
+const UPSCALE_VIEWS = [
+  { value: true, label: 'Compare' },
+  { value: false, label: 'Zoom' },
+];
+const MAX_MEDIA_SHARE = 0.44;
+
+export function CreationScreen({ route }: RootScreenProps<'Creation'>): ReactElement {
+  const creation = useCreation(route.params.creationId);
+  if (creation) return <CreationView creation={creation} />;
+  return (
+    <Screen header={<StackHeader title="Gallery" />}>
+      {creation === undefined ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="trash-can-outline"
+          title="Deleted"
+          message="This is no longer in your Gallery."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function CreationView({ creation }: { creation: Creation }): ReactElement {
+  const { getFileUri } = useServices();
+  const actions = useCreationActions(creation);
+  const { height } = useWindowDimensions();
+  const [isComparing, setIsComparing] = useState(true);
+  const { type, outputPath, createdAt } = creation;
+  const isZoomable = type === 'image' || (type === 'upscale' && !isComparing);
+
+  const header = (
+    <StackHeader title={CREATION_TYPES[type].label}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+        {formatRelativeDate(createdAt)}
+      </Text>
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete creation"
+        onPress={actions.deleteCreation}
+      />
+    </StackHeader>
+  );
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button icon="tune-variant" label="Use these settings" onPress={actions.reuseSettings} />
+      }
+    >
+      {/* The media stays outside the scroll view, which would compete with its gestures. */}
+      <View style={styles.media}>
+        {actions.isSavingDenied ? (
+          <PermissionCard permission="savePhotos" />
+        ) : (
+          <MediaFrame creation={creation} maxHeight={height * MAX_MEDIA_SHARE}>
+            {isZoomable ? (
+              <ZoomableImage
+                uri={getFileUri(outputPath)}
+                label={getCreationTitle(creation)}
+                aspectRatio={getAspectRatio(creation)}
+              />
+            ) : (
+              <CreationMedia creation={creation} />
+            )}
+          </MediaFrame>
+        )}
+      </View>
+      <ScrollContent>
+        {type === 'upscale' && (
+          <SegmentedControl
+            label="View"
+            options={UPSCALE_VIEWS}
+            value={isComparing}
+            onChange={setIsComparing}
+          />
+        )}
+        <CreationActionTiles creation={creation} actions={actions} />
+        <CreationFacts creation={creation} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  media: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});
