@@ -18,6 +18,7 @@ import { importModelBytes } from '../node/importModelBytes';
 import type { Scenario } from './scenario';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const JOB_TIMEOUT_MS = 600_000;
 const SAMPLE_SIZE = { width: 512, height: 512 };
 const PROMPTS = ['green hills at dawn', 'dunes at noon', 'moon over a bay', 'lavender fields'];
 
@@ -50,7 +51,8 @@ export async function runJobToEnd(
 ): Promise<string> {
   const creationId = await runtime.creations.enqueueJob(settings, photo);
   await waitUntil(
-    async () => (await listJobs(runtime.database, ['queued', 'running'])).length === 0
+    async () => (await listJobs(runtime.database, ['queued', 'running'])).length === 0,
+    JOB_TIMEOUT_MS
   );
   return creationId;
 }

@@ -30,7 +30,7 @@ export function CreateVideoScreen({ route }: CreateTabProps<'Video'>): ReactElem
       icon="movie-open-outline"
       tone="premium"
       title="Add camera motion"
-      message="Atoll finds the depth in a photo and moves a camera through it. What’s in the photo stays still."
+      message="Atoll finds the depth in a photo and moves a camera through it. The scene stays still."
     />
   );
   return (

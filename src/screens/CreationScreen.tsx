@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatRelativeDate } from '../common';
 import { PermissionCard } from '../components/app/PermissionCard';
-import { MediaFrame } from '../components/create/MediaFrame';
 import { useCreation } from '../components/create/useJobs';
 import { CreationActionTiles, CreationFacts } from '../components/gallery/CreationDetails';
 import { CreationMedia } from '../components/gallery/CreationMedia';
@@ -16,9 +15,11 @@ import { ZoomableImage } from '../components/media/ZoomableImage';
 import type { Creation } from '../creations';
 import {
   Button,
+  createThemedStyles,
   EmptyState,
   IconButton,
   LoadingState,
+  radius,
   Screen,
   ScrollContent,
   SegmentedControl,
@@ -33,7 +34,6 @@ const UPSCALE_VIEWS = [
   { value: true, label: 'Compare' },
   { value: false, label: 'Zoom' },
 ];
-const MAX_MEDIA_SHARE = 0.44;
 
 export function CreationScreen({ route }: RootScreenProps<'Creation'>): ReactElement {
   const creation = useCreation(route.params.creationId);
@@ -56,7 +56,7 @@ export function CreationScreen({ route }: RootScreenProps<'Creation'>): ReactEle
 function CreationView({ creation }: { creation: Creation }): ReactElement {
   const { getFileUri } = useServices();
   const actions = useCreationActions(creation);
-  const { height } = useWindowDimensions();
+  const styles = useStyles();
   const [isComparing, setIsComparing] = useState(true);
   const { type, outputPath, createdAt } = creation;
   const isZoomable = type === 'image' || (type === 'upscale' && !isComparing);
@@ -82,23 +82,18 @@ function CreationView({ creation }: { creation: Creation }): ReactElement {
     >
       {/* The media stays outside the scroll view, which would compete with its gestures. */}
       <View style={styles.media}>
-        {actions.isSavingDenied ? (
-          <PermissionCard permission="savePhotos" />
+        {isZoomable ? (
+          <ZoomableImage
+            uri={getFileUri(outputPath)}
+            label={getCreationTitle(creation)}
+            aspectRatio={getAspectRatio(creation)}
+          />
         ) : (
-          <MediaFrame creation={creation} maxHeight={height * MAX_MEDIA_SHARE}>
-            {isZoomable ? (
-              <ZoomableImage
-                uri={getFileUri(outputPath)}
-                label={getCreationTitle(creation)}
-                aspectRatio={getAspectRatio(creation)}
-              />
-            ) : (
-              <CreationMedia creation={creation} />
-            )}
-          </MediaFrame>
+          <CreationMedia creation={creation} />
         )}
       </View>
-      <ScrollContent>
+      <ScrollContent style={styles.details} contentContainerStyle={styles.detailsContent}>
+        {actions.isSavingDenied && <PermissionCard permission="savePhotos" />}
         {type === 'upscale' && (
           <SegmentedControl
             label="View"
@@ -114,6 +109,18 @@ function CreationView({ creation }: { creation: Creation }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  media: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    media: {
+      flex: 1,
+      marginHorizontal: spacing.lg,
+      marginTop: spacing.xs,
+      marginBottom: spacing.sm,
+      borderRadius: radius.composer,
+      overflow: 'hidden',
+      backgroundColor: colors.surface,
+    },
+    details: { flexGrow: 0, maxHeight: '55%' },
+    detailsContent: { paddingBottom: spacing.xs },
+  })
+);

@@ -52,3 +52,11 @@ export function buildDiffusionFiles(
     ...buildClipTokenizerFiles(),
   };
 }
+
+export const DIFFUSION_FILE_PATHS = {
+  unet: 'unet.safetensors',
+  textEncoder: 'text_encoder.safetensors',
+  vae: 'vae.safetensors',
+  vocabulary: 'vocab.json',
+  merges: 'merges.txt',
+};

@@ -62,10 +62,9 @@ export function CreateForm({
     setLastRunningId(runningJob.id);
     setSubmission({ creationId: runningJob.id, photo });
   }
-  const submitted = useCreation(
-    submission && submission.photo === photo ? submission.creationId : null
-  );
-  const featured = runningJob ?? submitted;
+  const submitted = useCreation(submission?.creationId ?? null);
+  // Choosing another photo replaces the job with that photo's preview.
+  const featured = submission && submission.photo === photo ? (runningJob ?? submitted) : null;
   const isBusy = jobs.some(job => job.status === 'running' || job.status === 'queued');
 
   function enqueueJob(): void {

@@ -10,15 +10,13 @@ import { SoundArtwork } from '../gallery/SoundArtwork';
 import { JobStatus, useJobProgress } from './JobStatus';
 import { MediaFrame } from './MediaFrame';
 
-export const MAX_CANVAS_HEIGHT = 360;
-
 /** The job that a tab features: its preview while it runs, then its result. */
 export function JobCanvas({ creation }: { creation: Creation }): ReactElement {
   const navigation = useNavigation();
   const isDone = creation.status === 'done';
   return (
     <>
-      <MediaFrame creation={creation} maxHeight={MAX_CANVAS_HEIGHT}>
+      <MediaFrame creation={creation}>
         {isDone ? <CreationMedia creation={creation} /> : <JobPreview job={creation} />}
       </MediaFrame>
       {isDone && (

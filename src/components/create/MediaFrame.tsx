@@ -5,24 +5,24 @@ import { createThemedStyles, radius } from '../../design';
 import { getAspectRatio } from '../gallery/describeCreation';
 
 const MIN_HEIGHT = 200;
+const MAX_HEIGHT = 360;
 const PLAYER_CONTROLS_HEIGHT = 60;
 
 interface MediaFrameProps {
   creation: Pick<Creation, 'type' | 'width' | 'height'>;
-  maxHeight: number;
   children: ReactNode;
 }
 
 /** A rounded panel of full width, whose height follows the creation's shape. */
-export function MediaFrame({ creation, maxHeight, children }: MediaFrameProps): ReactElement {
+export function MediaFrame({ creation, children }: MediaFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
   const pictureHeight = creation.type === 'music' ? 0 : width / getAspectRatio(creation);
   const contentHeight = pictureHeight + (creation.type === 'video' ? PLAYER_CONTROLS_HEIGHT : 0);
-  const height = Math.min(maxHeight, Math.max(MIN_HEIGHT, contentHeight));
+  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, contentHeight));
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[useStyles().frame, { height }]}
+      style={[useStyles().frame, { minHeight: height }]}
     >
       {children}
     </View>

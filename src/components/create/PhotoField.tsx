@@ -5,13 +5,12 @@ import { Button, spacing } from '../../design';
 import type { PhotoSource } from '../../native';
 import { useActionRunner, usePhotoPicker, useRuntime, useServices } from '../../state';
 import { PermissionCard } from '../app/PermissionCard';
-import { MAX_CANVAS_HEIGHT } from './JobCanvas';
 import { MediaFrame } from './MediaFrame';
 
 export function PhotoPreview({ photo }: { photo: Photo }): ReactElement {
   const { getFileUri } = useServices();
   return (
-    <MediaFrame creation={{ type: 'image', ...photo }} maxHeight={MAX_CANVAS_HEIGHT}>
+    <MediaFrame creation={{ type: 'image', ...photo }}>
       <Image
         accessible
         aria-label="Selected photo"

@@ -25,11 +25,16 @@ export function CompareSlider({ beforeUri, afterUri }: CompareSliderProps): Reac
     >
       <View style={styles.panes} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={[styles.pane, { width: dividerX }]}>
-          <Image source={{ uri: beforeUri }} style={[styles.image, { width }]} />
+          <Image
+            source={{ uri: beforeUri }}
+            resizeMode="contain"
+            style={[styles.image, { width }]}
+          />
         </View>
         <View style={[styles.pane, { width: width - dividerX }]}>
           <Image
             source={{ uri: afterUri }}
+            resizeMode="contain"
             style={[styles.image, { width, marginLeft: -dividerX }]}
           />
         </View>
