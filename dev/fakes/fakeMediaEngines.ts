@@ -34,10 +34,12 @@ export function createFakeVideoEncoder(fileSystem: FileSystem, options: FakeOpti
 }
 
 function synthesizeMelody(durationSec: number): Int32Array {
+  // Each lookup of a global is slow in Jest's sandbox.
+  const { floor, sin, PI } = Math;
   return new Int32Array(durationSec * SAMPLE_RATE * CHANNEL_COUNT).map((_value, index) => {
-    const timeSec = Math.floor(index / CHANNEL_COUNT) / SAMPLE_RATE;
-    const frequency = NOTE_FREQUENCIES[Math.floor(timeSec * 3) % NOTE_FREQUENCIES.length];
-    return 6000 * (1 - ((timeSec * 3) % 1)) * Math.sin(2 * Math.PI * frequency * timeSec);
+    const timeSec = floor(index / CHANNEL_COUNT) / SAMPLE_RATE;
+    const frequency = NOTE_FREQUENCIES[floor(timeSec * 3) % NOTE_FREQUENCIES.length];
+    return 6000 * (1 - ((timeSec * 3) % 1)) * sin(2 * PI * frequency * timeSec);
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Creation } from './creationQueries';
 
-/** The UNet's buffers at 512×512 take about 0.55 GB beside its memory-mapped weights. */
-const DIFFUSION_BYTES_PER_PIXEL = 2100;
+/** The UNet's buffers at 512×512 take about 0.8 GB beside its memory-mapped weights. */
+const DIFFUSION_BYTES_PER_PIXEL = 3000;
 /** The RGBA result, the platform's bitmap and its encoded form. */
 const UPSCALE_BYTES_PER_PIXEL = 16;
 /** ONNX Runtime holds a model's file and its own copy of the weights while it loads. */

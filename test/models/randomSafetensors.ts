@@ -1,8 +1,9 @@
 import { createNoiseSource } from '../../src/inference/onnx/seededNoise';
 import type { TensorShapes } from './diffusionShapes';
 
-/** Larger tensors repeat this many values, which keeps generation fast. The count is a prime. */
-const MAX_DISTINCT_VALUES = 4099;
+/** All tensors repeat these values from different offsets, which is fast. The count is a prime. */
+const NOISE = createNoiseSource(0)(4099);
+const patternsByDistribution = new Map<string, Buffer>();
 
 /** Truncates, and flushes subnormal values to zero. */
 function convertToFloat16(values: Float32Array): Uint16Array {
@@ -21,9 +22,16 @@ function countElements(shape: number[]): number {
 function createTensorBytes(key: string, shape: number[], seed: number): Buffer {
   const mean = shape.length === 1 && key.endsWith('.weight') ? 1 : 0;
   const deviation = shape.length === 1 ? 0.1 : 0.6 / Math.sqrt(countElements(shape.slice(1)));
-  const noise = createNoiseSource(seed)(Math.min(countElements(shape), MAX_DISTINCT_VALUES));
-  const pattern = convertToFloat16(noise.map(value => mean + deviation * value));
-  return Buffer.alloc(2 * countElements(shape), new Uint8Array(pattern.buffer));
+  const distribution = `${mean} ${deviation}`;
+  const pattern =
+    patternsByDistribution.get(distribution) ??
+    Buffer.from(convertToFloat16(NOISE.map(value => mean + deviation * value)).buffer);
+  patternsByDistribution.set(distribution, pattern);
+  const offset = 2 * ((seed * 577) % NOISE.length);
+  return Buffer.alloc(
+    2 * countElements(shape),
+    Buffer.concat([pattern.subarray(offset), pattern.subarray(0, offset)])
+  );
 }
 
 /** Returns a float16 safetensors file with the same random weights on every call. */

@@ -25,6 +25,11 @@ function createHeader(dataBytes: number): Uint8Array {
   return header;
 }
 
+function clipSample(sample: number): number {
+  if (sample > MAX_SAMPLE) return MAX_SAMPLE;
+  return sample < -MAX_SAMPLE ? -MAX_SAMPLE : sample;
+}
+
 /** `samples` are interleaved. Values outside the 16-bit range are clipped. */
 export async function writeStereoWav(
   fileSystem: FileSystem,
@@ -33,9 +38,7 @@ export async function writeStereoWav(
 ): Promise<void> {
   await fileSystem.writeBytes(path, createHeader(samples.length * BYTES_PER_SAMPLE));
   for (let start = 0; start < samples.length; start += SAMPLES_PER_WRITE) {
-    const block = samples
-      .subarray(start, start + SAMPLES_PER_WRITE)
-      .map(sample => Math.max(-MAX_SAMPLE, Math.min(MAX_SAMPLE, sample)));
+    const block = samples.subarray(start, start + SAMPLES_PER_WRITE).map(clipSample);
     await fileSystem.appendBytes(path, new Uint8Array(new Int16Array(block).buffer));
   }
 }
