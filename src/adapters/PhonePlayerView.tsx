@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Video, { ViewType, type VideoRef } from 'react-native-video';
 import type { PlayerViewProps } from '../native';
@@ -16,6 +16,7 @@ export function PhonePlayerView({
   onError,
 }: PlayerViewProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
+  const source = useMemo(() => ({ uri }), [uri]);
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
     if (isLoaded) videoRef.current?.seek(seekRequest.timeSec);
@@ -24,7 +25,7 @@ export function PhonePlayerView({
   return (
     <Video
       ref={videoRef}
-      source={{ uri }}
+      source={source}
       paused={isPaused}
       repeat={isLooping}
       resizeMode="contain"

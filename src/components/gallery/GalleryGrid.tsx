@@ -14,6 +14,8 @@ import { SoundArtwork } from './SoundArtwork';
 const MIN_COLUMN_COUNT = 3;
 const TARGET_CELL_WIDTH = 140;
 const CELL_GAP = 3;
+/** A recycled row keeps its decoded thumbnails, and a fast scroll would leave dozens of them. */
+const MAX_RECYCLED_ROWS = 6;
 
 interface GalleryGridProps {
   summaries: CreationSummary[];
@@ -35,6 +37,7 @@ export function GalleryGrid({ summaries, header, onEndReached }: GalleryGridProp
       renderItem={({ item }) => <GridRow row={item} columnCount={columnCount} />}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}

@@ -12,8 +12,9 @@ const SHARED_FILE_PATTERNS = [
   /same-s\/dec[^/]*\.onnx$/,
   /tokenizer\.model$/,
 ];
-const TRACK_PATTERN = /sa3-sm-music\/dit[^/]*\.onnx$/;
-const EFFECT_PATTERN = /sa3-sm-sfx\/dit[^/]*\.onnx$/;
+// The publisher's fp8 variants need a GPU.
+const TRACK_PATTERN = /sa3-sm-music\/dit(?!_fp8)[^/]*\.onnx$/;
+const EFFECT_PATTERN = /sa3-sm-sfx\/dit(?!_fp8)[^/]*\.onnx$/;
 
 function hasInput({ inputs }: OnnxFile, name: string): boolean {
   return inputs.some(input => input.name === name);

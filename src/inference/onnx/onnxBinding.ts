@@ -65,7 +65,8 @@ export function createOnnxBinding({
       const runtime = await importRuntime();
       const sessionOptions: InferenceSession.SessionOptions = {
         ...options,
-        executionProviders: useAccelerator && accelerator ? [accelerator, 'cpu'] : ['cpu'],
+        // The CPU is the implicit fallback. Listing it would turn its arena off on the phone.
+        executionProviders: useAccelerator && accelerator ? [accelerator] : [],
         intraOpNumThreads: threadCount ?? 0,
         logSeverityLevel: LOG_ERRORS_ONLY,
       };
