@@ -15,11 +15,9 @@ import { ZoomableImage } from '../components/media/ZoomableImage';
 import type { Creation } from '../creations';
 import {
   Button,
-  createThemedStyles,
   EmptyState,
   IconButton,
   LoadingState,
-  radius,
   Screen,
   ScrollContent,
   SegmentedControl,
@@ -56,7 +54,6 @@ export function CreationScreen({ route }: RootScreenProps<'Creation'>): ReactEle
 function CreationView({ creation }: { creation: Creation }): ReactElement {
   const { getFileUri } = useServices();
   const actions = useCreationActions(creation);
-  const styles = useStyles();
   const [isComparing, setIsComparing] = useState(true);
   const { type, outputPath, createdAt } = creation;
   const isZoomable = type === 'image' || (type === 'upscale' && !isComparing);
@@ -109,18 +106,8 @@ function CreationView({ creation }: { creation: Creation }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    media: {
-      flex: 1,
-      marginHorizontal: spacing.lg,
-      marginTop: spacing.xs,
-      marginBottom: spacing.sm,
-      borderRadius: radius.composer,
-      overflow: 'hidden',
-      backgroundColor: colors.surface,
-    },
-    details: { flexGrow: 0, maxHeight: '55%' },
-    detailsContent: { paddingBottom: spacing.xs },
-  })
-);
+const styles = StyleSheet.create({
+  media: { flex: 1, marginBottom: spacing.sm },
+  details: { flexGrow: 0, maxHeight: '55%' },
+  detailsContent: { paddingBottom: spacing.xs },
+});

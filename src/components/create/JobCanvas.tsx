@@ -16,7 +16,7 @@ export function JobCanvas({ creation }: { creation: Creation }): ReactElement {
   const isDone = creation.status === 'done';
   return (
     <>
-      <MediaFrame creation={creation}>
+      <MediaFrame creation={creation} canGrow={!isDone}>
         {isDone ? <CreationMedia creation={creation} /> : <JobPreview job={creation} />}
       </MediaFrame>
       {isDone && (

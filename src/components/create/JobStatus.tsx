@@ -134,6 +134,7 @@ const styles = StyleSheet.create({
     flexBasis: 160,
     gap: spacing.xs,
     paddingVertical: spacing.md,
+    paddingEnd: spacing.sm,
   },
   stage: {
     flexDirection: 'row',

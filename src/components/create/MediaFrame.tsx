@@ -10,11 +10,13 @@ const PLAYER_CONTROLS_HEIGHT = 60;
 
 interface MediaFrameProps {
   creation: Pick<Creation, 'type' | 'width' | 'height'>;
+  /** Lets large text make the panel taller. */
+  canGrow?: boolean;
   children: ReactNode;
 }
 
 /** A rounded panel of full width, whose height follows the creation's shape. */
-export function MediaFrame({ creation, children }: MediaFrameProps): ReactElement {
+export function MediaFrame({ creation, canGrow, children }: MediaFrameProps): ReactElement {
   const [width, setWidth] = useState(0);
   const pictureHeight = creation.type === 'music' ? 0 : width / getAspectRatio(creation);
   const contentHeight = pictureHeight + (creation.type === 'video' ? PLAYER_CONTROLS_HEIGHT : 0);
@@ -22,7 +24,7 @@ export function MediaFrame({ creation, children }: MediaFrameProps): ReactElemen
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[useStyles().frame, { minHeight: height }]}
+      style={[useStyles().frame, canGrow ? { minHeight: height } : { height }]}
     >
       {children}
     </View>
