@@ -2,6 +2,7 @@ import type { PickedFile } from '../src/native';
 import type { Services } from '../src/services';
 import { createFakeEntitlements } from '../test/fakes/fakeEntitlements';
 import { createFakeClipboard, createFakeDevice } from './fakes/fakeDevice';
+import { createFakePhotoSaver, createFakePlayerView } from './fakes/fakeMediaDevice';
 import { takePickedFiles, type FakePhone } from './fakes/fakePhone';
 import { FakeSandboxView } from './fakes/FakeSandboxView';
 import { createFakeKeyValueStore, createFakeSecretStore } from './fakes/fakeStores';
@@ -13,6 +14,7 @@ import type { NodeServices } from './node/nodeServices';
 export interface BrowserOverrides {
   pickFiles?(): Promise<PickedFile[]>;
   rootUri?: string;
+  PlayerView?: Services['PlayerView'];
 }
 
 /** Joins the Node adapters with fakes of the phone. Runs in Jest and in the preview's browser. */
@@ -39,6 +41,8 @@ export function createDevServices(
     keyValueStore: createFakeKeyValueStore(phone),
     permissions: createFakePermissions(phone),
     SandboxView: FakeSandboxView,
+    photoSaver: createFakePhotoSaver(phone),
+    PlayerView: overrides.PlayerView ?? createFakePlayerView(phone),
     secretStore: createFakeSecretStore(phone),
     sharing: createFakeSharing(phone),
     webSearch: createFakeWebSearch(phone),

@@ -6,6 +6,7 @@ import { dependencies } from '../package.json';
 const BUNDLED_LICENSES = [
   { name: 'Atoll', license: 'MIT', path: 'LICENSE' },
   { name: 'Inter and JetBrains Mono', license: 'OFL-1.1', path: 'bundled/fonts/LICENSE.txt' },
+  { name: 'ESRGAN Slim', license: 'MIT', path: 'bundled/models/LICENSE.txt' },
   { name: 'llama.cpp', license: 'MIT', path: 'node_modules/llama.rn/cpp/LICENSE' },
 ];
 

@@ -4,6 +4,7 @@ import {
   type AttachmentService,
   type ChatService,
 } from './chat';
+import { createCreationService, type CreationService } from './creations';
 import { openDatabase, type Database } from './database';
 import { createModelScopeHub, type ModelHub } from './hub';
 import { createMemoryService, type MemoryService } from './memory';
@@ -41,6 +42,7 @@ export interface Runtime {
   attachments: AttachmentService;
   chat: ChatService;
   vibecode: VibecodeService;
+  creations: CreationService;
   /** Stops all work, releases the models and closes the database. */
   close(): Promise<void>;
 }
@@ -83,6 +85,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     vibecode: createVibecodeService({ ...base, languageModels }),
     attachments,
     chat: createChatService({ ...base, attachments, languageModels, memory }),
+    creations: createCreationService(base),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 

@@ -1,8 +1,15 @@
 import type * as Inference from './inference';
 import type * as Native from './native';
 
+export interface MediaServices extends Inference.MediaEngines, Native.NativeViews {
+  bundledModels: Native.BundledModels;
+  imageCodec: Native.ImageCodec;
+  onnx: Inference.OnnxBinding;
+  photoSaver: Native.PhotoSaver;
+}
+
 /** Everything that the app needs from its platform. Each entry point supplies its own. */
-export interface Services extends Native.FileUris {
+export interface Services extends Native.FileUris, MediaServices {
   appLifecycle: Native.AppLifecycle;
   clipboard: Native.Clipboard;
   connectivity: Native.Connectivity;

@@ -22,6 +22,8 @@ export interface FakePhoneState {
   openedUrls: string[];
   playedHaptics: string[];
   sharedItems: SharedItem[];
+  savedPhotoPaths: string[];
+  playback: { uri: string; startTimeSec: number } | null;
   /** What the user chooses in the next file or photo picker. Empty means Cancel. */
   nextPickedFiles: PickedFile[];
   /** Holds only the permissions that the user has answered. */
@@ -61,6 +63,8 @@ export function createFakePhone(initialState: Partial<FakePhoneState> = {}): Fak
     openedUrls: [],
     playedHaptics: [],
     sharedItems: [],
+    savedPhotoPaths: [],
+    playback: null,
     nextPickedFiles: [],
     permissionStatuses: {},
     permissionAnswer: 'granted',

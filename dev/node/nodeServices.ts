@@ -8,20 +8,24 @@ import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeImageResizer } from './nodeImageResizer';
 import { createNodeDownloader, createNodeHttpClient } from './nodeHttpClient';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
+import { createNodeMediaServices, type NodeMediaServices } from './nodeMediaServices';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 /** The services that need Node. The preview calls them remotely, so every function is async. */
-export interface NodeServices extends Pick<
-  Services,
-  | 'downloader'
-  | 'embedder'
-  | 'fileSystem'
-  | 'httpClient'
-  | 'hubUrl'
-  | 'imageResizer'
-  | 'llm'
-  | 'sqlDriver'
-> {
+export interface NodeServices
+  extends
+    NodeMediaServices,
+    Pick<
+      Services,
+      | 'downloader'
+      | 'embedder'
+      | 'fileSystem'
+      | 'httpClient'
+      | 'hubUrl'
+      | 'imageResizer'
+      | 'llm'
+      | 'sqlDriver'
+    > {
   copyPickedFile: FilePicker['copyPickedFile'];
 }
 
@@ -39,6 +43,7 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   const { rootDirectory } = options;
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
+    ...createNodeMediaServices(fileSystem, options),
     copyPickedFile: createPickedFileCopier(rootDirectory),
     downloader: createNodeDownloader(rootDirectory),
     embedder: routeSampleEmbedders(createLlamaEmbedder(createNodeLlamaBinding())),

@@ -6,6 +6,7 @@ import { createDevServices } from '../createDevServices';
 import { createFakePhone, type FakePhone, type FakePhoneState } from '../fakes/fakePhone';
 import { connectPeer } from '../rpc/connectPeer';
 import { FILES_PATH, RPC_PATH, type Session, type SessionRequest } from '../rpc/protocol';
+import { BrowserPlayerView } from './BrowserPlayerView';
 import { pickBrowserFiles } from './pickBrowserFiles';
 
 declare global {
@@ -57,7 +58,11 @@ async function startApp(): Promise<void> {
   const phone = createPersistentPhone(profileName, phoneState);
   window.fakePhone = phone;
   parent.postMessage('phone-ready', location.origin);
-  const overrides = { pickFiles: pickBrowserFiles, rootUri: `${FILES_PATH}/${profileName}` };
+  const overrides = {
+    pickFiles: pickBrowserFiles,
+    PlayerView: BrowserPlayerView,
+    rootUri: `${FILES_PATH}/${profileName}`,
+  };
   createRoot(document.querySelector('#root')!).render(
     <App services={createDevServices(services, phone, overrides)} />
   );

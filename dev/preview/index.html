@@ -41,6 +41,7 @@
           <option value="common/sampleModels">Sample models</option>
           <option value="common/freshInstall">Fresh install</option>
           <option value="models/firstRun">First run</option>
+          <option value="create/gallery">Create and Gallery</option>
           <option value="chat/history">Chat history</option>
         </select>
       </label>

@@ -10,6 +10,7 @@ import { createPhoneHttpClient } from './phoneHttpClient';
 import { createPhoneImagePicker, createPhoneImageResizer } from './phoneImages';
 import { createPhoneKeyValueStore, createPhoneSecretStore } from './phoneKeyValueStore';
 import { createPhoneLlamaBinding } from './phoneLlamaBinding';
+import { createPhoneMediaServices } from './phoneMediaServices';
 import { createPhonePermissions } from './phonePermissions';
 import { PhoneSandboxView } from './PhoneSandboxView';
 import { createPhoneFileUris, createPhoneSharing } from './phoneSharing';
@@ -23,6 +24,7 @@ import {
 export function createPhoneServices(): Services {
   return {
     ...createPhoneFileUris(),
+    ...createPhoneMediaServices(),
     appLifecycle: createPhoneAppLifecycle(),
     clipboard: createPhoneClipboard(),
     connectivity: createPhoneConnectivity(),

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,10 @@ export function Screen({ header, children, footer, hasTabBar, isWide }: ScreenPr
 }
 
 /** The scrolling body of a screen, with its margins and the gap between cards. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScrollContent({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -1,2 +1,4 @@
 export * from './llm';
 export * from './embedder';
+export * from './media';
+export type { OnnxBinding } from './onnx/onnxBinding';

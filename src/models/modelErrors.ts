@@ -11,6 +11,7 @@ export type ModelErrorCode =
   | 'projector_only'
   | 'projector_mismatch'
   | 'multiple_models'
+  | 'files_missing'
   | 'insufficient_storage'
   | 'model_missing'
   | 'model_file_missing'
@@ -29,6 +30,7 @@ export const MODEL_ERROR_TEXTS: ErrorTexts<ModelErrorCode | LlmErrorCode> = {
   projector_only: 'This file only adds photos to a model. Import it together with that model.',
   projector_mismatch: 'This mmproj file belongs to a different model.',
   multiple_models: 'These are several models. Import one at a time.',
+  files_missing: 'This model has more files. Select all of them together.',
   insufficient_storage: 'There isn’t enough free space for this model.',
   model_missing: 'This needs a model. Get one in Models.',
   model_file_missing: 'This model’s file is missing. Delete it in Models and add it again.',

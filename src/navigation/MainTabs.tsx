@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { ChatListScreen } from '../screens/ChatListScreen';
+import { GalleryScreen } from '../screens/GalleryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ModelLibraryScreen } from '../screens/ModelLibraryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -21,6 +22,11 @@ export function MainTabs(): ReactElement {
         name="Chats"
         component={ChatListScreen}
         options={createTabOptions('Chats', 'chat-outline', 'chat')}
+      />
+      <Tabs.Screen
+        name="Gallery"
+        component={GalleryScreen}
+        options={createTabOptions('Gallery', 'image-multiple-outline', 'image-multiple')}
       />
       <Tabs.Screen
         name="Models"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { darkColors, useColors, type Colors } from '../design';
 import { ChatScreen } from '../screens/ChatScreen';
 import { GetModelScreen } from '../screens/GetModelScreen';
+import { CreationScreen } from '../screens/CreationScreen';
 import { CustomInstructionsScreen } from '../screens/CustomInstructionsScreen';
 import { DefaultModelsScreen } from '../screens/DefaultModelsScreen';
 import { FirstRunScreen } from '../screens/FirstRunScreen';
@@ -15,6 +16,7 @@ import { VibecodeEditorScreen } from '../screens/VibecodeEditorScreen';
 import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
 import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
 import { useSettings } from '../state';
+import { CreateTabs } from './CreateTabs';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -47,6 +49,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="GetModel" component={GetModelScreen} />
+        <Stack.Screen name="Create" component={CreateTabs} />
+        <Stack.Screen name="Creation" component={CreationScreen} />
         <Stack.Screen name="CustomInstructions" component={CustomInstructionsScreen} />
         <Stack.Screen name="DefaultModels" component={DefaultModelsScreen} />
         <Stack.Screen name="FirstRun" component={FirstRunScreen} />

@@ -2,10 +2,12 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SharedContent } from '../chat';
 import type { ModelTask } from '../models';
+import type { CreateTabParams } from './createRoutes';
 
 export type MainTabParams = {
   Home: undefined;
   Chats: undefined;
+  Gallery: undefined;
   Models: undefined;
   Settings: undefined;
 };
@@ -15,6 +17,8 @@ export type RootStackParams = {
   /** Without `conversationId`, a new chat. `attachment` is added to its message. */
   Chat: { conversationId?: string; attachment?: SharedContent } | undefined;
   CustomInstructions: undefined;
+  Create: NavigatorScreenParams<CreateTabParams> | undefined;
+  Creation: { creationId: string };
   DefaultModels: undefined;
   FirstRun: undefined;
   GetModel: { task: ModelTask };

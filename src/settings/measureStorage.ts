@@ -6,7 +6,10 @@ export interface StorageUse {
   sizeBytes: number;
 }
 
-const LABEL_BY_DIRECTORY: Record<string, string | undefined> = { models: 'Models' };
+const LABEL_BY_DIRECTORY: Record<string, string | undefined> = {
+  creations: 'Gallery',
+  models: 'Models',
+};
 
 async function measureEntry(
   fileSystem: FileSystem,

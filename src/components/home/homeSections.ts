@@ -29,6 +29,14 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
     title: 'Make',
     tiles: [
       {
+        title: 'Create',
+        subtitle: 'Images, video, music',
+        icon: 'creation',
+        tone: 'premium',
+        route: 'Create',
+        requiredTasks: [],
+      },
+      {
         title: 'Vibecode',
         subtitle: 'Build a small app',
         icon: 'code-tags',

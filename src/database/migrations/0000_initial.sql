@@ -62,6 +62,24 @@ CREATE TABLE `messages` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_by_sequence` ON `messages` (`conversation_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
+CREATE TABLE `creations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`prompt` text,
+	`params` text NOT NULL,
+	`source_path` text,
+	`output_path` text NOT NULL,
+	`thumbnail_path` text,
+	`duration_sec` real,
+	`width` integer,
+	`height` integer,
+	`status` text NOT NULL,
+	`error_code` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `creations_by_status` ON `creations` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `creations_by_type` ON `creations` (`type`,`status`,`created_at`);--> statement-breakpoint
 CREATE TABLE `memory_chunks` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`source_message_id` text,
