@@ -1,11 +1,13 @@
 import { depthFormat, diffusionFormat, musicFormat, upscalerFormat } from './creations';
 import { ggufFormat, type ModelFormat } from './models';
+import { ocrFormat } from './ocr';
 
 /** Import, Hub Browse and the catalog all use this registry. The first matching format applies. */
 export const MODEL_FORMATS: ModelFormat[] = [
   ggufFormat,
   diffusionFormat,
   musicFormat,
+  ocrFormat,
   upscalerFormat,
   depthFormat,
 ];

@@ -20,6 +20,7 @@ import {
   type ModelScheduler,
 } from './models';
 import { createNetwork, type Network } from './network';
+import { createOcrService, type OcrService } from './ocr';
 import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
 import { loadSettings, type SettingsService } from './settings';
@@ -41,6 +42,7 @@ export interface Runtime {
   memory: MemoryService;
   attachments: AttachmentService;
   chat: ChatService;
+  ocr: OcrService;
   vibecode: VibecodeService;
   creations: CreationService;
   /** Stops all work, releases the models and closes the database. */
@@ -77,12 +79,14 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const languageModels = createLanguageModels(base);
   const modelDownloads = createModelDownloads(base);
   const memory = createMemoryService(base);
-  const attachments = createAttachmentService(base);
+  const ocr = createOcrService({ ...base, languageModels });
+  const attachments = createAttachmentService({ ...base, ocr });
   const features = {
     premium,
     modelDownloads,
     modelLibrary: createModelLibrary({ ...base, modelDownloads }),
     vibecode: createVibecodeService({ ...base, languageModels }),
+    ocr,
     attachments,
     chat: createChatService({ ...base, attachments, languageModels, memory }),
     creations: createCreationService(base),

@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import { MODEL_SCOPE_URL } from '../hub';
 import { createLlamaEmbedder, createLlamaLlm } from '../inference/llama';
+import { ignoreSystemScreens } from '../native';
 import type { Services } from '../services';
 import { createPhoneClipboard, createPhoneDevice } from './phoneDevice';
 import { createPhoneDownloader } from './phoneDownloader';
@@ -22,6 +24,11 @@ import {
 } from './phoneSystemState';
 
 export function createPhoneServices(): Services {
+  const services = createAdapters();
+  return Platform.OS === 'android' ? { ...services, ...ignoreSystemScreens(services) } : services;
+}
+
+function createAdapters(): Services {
   return {
     ...createPhoneFileUris(),
     ...createPhoneMediaServices(),

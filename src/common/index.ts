@@ -3,3 +3,4 @@ export * from './createId';
 export * from './errors';
 export * from './format';
 export * from './parseJson';
+export * from './splitText';

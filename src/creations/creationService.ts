@@ -21,8 +21,6 @@ export interface CreationService {
   cancelJob(creationId: string): Promise<void>;
   retryJob(creationId: string): Promise<void>;
   deleteCreation(creationId: string): Promise<void>;
-  /** Android backgrounds the app for a picker or a share sheet, which should not cancel a job. */
-  runWithSystemScreen<Result>(operation: () => Promise<Result>): Promise<Result>;
   reconcileState(): Promise<void>;
   stopWork(): Promise<void>;
 }
@@ -32,12 +30,11 @@ export function createCreationService(
 ): CreationService {
   const { appLifecycle, database, fileSystem, premium } = dependencies;
   const queue = createJobQueue(dependencies, createJobRunner(dependencies));
-  let systemScreenCount = 0;
 
   const unsubscribe = appLifecycle.subscribe(({ isForeground }, previous) => {
     if (isForeground === previous.isForeground) return;
     if (isForeground) queue.processJobs();
-    else if (systemScreenCount === 0) void queue.abortJob();
+    else void queue.abortJob();
   });
 
   return {
@@ -81,15 +78,6 @@ export function createCreationService(
       await database.delete(creations).where(eq(creations.id, creationId));
       await queue.abortJob(creationId);
       await fileSystem.deletePath(getCreationDirectory(creationId));
-    },
-
-    async runWithSystemScreen(operation) {
-      systemScreenCount++;
-      try {
-        return await operation();
-      } finally {
-        systemScreenCount--;
-      }
     },
 
     async reconcileState() {

@@ -19,7 +19,8 @@ export const DOCUMENT_ERROR_TEXTS: ErrorTexts<DocumentErrorCode> = {
   document_too_long: `This PDF has more than ${MAX_PDF_PAGE_COUNT} pages. Attach a part of it.`,
   document_empty: 'This file is empty.',
   document_locked: 'This PDF needs a password. Save a copy without one, and attach that.',
-  document_scanned: 'This PDF has no text to read. Its pages are scanned images or blank.',
+  document_scanned:
+    'This PDF has no text to read. Its pages are scanned images or blank. Scans need the “Text in images” model.',
   document_damaged: 'This PDF is damaged and can’t be opened. Try a new copy of it.',
   document_unsupported: 'This isn’t a PDF or a text file. Save it as one, and attach that.',
 };

@@ -39,6 +39,12 @@ describe('a PDF', () => {
     ]);
   });
 
+  it('includes what was typed into a form field', async () => {
+    expect(await extractTexts('a.pdf', buildPdf(['Name:'], { fieldValue: 'Alice' }))).toEqual([
+      'Name:\nAlice',
+    ]);
+  });
+
   it('is recognized without its extension', async () => {
     expect(await extractTexts('download', buildPdf(['One']))).toEqual(['One']);
   });

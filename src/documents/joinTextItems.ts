@@ -1,4 +1,4 @@
-import { convertToReadingOrder, countRtlLetters, reverseRtlText } from './reorderText';
+import { convertToReadingOrder, countRtlLetters, reverseRtlText } from '../common/reorderText';
 
 /** The narrowest gap between words, as a share of the font size. */
 const WORD_GAP_RATIO = 0.15;

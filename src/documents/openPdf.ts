@@ -1,5 +1,7 @@
 import './installPdfPolyfills';
 import { getDocument } from 'unpdf/pdfjs';
+import { z } from 'zod';
+import type { RgbaImage } from '../native';
 import { DocumentError, MAX_PDF_PAGE_COUNT } from './documentErrors';
 import { joinTextItems } from './joinTextItems';
 import type { PageSource } from './pageSource';
@@ -9,11 +11,25 @@ function throwDocumentError(cause: Error): never {
   throw new DocumentError(code, `PDF.js failed: ${cause}`, { cause });
 }
 
+const filledFieldSchema = z.object({
+  fieldType: z.enum(['Tx', 'Ch']),
+  fieldValue: z.union([z.string(), z.array(z.string())]),
+});
+
+/** What a person typed or chose in a form is not part of the page's text layer. */
+function listFieldValues(annotations: unknown[]): string[] {
+  return annotations.flatMap(
+    annotation => filledFieldSchema.safeParse(annotation).data?.fieldValue ?? []
+  );
+}
+
 export async function openPdf(bytes: Uint8Array): Promise<PageSource> {
   const loadingTask = getDocument({
     data: bytes,
     useSystemFonts: true,
     useWasm: false,
+    isOffscreenCanvasSupported: false,
+    isImageDecoderSupported: false,
     verbosity: 0,
   });
   try {
@@ -25,11 +41,25 @@ export async function openPdf(bytes: Uint8Array): Promise<PageSource> {
       const page = await pdf.getPage(pageNumber);
       // Ligatures are expanded only after right-to-left text is in reading order.
       const { items } = await page.getTextContent({ disableNormalization: true });
+      const fieldValues = listFieldValues(await page.getAnnotations());
       page.cleanup();
-      return joinTextItems(items.filter(item => 'str' in item));
+      return [joinTextItems(items.filter(item => 'str' in item)), ...fieldValues].join('\n');
+    }
+
+    async function readPageImage(pageNumber: number): Promise<RgbaImage | null> {
+      const { definePDFJSModule, extractImages } = await import('unpdf');
+      await definePDFJSModule(() => import('unpdf/pdfjs'));
+      const images = await extractImages(pdf, pageNumber).catch(() => []);
+      const [largest] = images.sort(
+        (left, right) => right.width * right.height - left.width * left.height
+      );
+      return largest
+        ? { pixels: new Uint8Array(largest.data), width: largest.width, height: largest.height }
+        : null;
     }
 
     return {
+      readPageImage,
       kind: 'pdf',
       pageCount: pdf.numPages,
       readPage: pageNumber => readTextLayer(pageNumber).catch(throwDocumentError),

@@ -1,6 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { assertNotAborted } from '../common';
-import { splitText } from '../memory';
+import { assertNotAborted, splitText } from '../common';
 import { DocumentError } from './documentErrors';
 import type { PageSource } from './pageSource';
 import { yieldToEventLoop } from './yieldToEventLoop';

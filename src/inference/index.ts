@@ -2,3 +2,4 @@ export * from './llm';
 export * from './embedder';
 export * from './media';
 export type { OnnxBinding } from './onnx/onnxBinding';
+export * from './textRecognizer';

@@ -1,9 +1,9 @@
 import { and, asc, eq, getTableColumns, inArray, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import { splitText } from '../common';
 import type { Queryable } from '../database';
 import { messages } from '../database/schema/chat';
 import { memoryChunks, replyChunks } from '../database/schema/memory';
 import { createSearchText } from './searchTerms';
-import { splitText } from './splitText';
 
 const MAX_CHUNK_LENGTH = 480;
 const MESSAGE_BATCH_SIZE = 20;

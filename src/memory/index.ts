@@ -11,5 +11,4 @@ export * from './findPassages';
 export * from './memoryService';
 export * from './recallMessages';
 export { createAllWordsQuery, listWords } from './searchTerms';
-export * from './splitText';
 export { mergeRankings } from './searchChunks';

@@ -21,3 +21,4 @@ export {
 } from './downloads/downloadRows';
 export * from './downloads/downloadTypes';
 export * from './downloads/modelDownloads';
+export * from './formats/inspection';

@@ -13,7 +13,7 @@ const TASK_DEFINITIONS = {
   translation: { label: 'Translation', kinds: ['translation', 'llm', 'vision'] },
   code: { label: 'Code', kinds: ['llm', 'vision'] },
   transcription: { label: 'Speech to text', kinds: ['speech_to_text'] },
-  ocr: { label: 'Text in images', kinds: ['ocr'] },
+  ocr: { label: 'Text in images', kinds: ['ocr', 'vision'] },
   image: { label: 'Images', kinds: ['diffusion'] },
   upscale: { label: 'Upscaling', kinds: ['upscaler'] },
   video: { label: 'Camera motion', kinds: ['video'] },

@@ -5,6 +5,7 @@ export * from './filePicker';
 export * from './fileSystem';
 export * from './fileUris';
 export * from './httpClient';
+export * from './ignoreSystemScreens';
 export * from './imageCodec';
 export * from './images';
 export * from './keyValueStore';

@@ -17,6 +17,11 @@ import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
 import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
 import { useSettings } from '../state';
 import { CreateTabs } from './CreateTabs';
+import { LanguageScreen } from '../screens/LanguageScreen';
+import { ScamCheckScreen } from '../screens/ScamCheckScreen';
+import { ScamHistoryScreen } from '../screens/ScamHistoryScreen';
+import { ScamResultScreen } from '../screens/ScamResultScreen';
+import { WritingScreen } from '../screens/WritingScreen';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routes';
 
@@ -61,6 +66,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="VibecodeEditor" component={VibecodeEditorScreen} />
         <Stack.Screen name="VibecodeHistory" component={VibecodeHistoryScreen} />
         <Stack.Screen name="VibecodeProject" component={VibecodeProjectScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="ScamCheck" component={ScamCheckScreen} />
+        <Stack.Screen name="ScamHistory" component={ScamHistoryScreen} />
+        <Stack.Screen name="ScamResult" component={ScamResultScreen} />
+        <Stack.Screen name="Writing" component={WritingScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

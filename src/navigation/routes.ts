@@ -25,6 +25,12 @@ export type RootStackParams = {
   Licenses: undefined;
   NetworkActivity: undefined;
   Premium: undefined;
+  Language: undefined;
+  Writing: undefined;
+  ScamCheck: undefined;
+  ScamHistory: undefined;
+  /** A new check also gets the model's judgment. */
+  ScamResult: { checkId: string; isNew: boolean };
   Vibecode: undefined;
   VibecodeEditor: { projectId: string; path: string; content: string };
   VibecodeHistory: { projectId: string };

@@ -12,6 +12,10 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   customInstructions: z.string().catch(''),
   hasCompletedFirstRun: z.boolean().catch(false),
+  /** Null means auto-detect. */
+  sourceLanguage: z.string().nullable().catch(null),
+  targetLanguage: z.string().catch('en'),
+  recentLanguages: z.array(z.string()).catch([]),
   isWebSearchEnabled: z.boolean().catch(false),
 });
 

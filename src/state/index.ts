@@ -7,3 +7,4 @@ export * from './usePermission';
 export * from './usePremiumGate';
 export * from './useSystemState';
 export * from './useTaskModel';
+export * from './useTextTask';

@@ -2,23 +2,35 @@ const PASSWORD_HASH = '0'.repeat(64);
 const ENCRYPTION_ENTRIES = `/Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O <${PASSWORD_HASH}> /U <${PASSWORD_HASH}> >> /ID [<00> <00>]`;
 const FIRST_PAGE_OBJECT_NUMBER = 4;
 
-function createPageObjects(text: string, objectNumber: number): string[] {
+function createPageObjects(
+  text: string,
+  objectNumber: number,
+  fieldValue: string | undefined
+): string[] {
   const lines = text.match(/.{1,90}(?:\s|$)/g) ?? [];
   const content = `BT /F 10 Tf 14 TL 40 800 Td ${lines.map(line => `(${line.trim()}) '`).join(' ')} ET`;
+  const annotations = fieldValue
+    ? `/Annots [<< /Subtype /Widget /FT /Tx /T (name) /V (${fieldValue}) /Rect [0 0 90 20] >>]`
+    : '';
   return [
-    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F 3 0 R >> >> /Contents ${objectNumber + 1} 0 R >>`,
+    `<< /Type /Page ${annotations} /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F 3 0 R >> >> /Contents ${objectNumber + 1} 0 R >>`,
     `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
   ];
 }
 
 /** Each text is ASCII without parentheses. An empty one makes a page without a text layer. */
-export function buildPdf(pageTexts: string[], { isLocked = false } = {}): Buffer {
+export function buildPdf(
+  pageTexts: string[],
+  { isLocked = false, fieldValue }: { isLocked?: boolean; fieldValue?: string } = {}
+): Buffer {
   const pageObjectNumbers = pageTexts.map((_text, index) => FIRST_PAGE_OBJECT_NUMBER + index * 2);
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pageTexts.length} /Kids [${pageObjectNumbers.map(number => `${number} 0 R`).join(' ')}] >>`,
     '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
-    ...pageTexts.flatMap((text, index) => createPageObjects(text, pageObjectNumbers[index])),
+    ...pageTexts.flatMap((text, index) =>
+      createPageObjects(text, pageObjectNumbers[index], fieldValue)
+    ),
   ];
   let body = '%PDF-1.4\n';
   let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;

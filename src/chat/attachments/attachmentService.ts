@@ -4,6 +4,7 @@ import { createId } from '../../common';
 import type { Queryable } from '../../database';
 import { attachments } from '../../database/schema/chat';
 import { assertDocumentSize } from '../../documents';
+import { findTaskModel } from '../../models';
 import {
   deleteOrphanEntries,
   getAbsolutePath,
@@ -13,6 +14,7 @@ import {
   type ImageResizer,
   type PickedFile,
 } from '../../native';
+import type { OcrService } from '../../ocr';
 import { ChatError } from '../chatErrors';
 import {
   deleteAbandonedAttachments,
@@ -59,6 +61,7 @@ interface AttachmentDependencies {
   filePicker: FilePicker;
   fileSystem: FileSystem;
   imageResizer: ImageResizer;
+  ocr: OcrService;
 }
 
 function getSourceName(source: AttachmentSource): string {
@@ -71,6 +74,7 @@ export function createAttachmentService({
   filePicker,
   fileSystem,
   imageResizer,
+  ocr,
 }: AttachmentDependencies): AttachmentService {
   const pendingAttachment = createStore<PendingAttachment | null>(() => null);
   const mutex = new Mutex();
@@ -99,12 +103,16 @@ export function createAttachmentService({
         assertDocumentSize(source.file.sizeBytes ?? 0);
         await filePicker.copyPickedFile(source.file, path);
       }
+      const canRecognizeText = (await findTaskModel(database, 'ocr')) !== null;
       await storeDocument(database, fileSystem, {
         draftKey,
         name,
         path,
         fileName: source.type === 'file' ? name : '',
         signal: controller.signal,
+        recognizeText: canRecognizeText
+          ? image => ocr.readPixelText(image, { signal: controller.signal })
+          : undefined,
         onProgress: (pageNumber, pageCount) =>
           pendingAttachment.setState({ pageNumber, pageCount }),
       });

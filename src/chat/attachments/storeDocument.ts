@@ -1,7 +1,7 @@
 import { createId } from '../../common';
 import type { Queryable } from '../../database';
 import { attachments } from '../../database/schema/chat';
-import { extractPages } from '../../documents';
+import { extractPages, type ExtractionRequest } from '../../documents';
 import { insertChunks } from '../../memory';
 import type { FileSystem } from '../../native';
 import { deleteAttachmentRow, updateAttachment } from './attachmentQueries';
@@ -9,7 +9,7 @@ import { deleteAttachmentRow, updateAttachment } from './attachmentQueries';
 /** A longer document is retrieved from, and never put into a prompt whole. */
 const MAX_SHORT_DOCUMENT_LENGTH = 2000;
 
-export interface DocumentRequest {
+export interface DocumentRequest extends Pick<ExtractionRequest, 'recognizeText'> {
   draftKey: string;
   name: string;
   path: string;
@@ -23,7 +23,7 @@ export interface DocumentRequest {
 export async function storeDocument(
   database: Queryable,
   fileSystem: FileSystem,
-  { draftKey, name, path, fileName, signal, onProgress }: DocumentRequest
+  { draftKey, name, path, fileName, signal, recognizeText, onProgress }: DocumentRequest
 ): Promise<void> {
   const attachmentId = createId();
   await database
@@ -35,6 +35,7 @@ export async function storeDocument(
       path,
       fileName,
       signal,
+      recognizeText,
       async onPage({ pageNumber, pageCount, text }) {
         onProgress(pageNumber, pageCount);
         if (text === '') return;

@@ -1,7 +1,7 @@
-import { assertNotAborted } from '../../common';
+import { assertNotAborted, splitText } from '../../common';
 import type { Queryable } from '../../database';
 import type { LlmSession, Prompt } from '../../inference';
-import { listDocumentChunks, splitText } from '../../memory';
+import { listDocumentChunks } from '../../memory';
 import { updateAttachment, type Attachment } from '../attachments/attachmentQueries';
 import { ChatError } from '../chatErrors';
 import { getPromptBudget } from './createPrompt';

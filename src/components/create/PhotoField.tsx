@@ -36,7 +36,7 @@ export function PhotoButtons({
 
   function choosePhoto(source: PhotoSource): void {
     runAction(async () => {
-      const file = await creations.runWithSystemScreen(() => pickPhoto(source));
+      const file = await pickPhoto(source);
       if (!file) return;
       setLoadingSource(source);
       onChange(await creations.preparePhoto(file.uri).finally(() => setLoadingSource(null)));

@@ -84,13 +84,11 @@ export function useCreationActions(creation: Creation): CreationActions {
         getCreationTitle(creation),
         outputPath.slice(outputPath.lastIndexOf('.') + 1)
       );
-      runAction(() =>
-        creations.runWithSystemScreen(() => services.sharing.shareFile(outputPath, fileName))
-      );
+      runAction(() => services.sharing.shareFile(outputPath, fileName));
     },
     saveToPhotos: () =>
       runAction(async () => {
-        if (!(await creations.runWithSystemScreen(requestPermission))) return;
+        if (!(await requestPermission())) return;
         await services.photoSaver.saveToPhotos(outputPath, type === 'video' ? 'video' : 'photo');
         showToast('Saved to Photos');
       }),

@@ -23,8 +23,40 @@ export interface HomeTile {
 }
 
 export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
-  { title: 'Assist', tiles: [] },
-  { title: 'Find and check', tiles: [] },
+  {
+    title: 'Assist',
+    tiles: [
+      {
+        title: 'Language',
+        subtitle: '50+ languages',
+        icon: 'translate',
+        tone: 'accent',
+        route: 'Language',
+        requiredTasks: ['translation'],
+      },
+      {
+        title: 'Writing',
+        subtitle: 'Rewrite and fix',
+        icon: 'fountain-pen-tip',
+        tone: 'accent',
+        route: 'Writing',
+        requiredTasks: ['chat'],
+      },
+    ],
+  },
+  {
+    title: 'Find and check',
+    tiles: [
+      {
+        title: 'Scam Check',
+        subtitle: 'Paste a message or pick a screenshot',
+        icon: 'shield-search',
+        tone: 'success',
+        route: 'ScamCheck',
+        requiredTasks: [],
+      },
+    ],
+  },
   {
     title: 'Make',
     tiles: [

@@ -1,7 +1,13 @@
 import { readSafetensorsIndex, type SafetensorsIndex } from '../../inference/onnx/safetensors';
-import { ModelError, type LocalFile, type ModelFormat } from '../../models';
+import {
+  convertToModelErrors,
+  listFileSet,
+  ModelError,
+  requireFiles,
+  type LocalFile,
+  type ModelFormat,
+} from '../../models';
 import type { FileSystem } from '../../native';
-import { convertToModelErrors, listFileSet, requireFiles } from './inspection';
 
 const UNET_KEY = 'down_blocks.0.attentions.0.proj_in.weight';
 const TEXT_ENCODER_KEY = 'text_model.final_layer_norm.weight';

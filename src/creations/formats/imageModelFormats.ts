@@ -1,6 +1,5 @@
 import type { TensorSignature } from '../../inference/onnx/readOnnxSignature';
-import type { ModelFormat, ModelKind } from '../../models';
-import { assertSelfContained, readOnnxFiles } from './inspection';
+import { assertSelfContained, readOnnxFiles, type ModelFormat, type ModelKind } from '../../models';
 
 interface ImageModelDefinition {
   id: string;

@@ -1,11 +1,11 @@
-import type { ModelFormat } from '../../models';
 import {
   assertSelfContained,
   listFileSet,
   readOnnxFiles,
   requireFiles,
+  type ModelFormat,
   type OnnxFile,
-} from './inspection';
+} from '../../models';
 
 const SHARED_FILE_PATTERNS = [
   /t5gemma\/encoder\.onnx$/,

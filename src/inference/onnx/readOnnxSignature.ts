@@ -6,6 +6,7 @@ import type { FileSystem } from '../../native';
 const IR_VERSION_TAG = 0x08;
 const LENGTH_DELIMITED = 2;
 const MODEL_GRAPH_FIELD = 7;
+const MODEL_METADATA_FIELD = 14;
 const GRAPH_FIELDS = { initializer: 5, input: 11, output: 12 };
 const BLOCK_BYTES = 16_384;
 const MAX_FIELD_HEADER_BYTES = 20;
@@ -115,4 +116,23 @@ export async function readOnnxSignature(
     if (error instanceof AppError) throw error;
     return null;
   }
+}
+
+/** Reads the key-value pairs that a model's author stored in it. */
+export async function readOnnxMetadata(
+  fileSystem: FileSystem,
+  path: string
+): Promise<Record<string, string | undefined>> {
+  const readRange = createRangeReader(fileSystem, path);
+  const metadata: Record<string, string> = {};
+  for (const { fieldNumber, start, end } of await listFields(
+    readRange,
+    0,
+    (await fileSystem.getFileSize(path)) ?? 0
+  )) {
+    if (fieldNumber !== MODEL_METADATA_FIELD) continue;
+    const { key, value } = onnx.StringStringEntryProto.decode(await readRange(start, end));
+    metadata[key] = value;
+  }
+  return metadata;
 }

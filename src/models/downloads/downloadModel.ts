@@ -140,16 +140,14 @@ async function markReady(
       license: model.license ?? license,
       downloadedBytes: sumSizeBytes(files),
     });
-    await transaction
-      .insert(modelFiles)
-      .values(
-        Object.entries(filesByRole).map(([role, { localPath, sizeBytes }]) => ({
-          modelId: model.id,
-          role,
-          localPath,
-          sizeBytes,
-        }))
-      );
+    await transaction.insert(modelFiles).values(
+      Object.entries(filesByRole).map(([role, { localPath, sizeBytes }]) => ({
+        modelId: model.id,
+        role,
+        localPath,
+        sizeBytes,
+      }))
+    );
     if (plan.task)
       await transaction
         .insert(taskDefaults)

@@ -1,7 +1,8 @@
 import { AppError } from '../../common';
 import type { OnnxSignature } from '../../inference/onnx/readOnnxSignature';
-import { ModelError, type LocalFile, type ModelErrorCode, type SourceFile } from '../../models';
 import type { FileSystem } from '../../native';
+import { ModelError, type ModelErrorCode } from '../modelErrors';
+import type { LocalFile, SourceFile } from './modelFormat';
 
 const FILE_ERROR_CODES: ModelErrorCode[] = [
   'file_truncated',

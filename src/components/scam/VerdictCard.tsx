@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Card, spacing, Text, useColors } from '../../design';
+import type { ScamCheck } from '../../scam';
+import { describeCheck } from './describeCheck';
+
+const RING_SIZE = 84;
+const STROKE_WIDTH = 8;
+const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const RING = {
+  cx: RING_SIZE / 2,
+  cy: RING_SIZE / 2,
+  r: RING_RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+
+export function VerdictCard({ check }: { check: ScamCheck }): ReactElement {
+  const colors = useColors();
+  const { tone, title, summary } = describeCheck(check);
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Risk score ${check.score} of 100`}
+        style={styles.ring}
+      >
+        <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
+          <Circle {...RING} stroke={colors.surfaceRaised} />
+          <Circle
+            {...RING}
+            stroke={colors[tone]}
+            strokeLinecap="round"
+            strokeDasharray={[(CIRCUMFERENCE * check.score) / 100, CIRCUMFERENCE]}
+          />
+        </Svg>
+        <Text variant="title" font="bold" maxFontSizeMultiplier={1.2}>
+          {check.score}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" color={tone}>
+          {title}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {summary}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+});

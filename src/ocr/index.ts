@@ -1,0 +1,3 @@
+export * from './ocrErrors';
+export * from './ocrFormat';
+export * from './ocrService';

@@ -1,0 +1,103 @@
+import type { Brand } from './brands';
+import {
+  BAIT_WORD_PATTERN,
+  FREE_HOST_DOMAINS,
+  MESSENGER_DOMAINS,
+  SERVICE_DOMAINS,
+  SHORTENER_DOMAINS,
+  THROWAWAY_SUFFIXES,
+} from './domainLists';
+import type { Link } from './findLinks';
+import type { Finding, SignalName } from './signals';
+
+const RESTRICTED_SUFFIX_PATTERN = /^(gov|mil|edu|bank)$|(^|\.)(gov|nhs|gouv|gob|bank)\.\w\w$/;
+const USER_CONTENT_HOST_PATTERN = /^(sites|docs|forms|script|storage)\./;
+const RANDOM_NAME_PATTERN =
+  /[a-z]\d+[a-z]+\d|\d[a-z]+\d+[a-z]|[a-z]\d{3,}|[bcdfghj-np-tv-xz]{6}|^[^aeiou-]{6,}\.$/;
+/** Endings such as .boutique and .financial. */
+const NOVELTY_SUFFIX_PATTERN = /^[a-z]{5,}$/;
+/** Shorter labels, such as "ups" and "chase", also occur inside ordinary words. */
+const MIN_EMBEDDED_LABEL_LENGTH = 6;
+const MIN_NAMED_LENGTH = 4;
+
+/** Undoes the substitutions that make a name look like another. */
+function normalizeGlyphs(name: string): string {
+  return name
+    .replace(/rn/g, 'm')
+    .replace(/vv/g, 'w')
+    .replace(/0/g, 'o')
+    .replace(/[1i]/g, 'l')
+    .replace(/3/g, 'e')
+    .replace(/5/g, 's');
+}
+
+function isImitating({ hostname }: Link, { label, namePattern }: Brand, prose: string): boolean {
+  const words = hostname.split(/[.-]/).map(normalizeGlyphs);
+  const name = normalizeGlyphs(label);
+  if (label.length >= MIN_EMBEDDED_LABEL_LENGTH || namePattern.test(prose))
+    return words.join('').includes(name);
+  return (
+    label.length > 2 &&
+    (words.includes(name) || (label.length === 4 && words.some(word => word.startsWith(name))))
+  );
+}
+
+/** Whether the message introduces the link's owner, as "Maple Dental" does for mapledental.com. */
+function isNamedInProse({ domain }: Link, prose: string): boolean {
+  const name = domain.split('.')[0].replaceAll('-', '');
+  const capitalizedWords = prose.match(/\b[A-Z][A-Za-z]+/g) ?? [];
+  return capitalizedWords.some(word => {
+    const lowercaseWord = word.toLowerCase();
+    return (
+      name === lowercaseWord ||
+      // Branded short links often drop the vowels.
+      (name.length >= MIN_NAMED_LENGTH && name === lowercaseWord.replace(/[aeiou]/g, '')) ||
+      (word.length >= MIN_NAMED_LENGTH &&
+        name.includes(lowercaseWord) &&
+        !BAIT_WORD_PATTERN.test(lowercaseWord))
+    );
+  });
+}
+
+export function isOfficialLink({ hostname, domain, suffix }: Link, brands: Brand[]): boolean {
+  if (USER_CONTENT_HOST_PATTERN.test(hostname) && domain === 'google.com') return false;
+  return (
+    RESTRICTED_SUFFIX_PATTERN.test(suffix) ||
+    SERVICE_DOMAINS.has(domain) ||
+    brands.some(brand => brand.domains.includes(domain))
+  );
+}
+
+/** `prose` is the message without its links. */
+export function assessLink(link: Link, prose: string, brands: Brand[]): Finding[] {
+  const { startIndex, endIndex, hostname, domain, suffix } = link;
+  function createFinding(signal: SignalName, brand?: Brand): Finding {
+    return { signal, startIndex, endIndex, officialDomain: brand?.domains[0] };
+  }
+
+  if (link.isDisguised || /xn--|[^ -~]/.test(hostname)) return [createFinding('disguised_link')];
+  if (MESSENGER_DOMAINS.has(domain) || MESSENGER_DOMAINS.has(hostname))
+    return [createFinding('messenger_link')];
+  if (isOfficialLink(link, brands)) return [];
+  if (SHORTENER_DOMAINS.has(domain)) return [createFinding('shortened_link')];
+
+  const findings: Finding[] = [];
+  const isNamed = isNamedInProse(link, prose);
+  const imitatedBrand = brands.find(brand => isImitating(link, brand, prose));
+  const namedBrand = brands.find(brand => brand.namePattern.test(prose));
+  // A shop may name its carrier and still link to its own site.
+  if (imitatedBrand) findings.push(createFinding('look_alike_link', imitatedBrand));
+  else if (namedBrand && !isNamed) findings.push(createFinding('brand_mismatch', namedBrand));
+
+  const name = domain.slice(0, -suffix.length);
+  const isThrowaway =
+    THROWAWAY_SUFFIXES.has(suffix) ||
+    link.isSharedHost ||
+    FREE_HOST_DOMAINS.has(domain) ||
+    (!isNamed && (RANDOM_NAME_PATTERN.test(name) || NOVELTY_SUFFIX_PATTERN.test(suffix)));
+  if (isThrowaway) findings.push(createFinding('throwaway_link'));
+  if (BAIT_WORD_PATTERN.test(name) && (name.includes('-') || !isNamed))
+    findings.push(createFinding('bait_link'));
+  if (findings.length === 0 && !isNamed) findings.push(createFinding('unknown_link'));
+  return findings;
+}

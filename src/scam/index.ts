@@ -1,0 +1,2 @@
+export * from './scamChecks';
+export * from './signals';

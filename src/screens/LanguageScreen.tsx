@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from 'react';
+import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
+import { PhotoTextInput } from '../components/ocr/PhotoTextInput';
+import { ExampleList } from '../components/textTasks/ExampleList';
+import { TaskButton } from '../components/textTasks/TaskButton';
+import { TextInputCard } from '../components/textTasks/TextInputCard';
+import { LanguageBar } from '../components/translation/LanguageBar';
+import { LanguagePickerSheet } from '../components/translation/LanguagePickerSheet';
+import { TranslationResult } from '../components/translation/TranslationResult';
+import { useLanguagePair, type LanguageSide } from '../components/translation/useLanguagePair';
+import { Screen, ScrollContent, SegmentedControl, StackHeader } from '../design';
+import { useDraft, useRuntime, useTaskModel, useTextTask } from '../state';
+import {
+  findLanguage,
+  translateText,
+  type Language,
+  type TranslationRequest,
+} from '../translation';
+
+const INPUT_OPTIONS = [
+  { value: 'text', label: 'Text' },
+  { value: 'photo', label: 'Photo' },
+] as const;
+
+const EXAMPLES = [
+  { title: 'At the station', text: '¿A qué hora sale el último tren a Valencia?' },
+  { title: 'On a menu', text: 'Le plat du jour est servi avec des légumes de saison.' },
+];
+
+export function LanguageScreen(): ReactElement {
+  const runtime = useRuntime();
+  const model = useTaskModel('translation');
+  const task = useTextTask();
+  const [text, setText] = useDraft('translation');
+  const pair = useLanguagePair(text);
+  const [input, setInput] = useState<(typeof INPUT_OPTIONS)[number]['value']>('text');
+  const [picker, setPicker] = useState<LanguageSide | 'undetected' | null>(null);
+  const [request, setRequest] = useState<TranslationRequest | null>(null);
+
+  function startRequest(newRequest: TranslationRequest): void {
+    setRequest(newRequest);
+    task.startTask(options => translateText(runtime, newRequest, options));
+  }
+
+  function translateFrom(source: Language | undefined): void {
+    if (source && pair.target) startRequest({ text, source, target: pair.target });
+    else setPicker(source ? 'target' : 'undetected');
+  }
+
+  function replaceText(newText: string): void {
+    setText(newText);
+    setInput('text');
+    task.resetTask();
+  }
+
+  function selectLanguage(code: string | null): void {
+    pair.selectLanguage(picker === 'target' ? 'target' : 'source', code);
+    if (picker === 'undetected') translateFrom(findLanguage(code));
+    else task.resetTask();
+  }
+
+  function swapLanguages(): void {
+    pair.swapLanguages();
+    replaceText(task.status === 'done' ? task.text : text);
+  }
+
+  const footer = input === 'text' && (
+    <TaskButton
+      task={task}
+      label="Translate"
+      disabled={!model || text.trim() === ''}
+      onStart={() => translateFrom(pair.source)}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title="Language" />} footer={footer}>
+      <ScrollContent>
+        {model === null && (
+          <ModelRequiredCard task="translation" title="Translation needs a model" />
+        )}
+        <SegmentedControl label="Input" options={INPUT_OPTIONS} value={input} onChange={setInput} />
+        <LanguageBar pair={pair} onOpenPicker={setPicker} onSwap={swapLanguages} />
+        {input === 'photo' && (
+          <PhotoTextInput
+            title="Translate a photo"
+            message="A sign, a menu or a screenshot. You can correct the text before translating."
+            hasCamera
+            onText={replaceText}
+          />
+        )}
+        {input === 'text' && (
+          <TextInputCard
+            isLarge
+            label="Text to translate"
+            placeholder="Type or paste text"
+            value={text}
+            onChangeText={replaceText}
+          />
+        )}
+        {input === 'text' && request && (
+          <TranslationResult
+            task={task}
+            language={request.target}
+            onRetry={() => startRequest(request)}
+          />
+        )}
+        {input === 'text' && text === '' && (
+          <ExampleList examples={EXAMPLES} onSelect={example => replaceText(example.text)} />
+        )}
+      </ScrollContent>
+      {picker && (
+        <LanguagePickerSheet
+          title={
+            {
+              source: 'Translate from',
+              target: 'Translate to',
+              undetected: 'Which language is this?',
+            }[picker]
+          }
+          selectedCode={picker === 'target' ? (pair.target?.code ?? null) : pair.sourceCode}
+          recentCodes={pair.recentCodes}
+          hasAutoDetect={picker === 'source'}
+          onSelect={selectLanguage}
+          onClose={() => setPicker(null)}
+        />
+      )}
+    </Screen>
+  );
+}

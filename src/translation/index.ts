@@ -1,0 +1,3 @@
+export * from './detectLanguage';
+export * from './languages';
+export * from './translateText';

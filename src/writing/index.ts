@@ -1,0 +1,2 @@
+export * from './listCorrections';
+export * from './runWritingAction';
