@@ -28,3 +28,8 @@ export function listFiles(directory: string, pattern: RegExp): string[] {
     .filter(path => pattern.test(path))
     .map(path => join(directory, path));
 }
+
+/** Returns the first group of each match of the global `pattern`. */
+export function findMatches(path: string, pattern: RegExp): string[] {
+  return [...readProjectFile(path).matchAll(pattern)].map(match => match[1]);
+}

@@ -1,0 +1,67 @@
+import assert from 'node:assert';
+import { existsSync } from 'node:fs';
+import { dependencies } from '../../package.json';
+import { assertFileMatches, findMatches, readProjectFile } from './projectFiles';
+
+const ADAPTER_PATH = 'src/adapters/phonePermissions.ts';
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+
+const IOS_PERMISSIONS: Record<string, { handler: string; usageKey: string }> = {
+  CAMERA: { handler: 'Camera', usageKey: 'NSCameraUsageDescription' },
+  MICROPHONE: { handler: 'Microphone', usageKey: 'NSMicrophoneUsageDescription' },
+  PHOTO_LIBRARY: { handler: 'PhotoLibrary', usageKey: 'NSPhotoLibraryUsageDescription' },
+  PHOTO_LIBRARY_ADD_ONLY: {
+    handler: 'PhotoLibraryAddOnly',
+    usageKey: 'NSPhotoLibraryAddUsageDescription',
+  },
+};
+
+/** Android grants these at install time, so the adapter never requests them. */
+const INSTALL_TIME_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'INTERNET',
+  'VIBRATE',
+];
+
+const PERMISSION_PATTERN = /<uses-permission\s+android:name="android\.permission\.(\w+)"/g;
+const REMOVED_PERMISSION_PATTERN = /"android\.permission\.(\w+)" tools:node="remove"/g;
+
+export function checkIosPermissions(): void {
+  const permissions = findMatches(ADAPTER_PATH, /\bIOS\.(\w+)/g).map(name => IOS_PERMISSIONS[name]);
+  const [handlerList] = findMatches('ios/Podfile', /setup_permissions\(\[(.*)\]\)/g);
+  assert.deepEqual(
+    new Set(handlerList.match(/\w+/g)),
+    new Set(permissions.map(({ handler }) => handler))
+  );
+  assert.deepEqual(
+    new Set(findMatches('ios/Atoll/Info.plist', /<key>(NS\w+UsageDescription)</g)),
+    // MCP servers may be on the local network.
+    new Set([...permissions.map(({ usageKey }) => usageKey), 'NSLocalNetworkUsageDescription'])
+  );
+}
+
+/** Gradle merges each library's permissions into the app's manifest. */
+export function checkAndroidPermissions(): void {
+  const libraryManifestPaths = Object.keys(dependencies)
+    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync);
+  const removedNames = findMatches(MANIFEST_PATH, REMOVED_PERMISSION_PATTERN);
+  const mergedNames = [MANIFEST_PATH, ...libraryManifestPaths]
+    .flatMap(path => findMatches(path, PERMISSION_PATTERN))
+    .filter(name => !removedNames.includes(name));
+  assert.deepEqual(
+    new Set(mergedNames),
+    new Set([...findMatches(ADAPTER_PATH, /\bANDROID\.(\w+)/g), ...INSTALL_TIME_PERMISSIONS])
+  );
+}
+
+export function checkIosDeclarations(): void {
+  const project = readProjectFile('ios/Atoll.xcodeproj/project.pbxproj');
+  assert(project.includes('PrivacyInfo.xcprivacy in Resources */,'), 'No privacy manifest');
+  assert(project.includes('CODE_SIGN_ENTITLEMENTS = Atoll/Atoll.entitlements'), 'No entitlements');
+  assertFileMatches('ios/Atoll/Atoll.entitlements', 'kernel.increased-memory-limit');
+  for (const category of ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults']) {
+    assertFileMatches('ios/Atoll/PrivacyInfo.xcprivacy', `NSPrivacyAccessedAPICategory${category}`);
+  }
+}
