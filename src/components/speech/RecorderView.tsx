@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { formatTimestamp, getErrorCodeText } from '../../common';
+import { Badge, Notice, radius, spacing, Text, useColors } from '../../design';
+import { SPEECH_ERROR_TEXTS, type Recorder } from '../../speech';
+import { useActionRunner } from '../../state';
+import { RoundButton } from './RoundButton';
+
+const METER_HEIGHT = 96;
+const BAR_WIDTH = 4;
+
+export function RecorderMeter({ recorder }: { recorder: Recorder }): ReactElement {
+  const colors = useColors();
+  const { phase, durationSec, levels, errorCode } = useStore(recorder.state);
+  const isRecording = phase === 'recording';
+  const backgroundColor = isRecording ? colors.accent : colors.textMuted;
+  return (
+    <View style={styles.meter}>
+      <View style={styles.centered}>
+        {isRecording ? (
+          <Badge label="Recording" tone="danger" icon="record" />
+        ) : (
+          <Badge
+            label={phase === 'failed' ? 'Stopped' : 'Paused'}
+            tone="textSecondary"
+            icon="pause"
+          />
+        )}
+      </View>
+      <Text
+        role="timer"
+        variant="display"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.timer}
+      >
+        {formatTimestamp(durationSec)}
+      </Text>
+      <View aria-hidden style={styles.bars}>
+        {levels.map((level, index) => (
+          <View
+            key={index}
+            style={[
+              styles.bar,
+              { backgroundColor, height: Math.max(BAR_WIDTH, level ** 2 * METER_HEIGHT) },
+            ]}
+          />
+        ))}
+      </View>
+      {phase === 'interrupted' && (
+        <Notice
+          tone="warning"
+          text="Recording paused for a call or another app. Nothing was lost."
+        />
+      )}
+      {phase === 'failed' && (
+        <Notice text={`${getErrorCodeText(errorCode)} What you recorded so far is kept.`} />
+      )}
+    </View>
+  );
+}
+
+interface RecorderControlsProps {
+  recorder: Recorder;
+  onDiscard(): void;
+  onFinish(): void;
+}
+
+export function RecorderControls({
+  recorder,
+  onDiscard,
+  onFinish,
+}: RecorderControlsProps): ReactElement {
+  const phase = useStore(recorder.state, state => state.phase);
+  const runAction = useActionRunner(SPEECH_ERROR_TEXTS);
+  return (
+    <View style={styles.controls}>
+      <RoundButton icon="trash-can-outline" label="Discard" color="danger" onPress={onDiscard} />
+      {phase === 'recording' ? (
+        <RoundButton
+          icon="pause"
+          label="Pause"
+          onPress={() => runAction(recorder.pauseRecording)}
+        />
+      ) : (
+        <RoundButton
+          icon="microphone"
+          label="Resume"
+          disabled={phase === 'failed'}
+          onPress={() => runAction(recorder.resumeRecording)}
+        />
+      )}
+      <RoundButton isPrimary icon="check" label="Done" onPress={onFinish} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.md },
+  centered: { alignSelf: 'center' },
+  timer: { fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },
+  bars: {
+    width: '100%',
+    maxWidth: 360,
+    height: METER_HEIGHT,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  bar: { width: BAR_WIDTH, borderRadius: radius.full },
+  controls: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.md },
+});

@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useId, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { IconButton } from '../../design';
+import { SPEECH_ERROR_TEXTS } from '../../speech';
+import { useActionRunner, useIsForeground, useRuntime } from '../../state';
+
+interface SpeakButtonProps {
+  /** Markdown or plain text. Syntax and code are skipped. */
+  text: string;
+  /** An ISO 639 code or BCP 47 tag. Detected from `text` when omitted. */
+  language?: string;
+  iconSize?: number;
+}
+
+/** Reads `text` aloud. It stops when its text changes, or its screen is left or covered. */
+export function SpeakButton({ text, language, iconSize }: SpeakButtonProps): ReactElement {
+  const { speaker } = useRuntime().speech;
+  const key = useId();
+  const isReading = useStore(speaker.activeKey, activeKey => activeKey === key);
+  const runAction = useActionRunner(SPEECH_ERROR_TEXTS);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+
+  useEffect(
+    () => () => {
+      if (speaker.activeKey.getState() === key) speaker.stopReading();
+    },
+    [speaker, key, text, isFocused, isForeground]
+  );
+
+  return (
+    <IconButton
+      icon={isReading ? 'stop-circle-outline' : 'volume-high'}
+      label={isReading ? 'Stop reading' : 'Read aloud'}
+      color={isReading ? 'accent' : 'textMuted'}
+      iconSize={iconSize}
+      onPress={() =>
+        isReading
+          ? speaker.stopReading()
+          : runAction(() => speaker.readAloud({ key, markdown: text, language }))
+      }
+    />
+  );
+}

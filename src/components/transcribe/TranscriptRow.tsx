@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import {
+  Badge,
+  getAccessibilityActionProps,
+  ListRow,
+  SwipeRow,
+  Text,
+  useDialogs,
+  type Tone,
+} from '../../design';
+import type { Transcript, TranscriptSummary } from '../../speech';
+import { describeTranscript } from './describeTranscript';
+import { useTranscriptActions } from './useTranscriptActions';
+
+const STATUS_BADGES: Partial<Record<Transcript['status'], { label: string; tone: Tone }>> = {
+  transcribing: { label: 'Transcribing', tone: 'accent' },
+  canceled: { label: 'Unfinished', tone: 'warning' },
+  failed: { label: 'Failed', tone: 'danger' },
+};
+
+export function TranscriptRow({ transcript }: { transcript: TranscriptSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { showMenu } = useDialogs();
+  const actions = useTranscriptActions(transcript);
+  const { id, title, excerpt, status } = transcript;
+  const badge = STATUS_BADGES[status];
+  return (
+    <SwipeRow actions={actions}>
+      <ListRow
+        icon="waveform"
+        title={title}
+        subtitle={excerpt ?? undefined}
+        subtitleLineCount={1}
+        accessory={badge && <Badge {...badge} />}
+        onPress={() => navigation.navigate('Transcript', { transcriptId: id })}
+        onLongPress={() => showMenu({ title, actions })}
+        {...getAccessibilityActionProps(actions)}
+      >
+        <Text variant="caption" color="textMuted">
+          {describeTranscript(transcript)}
+        </Text>
+      </ListRow>
+    </SwipeRow>
+  );
+}

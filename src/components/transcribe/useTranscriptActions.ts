@@ -1,0 +1,75 @@
+import { useDialogs, type MenuAction } from '../../design';
+import { createFileName } from '../../native';
+import {
+  formatTranscriptSrt,
+  formatTranscriptText,
+  renameTranscript,
+  type Transcript,
+  type TranscriptSegment,
+} from '../../speech';
+import { useActionRunner, useRuntime, useServices } from '../../state';
+
+export function useTranscriptActions(
+  { id, title }: Transcript,
+  onDeleted?: () => void
+): MenuAction[] {
+  const { database, speech } = useRuntime();
+  const { confirmAction, promptForText } = useDialogs();
+  const runAction = useActionRunner();
+
+  async function promptForTitle(): Promise<void> {
+    const newTitle = await promptForText({
+      title: 'Rename transcript',
+      label: 'Name',
+      initialText: title,
+    });
+    if (newTitle) await renameTranscript(database, id, newTitle);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this transcript?',
+      message: `“${title}” and its audio are removed from Atoll. This can’t be undone.`,
+      confirmLabel: 'Delete transcript',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await speech.transcripts.deleteTranscript(id);
+    onDeleted?.();
+  }
+
+  return [
+    { label: 'Rename', icon: 'pencil-outline', onPress: () => runAction(promptForTitle) },
+    {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => runAction(confirmDeletion),
+    },
+  ];
+}
+
+export function useExportActions(
+  { title }: Transcript,
+  segments: TranscriptSegment[]
+): MenuAction[] {
+  const { sharing } = useServices();
+  const runAction = useActionRunner();
+
+  function shareText(text: string, extension: string): void {
+    runAction(() => sharing.shareTextFile(text, createFileName(title, extension)));
+  }
+
+  return [
+    {
+      label: 'Text file',
+      icon: 'file-document-outline',
+      onPress: () => shareText(formatTranscriptText(segments), 'txt'),
+    },
+    {
+      label: 'Subtitles (SRT)',
+      icon: 'subtitles-outline',
+      onPress: () => shareText(formatTranscriptSrt(segments), 'srt'),
+    },
+  ];
+}

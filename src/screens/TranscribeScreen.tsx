@@ -1,0 +1,108 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { PermissionCard } from '../components/app/PermissionCard';
+import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
+import { LanguageSheet } from '../components/speech/LanguageSheet';
+import { ProgressCard } from '../components/speech/ProgressCard';
+import { RecorderControls, RecorderMeter } from '../components/speech/RecorderView';
+import { TranscriptHistory } from '../components/transcribe/TranscriptHistory';
+import { useTranscribeCommands } from '../components/transcribe/useTranscribeCommands';
+import { Button, Chip, Notice, Screen, ScrollContent, spacing, StackHeader, Text } from '../design';
+import { getSpeechLanguageName } from '../speech';
+import { useRuntime, useTaskModel } from '../state';
+
+export function TranscribeScreen(): ReactElement {
+  const { transcripts } = useRuntime().speech;
+  const model = useTaskModel('transcription');
+  const recording = useStore(transcripts.activeRecording);
+  const [language, setLanguage] = useState<string | null>(null);
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const commands = useTranscribeCommands(language);
+  const header = <StackHeader title="Transcribe" />;
+
+  if (recording) {
+    const controls = (
+      <RecorderControls
+        recorder={recording.recorder}
+        onDiscard={commands.discardRecording}
+        onFinish={commands.finishRecording}
+      />
+    );
+    return (
+      <Screen header={header} footer={controls}>
+        <ScrollContent contentContainerStyle={styles.recording}>
+          <RecorderMeter recorder={recording.recorder} />
+          <Text variant="small" color="textMuted" align="center">
+            Saved as you go. Keep Atoll open while you record.
+          </Text>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  function renderNotice(): ReactNode {
+    if (model === null)
+      return <ModelRequiredCard task="transcription" title="Transcribe needs a speech model" />;
+    return commands.isMicrophoneDenied && <PermissionCard permission="microphone" />;
+  }
+
+  function renderFooter(): ReactNode {
+    if (commands.importingName)
+      return (
+        <ProgressCard
+          title={`Importing ${commands.importingName}`}
+          onCancel={transcripts.cancelImports}
+        />
+      );
+    return (
+      <>
+        {commands.errorText && <Notice text={commands.errorText} />}
+        <View style={styles.language}>
+          <Chip
+            icon="translate"
+            label={language ? getSpeechLanguageName(language) : 'Detect language'}
+            onPress={() => setIsChoosingLanguage(true)}
+          />
+        </View>
+        <View style={styles.actions}>
+          <Button
+            label="Import audio"
+            icon="file-music-outline"
+            variant="secondary"
+            style={styles.action}
+            onPress={commands.importFile}
+          />
+          <Button
+            label="Record"
+            icon="microphone"
+            style={styles.action}
+            onPress={commands.startRecording}
+          />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <Screen header={header} footer={model && renderFooter()}>
+      <TranscriptHistory notice={renderNotice()} />
+      {isChoosingLanguage && (
+        <LanguageSheet
+          canDetect
+          title="Spoken language"
+          language={language}
+          onSelect={setLanguage}
+          onClose={() => setIsChoosingLanguage(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  recording: { flexGrow: 1, justifyContent: 'center' },
+  language: { flexDirection: 'row', justifyContent: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,13 @@
+export type { Recorder, RecorderState } from './audio/recorder';
+export type { DictationRequest, RecognizedText } from './dictation';
+export { joinSegmentTexts } from './recognition/recognizer';
+export type { SpeechServices } from './speechDependencies';
+export * from './speechErrors';
+export * from './speechLanguages';
+export * from './speechService';
+export { getDeviceLanguageTag, getLanguageCode } from './synthesis/selectVoice';
+export * from './transcripts/exportTranscript';
+export * from './transcripts/transcriptQueries';
+export type { VoiceSession } from './voice/voiceSession';
+export type { VoiceState } from './voice/voiceState';
+export * from './whisperFormat';
