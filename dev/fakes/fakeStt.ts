@@ -18,6 +18,7 @@ const SAMPLE_SENTENCES = [
 export interface FakeSttOptions {
   sampleDelayMs?: number;
   onSampleResponse?(): void;
+  onRequest?(request: RecognitionRequest): void;
   sentences?: string[];
   /** Recognition stalls after this many chunks, until it is aborted. */
   stallAfterChunkCount?: number;
@@ -27,16 +28,15 @@ export interface FakeSttOptions {
 export function createFakeStt({
   sampleDelayMs = 0,
   onSampleResponse,
+  onRequest,
   sentences = SAMPLE_SENTENCES,
   stallAfterChunkCount,
 }: FakeSttOptions = {}): Stt {
   let chunkCount = 0;
 
-  async function recognizeSpeech({
-    samples,
-    language,
-    signal,
-  }: RecognitionRequest): Promise<Recognition> {
+  async function recognizeSpeech(request: RecognitionRequest): Promise<Recognition> {
+    const { samples, language, signal } = request;
+    onRequest?.(request);
     onSampleResponse?.();
     if (chunkCount === stallAfterChunkCount)
       await new Promise<void>(resolve => subscribeToAbort(signal, resolve));

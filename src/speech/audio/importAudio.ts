@@ -55,7 +55,7 @@ async function convertToWav(
 }
 
 export async function readDurationSec(
-  { fileSystem }: SpeechDependencies,
+  { fileSystem }: Pick<SpeechDependencies, 'fileSystem'>,
   wavPath: string
 ): Promise<number> {
   return ((await openWavReader(fileSystem, wavPath))?.sampleCount ?? 0) / SAMPLE_RATE;

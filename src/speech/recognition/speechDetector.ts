@@ -1,4 +1,5 @@
-import { getTensorData, openOnnxSession, type OnnxTensor } from '../../inference';
+import type { OnnxTensor } from '../../inference/onnx/onnxBinding';
+import { getTensorData, openOnnxSession } from '../../inference/onnx/onnxSession';
 import { SAMPLE_RATE } from '../../native';
 import { joinSamples } from '../audio/samples';
 import type { SpeechDependencies } from '../speechDependencies';

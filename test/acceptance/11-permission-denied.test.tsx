@@ -1,0 +1,12 @@
+import { screen } from '@testing-library/react-native';
+import { denied } from '../../dev/scenarios/speech';
+import { launchScenario, pressControl } from '../support/launchApp';
+
+it('explains a denied microphone in Transcribe, and offers Open Settings', async () => {
+  await launchScenario(denied);
+  await pressControl(/^Transcribe, Audio to text/);
+  await pressControl('Record');
+
+  expect(await screen.findByText('The microphone is off')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
