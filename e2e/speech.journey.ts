@@ -20,6 +20,15 @@ test('a transcript is attached to a new chat', async ({ page }) => {
   );
 });
 
+test('a recording plays, though its header gives no length', async ({ page }) => {
+  await openTranscribe(page, 'ready');
+  await pressControl(page, 'Record');
+  await expect(findText(page, '0:02')).toBeVisible();
+  await pressControl(page, 'Done');
+  await pressControl(page, /What can I cook/);
+  await expect(findText(page, /^0:01 \/ 0:0[2-9]$/)).toBeVisible();
+});
+
 test('dictation fills the composer', async ({ page }) => {
   await openChat(page, 'speech/ready');
   await pressControl(page, 'Dictate');

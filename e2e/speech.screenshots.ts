@@ -15,6 +15,8 @@ test('recording', async ({ page }) => {
   await captureScreen(page, 'transcribe-recording', '0:04');
   await setPhoneState(page, { isForeground: false });
   await captureScreen(page, 'transcribe-interrupted', 'Nothing was lost');
+  await pressControl(page, 'Done');
+  await captureScreen(page, 'transcript-recorded', 'What can I cook');
 });
 
 test('history', async ({ page }) => {
@@ -95,7 +97,7 @@ test('dictation and reading aloud', async ({ page }) => {
 });
 
 test('dictation without a model', async ({ page }) => {
-  await openChat(page, 'common/sampleModels');
+  await openChat(page, 'speech/chatOnly');
   await pressControl(page, 'Dictate');
   await captureScreen(page, 'speech-dictation-no-model', 'needs a speech model');
 });

@@ -100,6 +100,8 @@ async function seedTranscripts(runtime: Runtime): Promise<void> {
 
 export const ready: Scenario = { seedData: importModels };
 
+export const chatOnly: Scenario = { seedData: runtime => importSampleChatModel(runtime) };
+
 export const history: Scenario = {
   seedData: runtime => importModels(runtime).then(() => seedTranscripts(runtime)),
   overrideServices: () => ({ stt: createFakeStt({ stallAfterChunkCount: 1 }) }),

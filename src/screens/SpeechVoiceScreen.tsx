@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LanguageSheet } from '../components/speech/LanguageSheet';
 import { useVoices } from '../components/speech/useVoices';
 import { VoiceRow } from '../components/speech/VoiceRow';
@@ -7,6 +8,7 @@ import {
   ListRow,
   LoadingState,
   MessageCard,
+  MIN_TOUCH_SIZE,
   Screen,
   ScrollContent,
   Section,
@@ -58,6 +60,7 @@ export function SpeechVoiceScreen(): ReactElement {
                 title="Automatic"
                 subtitle="The best voice for each language"
                 isSelected={!selectedVoice}
+                control={<View style={styles.previewPlaceholder} />}
                 onPress={() => runAction(() => settings.updateSettings({ speechVoiceId: null }))}
               />
               {matchingVoices.map(voice => (
@@ -81,3 +84,8 @@ export function SpeechVoiceScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the radio button with those of the voices.
+  previewPlaceholder: { width: MIN_TOUCH_SIZE },
+});

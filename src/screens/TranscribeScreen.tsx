@@ -8,7 +8,7 @@ import { ProgressCard } from '../components/speech/ProgressCard';
 import { RecorderControls, RecorderMeter } from '../components/speech/RecorderView';
 import { TranscriptHistory } from '../components/transcribe/TranscriptHistory';
 import { useTranscribeCommands } from '../components/transcribe/useTranscribeCommands';
-import { Button, Chip, Notice, Screen, ScrollContent, spacing, StackHeader, Text } from '../design';
+import { Button, Chip, Notice, Screen, ScrollContent, spacing, StackHeader } from '../design';
 import { getSpeechLanguageName } from '../speech';
 import { useRuntime, useTaskModel } from '../state';
 
@@ -32,10 +32,10 @@ export function TranscribeScreen(): ReactElement {
     return (
       <Screen header={header} footer={controls}>
         <ScrollContent contentContainerStyle={styles.recording}>
-          <RecorderMeter recorder={recording.recorder} />
-          <Text variant="small" color="textMuted" align="center">
-            Saved as you go. Keep Atoll open while you record.
-          </Text>
+          <RecorderMeter
+            recorder={recording.recorder}
+            hint="Saved as you go. Keep Atoll open while you record."
+          />
         </ScrollContent>
       </Screen>
     );

@@ -10,7 +10,13 @@ import { RoundButton } from './RoundButton';
 const METER_HEIGHT = 96;
 const BAR_WIDTH = 4;
 
-export function RecorderMeter({ recorder }: { recorder: Recorder }): ReactElement {
+interface RecorderMeterProps {
+  recorder: Recorder;
+  /** Shown unless a problem is. */
+  hint?: string;
+}
+
+export function RecorderMeter({ recorder, hint }: RecorderMeterProps): ReactElement {
   const colors = useColors();
   const { phase, durationSec, levels, errorCode } = useStore(recorder.state);
   const isRecording = phase === 'recording';
@@ -48,6 +54,11 @@ export function RecorderMeter({ recorder }: { recorder: Recorder }): ReactElemen
           />
         ))}
       </View>
+      {hint && (isRecording || phase === 'paused') && (
+        <Text variant="small" color="textMuted" align="center">
+          {hint}
+        </Text>
+      )}
       {phase === 'interrupted' && (
         <Notice
           tone="warning"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconButton, ListRow } from '../../design';
 import type { Voice } from '../../inference';
-import { getLanguageCode, SPEECH_ERROR_TEXTS } from '../../speech';
+import { getLanguageCode, getSpeechLanguageName, SPEECH_ERROR_TEXTS } from '../../speech';
 import { useActionRunner, useRuntime, useSettings } from '../../state';
 
 const PREVIEW_TEXTS: Record<string, string | undefined> = {
@@ -17,6 +17,34 @@ const PREVIEW_TEXTS: Record<string, string | undefined> = {
 };
 /** Every voice reads digits in its own language. */
 const DEFAULT_PREVIEW_TEXT = '1, 2, 3, 4, 5.';
+
+const REGION_NAMES: Record<string, string | undefined> = {
+  AU: 'Australia',
+  BE: 'Belgium',
+  BR: 'Brazil',
+  CA: 'Canada',
+  CN: 'China',
+  DE: 'Germany',
+  ES: 'Spain',
+  FR: 'France',
+  GB: 'United Kingdom',
+  HK: 'Hong Kong',
+  IE: 'Ireland',
+  IN: 'India',
+  MX: 'Mexico',
+  NG: 'Nigeria',
+  NL: 'Netherlands',
+  PT: 'Portugal',
+  TW: 'Taiwan',
+  US: 'United States',
+  ZA: 'South Africa',
+};
+
+function describeVoice({ languageTag, isEnhanced }: Voice): string {
+  const region =
+    REGION_NAMES[languageTag.slice(-2)] ?? getSpeechLanguageName(getLanguageCode(languageTag));
+  return isEnhanced ? `${region} · Enhanced` : region;
+}
 
 export function VoiceRow({ voice }: { voice: Voice }): ReactElement {
   const {
@@ -36,7 +64,7 @@ export function VoiceRow({ voice }: { voice: Voice }): ReactElement {
   return (
     <ListRow
       title={voice.name}
-      subtitle={`${voice.languageTag}${voice.isEnhanced ? ' · Enhanced' : ''}`}
+      subtitle={describeVoice(voice)}
       isSelected={voice.id === speechVoiceId}
       onPress={() => runAction(() => settings.updateSettings({ speechVoiceId: voice.id }))}
       control={

@@ -18,8 +18,8 @@ export function TranscriptStatus({ transcript }: { transcript: Transcript }): Re
     runAction(() => transcripts.runTranscription(id));
   }
 
-  if (status === 'transcribing') {
-    const fraction = percent === undefined ? transcribedSec / durationSec : percent / 100;
+  if (percent !== undefined || status === 'transcribing') {
+    const fraction = Math.max(transcribedSec / durationSec, (percent ?? 0) / 100);
     return (
       <ProgressCard
         title="Transcribing"

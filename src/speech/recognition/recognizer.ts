@@ -125,8 +125,11 @@ export function createRecognizer(dependencies: SpeechDependencies): Recognizer {
       ) {
         assertNotAborted(signal);
         const samples = await reader.readSamples(index, SAMPLE_RATE);
-        for (const chunk of await detector.addSamples(samples)) await recognizeChunk(chunk);
-        request.onProgress?.(index / reader.sampleCount);
+        const chunks = await detector.addSamples(samples);
+        for (const chunk of chunks) await recognizeChunk(chunk);
+        // Speech that is read but not recognized yet is no progress.
+        if (chunks.length > 0 || !detector.hasSpeech())
+          request.onProgress?.(index / reader.sampleCount);
       }
       const lastChunk = detector.takeChunk();
       if (lastChunk) await recognizeChunk(lastChunk);

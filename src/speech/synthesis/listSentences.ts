@@ -1,4 +1,5 @@
-import { getPlainText } from '../../markdown';
+// The barrel also loads remend, which Node's CommonJS loader cannot resolve.
+import { getPlainText } from '../../markdown/getPlainText';
 
 const BOUNDARY_PATTERN =
   /(?<=[.!?…]["”’)*_]*)(?<!\b(?:Mr|Mrs|Ms|Dr|St|vs|e\.g|i\.e)\.) +(?=[^\p{Ll} ])|(?<=[。！？؟।])|\n+/u;

@@ -41,6 +41,7 @@ export function createTranscriptionJobs(
     const unsubscribe = appLifecycle.subscribe(({ isForeground }, previous) => {
       if (previous.isForeground && !isForeground) void tasks.stopTask(id);
     });
+    progressPercents.setState({ [id]: 0 });
     try {
       await transcribeAudio(id, signal);
     } catch (error) {

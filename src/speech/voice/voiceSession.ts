@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../../common';
+import { requireTaskModel } from '../../models';
 import { SAMPLE_RATE, type Capture } from '../../native';
 import type { AudioInput } from '../audio/audioInput';
 import { measureLevel } from '../audio/samples';
@@ -70,21 +71,26 @@ export function createVoiceSession(
   }
 
   async function openCapture(): Promise<void> {
-    if (capture || state.getState().phase !== 'starting') return;
+    if (capture || state.getState().phase === 'paused') return;
     detector = await openSpeechDetector(dependencies, TURN_SEGMENTER_OPTIONS);
     capture = await audioInput.startCapture({
       mode: 'conversation',
       onSamples: handleSamples,
       onInterruption: () => void pauseSession(),
     });
-    if (state.getState().phase !== 'starting') return;
+    if (state.getState().phase === 'paused') return;
     state.setState({ phase: 'listening', canInterruptByVoice: capture.cancelsEcho });
-    // These load while the user speaks. The first turn reports a failure to load.
     preloadController = new AbortController();
-    void Promise.allSettled([
-      dependencies.recognizer.preloadModel(preloadController.signal),
-      detectLanguage(''),
-    ]);
+    // The first turn reports a failure to load.
+    preloadModels(preloadController.signal).catch(() => undefined);
+  }
+
+  /** Runs while the user asks the first question. */
+  async function preloadModels(signal: AbortSignal): Promise<void> {
+    const { chat, database, recognizer } = dependencies;
+    await Promise.all([recognizer.preloadModel(signal), detectLanguage('')]);
+    const model = await requireTaskModel(database, 'chat');
+    if (!signal.aborted) chat.prepareConversation(turns.conversationId, model);
   }
 
   return {
