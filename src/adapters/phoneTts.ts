@@ -44,7 +44,7 @@ async function speakText(
   /** An event can arrive before `speak` has resolved with the id. */
   function filterEvents<Event extends { id: string }>(
     listener: (event: Event) => void
-  ): (event: Event) => void {
+  ): (event: Event) => {
     return event =>
       void utteranceId.then(
         id => id === event.id && listener(event),

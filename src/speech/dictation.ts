@@ -71,7 +71,7 @@ export function createDictation(
       if (!language) throw new SpeechError('no_speech', `${wavPath} holds no speech`);
       return { text: joinSegmentTexts(segments), language };
     });
-    return result.finally(subscribeToAbort(request.signal, () => void tasks.stopTask(wavPath)));
+    return result.finally(subscribeToAbort(request.signal, () => tasks.stopTask(wavPath)));
   }
 
   return {

@@ -37,7 +37,7 @@ async function recognizeSpeech(
   const padded = new Int16Array(Math.max(samples.length, MIN_SAMPLE_COUNT));
   padded.set(samples);
   const task = context.transcribeData(padded.buffer, { language: language ?? 'auto' });
-  const unsubscribe = subscribeToAbort(signal, () => void task.stop().catch(() => undefined));
+  const unsubscribe = subscribeToAbort(signal, () => task.stop().catch(() => undefined));
   const result = await task.promise.finally(unsubscribe).catch(error => {
     assertNotAborted(signal);
     throw new AppError('recognition_failed', `transcribeData failed: ${error}`);

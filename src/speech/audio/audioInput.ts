@@ -32,7 +32,7 @@ export function createAudioInput(
       onSamples: samples => {
         if (!released) onSamples(samples);
       },
-      onInterruption: () => void interruptCurrent?.(),
+      onInterruption: () => interruptCurrent?.(),
     });
     if (result.status !== 'started') {
       throw new SpeechError(

@@ -85,7 +85,7 @@ export async function startRecorder(
       capture = await audioInput.startCapture({
         mode: 'recording',
         onSamples: handleSamples,
-        onInterruption: () => void stopCapture('interrupted'),
+        onInterruption: () => stopCapture('interrupted'),
       });
       state.setState({ phase: 'recording' });
     });

@@ -76,7 +76,7 @@ export function createVoiceSession(
     capture = await audioInput.startCapture({
       mode: 'conversation',
       onSamples: handleSamples,
-      onInterruption: () => void pauseSession(),
+      onInterruption: () => pauseSession(),
     });
     if (state.getState().phase === 'paused') return;
     state.setState({ phase: 'listening', canInterruptByVoice: capture.cancelsEcho });
@@ -97,7 +97,7 @@ export function createVoiceSession(
     conversationId: turns.conversationId,
     state,
     pauseSession: () => pauseSession(),
-    interruptReply: () => void turns.interruptTurn('tap'),
+    interruptReply: () => turns.interruptTurn('tap'),
     async startListening() {
       if (state.getState().phase === 'paused')
         state.setState({ phase: 'starting', errorCode: null });
