@@ -44,9 +44,9 @@ async function speakText(
   /** An event can arrive before `speak` has resolved with the id. */
   function filterEvents<Event extends { id: string }>(
     listener: (event: Event) => void
-  ): (event: Event) => {
+  ): (event: Event) => void {
     return event =>
-      void utteranceId.then(
+      utteranceId.then(
         id => id === event.id && listener(event),
         () => undefined
       );

@@ -34,12 +34,14 @@ export function ProgressCard({ title, fraction, onCancel }: ProgressCardProps): 
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingEnd: spacing.xs,
   },
-  progress: { flex: 1, gap: spacing.sm },
+  progress: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   getAccessibilityActionProps,
   ListRow,
+  spacing,
   SwipeRow,
   Text,
   useDialogs,
@@ -32,15 +34,21 @@ export function TranscriptRow({ transcript }: { transcript: TranscriptSummary })
         title={title}
         subtitle={excerpt ?? undefined}
         subtitleLineCount={1}
-        accessory={badge && <Badge {...badge} />}
         onPress={() => navigation.navigate('Transcript', { transcriptId: id })}
         onLongPress={() => showMenu({ title, actions })}
         {...getAccessibilityActionProps(actions)}
       >
-        <Text variant="caption" color="textMuted">
-          {describeTranscript(transcript)}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="caption" color="textMuted">
+            {describeTranscript(transcript)}
+          </Text>
+          {badge && <Badge {...badge} />}
+        </View>
       </ListRow>
     </SwipeRow>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+});
