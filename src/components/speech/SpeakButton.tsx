@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '../../design';
 import { SPEECH_ERROR_TEXTS } from '../../speech';
@@ -19,15 +19,19 @@ export function SpeakButton({ text, language, iconSize }: SpeakButtonProps): Rea
   const key = useId();
   const isReading = useStore(speaker.activeKey, activeKey => activeKey === key);
   const runAction = useActionRunner(SPEECH_ERROR_TEXTS);
-  const isFocused = useIsFocused();
+  const navigation = useContext(NavigationContext);
   const isForeground = useIsForeground();
 
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    function stopOwnReading(): void {
       if (speaker.activeKey.getState() === key) speaker.stopReading();
-    },
-    [speaker, key, text, isFocused, isForeground]
-  );
+    }
+    const unsubscribe = navigation?.addListener('blur', stopOwnReading);
+    return () => {
+      unsubscribe?.();
+      stopOwnReading();
+    };
+  }, [speaker, key, navigation, text, isForeground]);
 
   return (
     <IconButton

@@ -23,6 +23,7 @@ export function SegmentRow({ segment, isPlaying, onPress }: SegmentRowProps): Re
   return (
     <Touchable
       role="button"
+      aria-label={`${formatTimestamp(segment.startSec)}, ${segment.text}`}
       accessibilityHint="Plays from here"
       onPress={onPress}
       style={[styles.row, isPlaying && styles.playingRow]}
