@@ -11,6 +11,7 @@ export type SpeechErrorCode =
   | 'no_speech'
   | 'nothing_to_read'
   | 'recognition_failed'
+  | 'recording_too_long'
   | 'synthesis_failed'
   | 'voice_missing';
 
@@ -27,6 +28,7 @@ export const SPEECH_ERROR_TEXTS: ErrorTexts<SpeechErrorCode> = {
   no_speech: 'Atoll didn’t hear any speech. Try again closer to the microphone.',
   nothing_to_read: 'There’s no text to read aloud here.',
   recognition_failed: 'The speech model couldn’t finish. Try again, or choose a smaller model.',
+  recording_too_long: 'A recording can last up to 18 hours.',
   synthesis_failed: 'This voice couldn’t speak. Choose another in Settings.',
   voice_missing:
     'This phone has no offline voice for this language. Add one in your phone’s Settings.',

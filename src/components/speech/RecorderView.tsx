@@ -66,7 +66,9 @@ export function RecorderMeter({ recorder, hint }: RecorderMeterProps): ReactElem
         />
       )}
       {phase === 'failed' && (
-        <Notice text={`${getErrorCodeText(errorCode)} What you recorded so far is kept.`} />
+        <Notice
+          text={`${getErrorCodeText(errorCode, SPEECH_ERROR_TEXTS)} What you recorded so far is kept.`}
+        />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../../common';
 import { SAMPLE_RATE, type Capture, type FileSystem } from '../../native';
+import { SpeechError } from '../speechErrors';
 import type { AudioInput } from './audioInput';
 import { joinSamples, measureLevel } from './samples';
 import { appendWavSamples, createWavFile } from './wavWriter';
@@ -9,6 +10,8 @@ import { appendWavSamples, createWavFile } from './wavWriter';
 export const LEVEL_HISTORY_LENGTH = 40;
 /** The most audio that a kill can lose. */
 const FLUSH_SAMPLE_COUNT = SAMPLE_RATE;
+/** Keeps the file below the 2 GiB that `FileSystem.readBytes` can address. */
+const MAX_DURATION_SEC = 18 * 3600;
 
 export interface RecorderState {
   /** `interrupted` is a pause that the user did not ask for. `failed` cannot resume. */
@@ -47,6 +50,9 @@ export async function startRecorder(
     // A failed append can end inside a sample, which would misalign all later audio.
     if (state.getState().phase === 'failed' || samples.length === 0) return;
     try {
+      if (state.getState().durationSec > MAX_DURATION_SEC) {
+        throw new SpeechError('recording_too_long', `durationSec exceeds ${MAX_DURATION_SEC}`);
+      }
       await appendWavSamples(fileSystem, wavPath, samples);
     } catch (error) {
       state.setState({ phase: 'failed', errorCode: getErrorCode(error) });
