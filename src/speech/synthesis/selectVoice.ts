@@ -19,13 +19,6 @@ export function getDeviceLanguageTag(): string {
   return new Intl.DateTimeFormat().resolvedOptions().locale;
 }
 
-/** Returns null when `text` is too short or too mixed to tell. */
-export async function detectLanguage(text: string): Promise<string | null> {
-  const { eld } = await import('eld/extrasmall');
-  const result = eld.detect(text);
-  return result.isReliable() ? result.language : null;
-}
-
 /** Prefers the user's voice, then the region of `languageTag` or of the device, then quality. */
 export function selectVoice(
   voices: Voice[],

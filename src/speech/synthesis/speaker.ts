@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Voice } from '../../inference';
+import { detectLanguage } from '../../translation';
 import type { SpeechDependencies } from '../speechDependencies';
 import { SpeechError } from '../speechErrors';
 import { listSentences } from './listSentences';
-import { detectLanguage, getDeviceLanguageTag, selectVoice } from './selectVoice';
+import { getDeviceLanguageTag, selectVoice } from './selectVoice';
 
-/** The detector calls some guesses from a word or two reliable. */
+/** The fallback language is a better guess than detection from a word or two. */
 const MIN_DETECTION_LENGTH = 24;
 
 export interface ReadingRequest {

@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../../common';
 import { requireTaskModel } from '../../models';
 import { SAMPLE_RATE, type Capture } from '../../native';
+import { detectLanguage } from '../../translation';
 import type { AudioInput } from '../audio/audioInput';
 import { measureLevel } from '../audio/samples';
 import { openSpeechDetector, type SpeechDetector } from '../recognition/speechDetector';
-import { detectLanguage } from '../synthesis/selectVoice';
 import { INITIAL_VOICE_STATE, type VoiceState } from './voiceState';
 import { createVoiceTurns, type VoiceDependencies } from './voiceTurns';
 
