@@ -7,6 +7,7 @@ const BUNDLED_LICENSES = [
   { name: 'Atoll', license: 'MIT', path: 'LICENSE' },
   { name: 'Inter and JetBrains Mono', license: 'OFL-1.1', path: 'bundled/fonts/LICENSE.txt' },
   { name: 'ESRGAN Slim', license: 'MIT', path: 'bundled/models/LICENSE.txt' },
+  { name: 'Silero VAD', license: 'MIT', path: 'bundled/models/silero-vad.LICENSE.txt' },
   { name: 'llama.cpp', license: 'MIT', path: 'node_modules/llama.rn/cpp/LICENSE' },
 ];
 

@@ -1,10 +1,12 @@
 import { depthFormat, diffusionFormat, musicFormat, upscalerFormat } from './creations';
 import { ggufFormat, type ModelFormat } from './models';
 import { ocrFormat } from './ocr';
+import { whisperFormat } from './speech';
 
 /** Import, Hub Browse and the catalog all use this registry. The first matching format applies. */
 export const MODEL_FORMATS: ModelFormat[] = [
   ggufFormat,
+  whisperFormat,
   diffusionFormat,
   musicFormat,
   ocrFormat,

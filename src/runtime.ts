@@ -24,6 +24,7 @@ import { createOcrService, type OcrService } from './ocr';
 import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
 import { loadSettings, type SettingsService } from './settings';
+import { createSpeechService, type SpeechService } from './speech';
 import { createVibecodeService, type VibecodeService } from './vibecode';
 
 /** The running app without its screens: the open database, and each feature's service. */
@@ -43,6 +44,7 @@ export interface Runtime {
   attachments: AttachmentService;
   chat: ChatService;
   ocr: OcrService;
+  speech: SpeechService;
   vibecode: VibecodeService;
   creations: CreationService;
   /** Stops all work, releases the models and closes the database. */
@@ -81,6 +83,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const memory = createMemoryService(base);
   const ocr = createOcrService({ ...base, languageModels });
   const attachments = createAttachmentService({ ...base, ocr });
+  const chat = createChatService({ ...base, attachments, languageModels, memory });
   const features = {
     premium,
     modelDownloads,
@@ -88,7 +91,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     vibecode: createVibecodeService({ ...base, languageModels }),
     ocr,
     attachments,
-    chat: createChatService({ ...base, attachments, languageModels, memory }),
+    chat,
+    speech: createSpeechService({ ...base, chat }),
     creations: createCreationService(base),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);

@@ -1,5 +1,6 @@
 import type * as Inference from './inference';
 import type * as Native from './native';
+import type { SpeechServices } from './speech';
 
 export interface MediaServices extends Inference.MediaEngines, Native.NativeViews {
   bundledModels: Native.BundledModels;
@@ -9,7 +10,7 @@ export interface MediaServices extends Inference.MediaEngines, Native.NativeView
 }
 
 /** Everything that the app needs from its platform. Each entry point supplies its own. */
-export interface Services extends Native.FileUris, MediaServices {
+export interface Services extends Native.FileUris, SpeechServices, MediaServices {
   appLifecycle: Native.AppLifecycle;
   clipboard: Native.Clipboard;
   connectivity: Native.Connectivity;

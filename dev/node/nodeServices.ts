@@ -1,6 +1,7 @@
 import { createLlamaEmbedder, createLlamaLlm } from '../../src/inference/llama';
 import type { FilePicker } from '../../src/native';
 import type { Services } from '../../src/services';
+import type { SpeechServices } from '../../src/speech';
 import { routeSampleEmbedders } from '../fakes/fakeEmbedder';
 import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
 import { createPickedFileCopier } from './nodeFilePicker';
@@ -9,12 +10,14 @@ import { createNodeImageResizer } from './nodeImageResizer';
 import { createNodeDownloader, createNodeHttpClient } from './nodeHttpClient';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
 import { createNodeMediaServices, type NodeMediaServices } from './nodeMediaServices';
+import { createNodeSpeechServices } from './nodeSpeechServices';
 import { createNodeSqlDriver } from './nodeSqlDriver';
 
 /** The services that need Node. The preview calls them remotely, so every function is async. */
 export interface NodeServices
   extends
     NodeMediaServices,
+    SpeechServices,
     Pick<
       Services,
       | 'downloader'
@@ -44,6 +47,7 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
     ...createNodeMediaServices(fileSystem, options),
+    ...createNodeSpeechServices(options),
     copyPickedFile: createPickedFileCopier(rootDirectory),
     downloader: createNodeDownloader(rootDirectory),
     embedder: routeSampleEmbedders(createLlamaEmbedder(createNodeLlamaBinding())),

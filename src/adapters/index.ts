@@ -16,6 +16,7 @@ import { createPhoneMediaServices } from './phoneMediaServices';
 import { createPhonePermissions } from './phonePermissions';
 import { PhoneSandboxView } from './PhoneSandboxView';
 import { createPhoneFileUris, createPhoneSharing } from './phoneSharing';
+import { createPhoneSpeechServices } from './phoneSpeech';
 import { createPhoneSqlDriver } from './phoneSqlDriver';
 import {
   createPhoneAppLifecycle,
@@ -32,6 +33,7 @@ function createAdapters(): Services {
   return {
     ...createPhoneFileUris(),
     ...createPhoneMediaServices(),
+    ...createPhoneSpeechServices(),
     appLifecycle: createPhoneAppLifecycle(),
     clipboard: createPhoneClipboard(),
     connectivity: createPhoneConnectivity(),

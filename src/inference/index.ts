@@ -3,3 +3,5 @@ export * from './embedder';
 export * from './media';
 export type { OnnxBinding } from './onnx/onnxBinding';
 export * from './textRecognizer';
+export * from './stt';
+export * from './tts';

@@ -1,3 +1,4 @@
+export * from './audio';
 export * from './bundledModels';
 export * from './device';
 export * from './entitlements';

@@ -11,10 +11,14 @@ import { FirstRunScreen } from '../screens/FirstRunScreen';
 import { LicensesScreen } from '../screens/LicensesScreen';
 import { NetworkActivityScreen } from '../screens/NetworkActivityScreen';
 import { PremiumScreen } from '../screens/PremiumScreen';
+import { SpeechVoiceScreen } from '../screens/SpeechVoiceScreen';
+import { TranscribeScreen } from '../screens/TranscribeScreen';
+import { TranscriptScreen } from '../screens/TranscriptScreen';
 import { VibecodeScreen } from '../screens/VibecodeScreen';
 import { VibecodeEditorScreen } from '../screens/VibecodeEditorScreen';
 import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
 import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
+import { VoiceScreen } from '../screens/VoiceScreen';
 import { useSettings } from '../state';
 import { CreateTabs } from './CreateTabs';
 import { LanguageScreen } from '../screens/LanguageScreen';
@@ -71,6 +75,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ScamHistory" component={ScamHistoryScreen} />
         <Stack.Screen name="ScamResult" component={ScamResultScreen} />
         <Stack.Screen name="Writing" component={WritingScreen} />
+        <Stack.Screen name="SpeechVoice" component={SpeechVoiceScreen} />
+        <Stack.Screen name="Transcribe" component={TranscribeScreen} />
+        <Stack.Screen name="Transcript" component={TranscriptScreen} />
+        <Stack.Screen name="Voice" component={VoiceScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

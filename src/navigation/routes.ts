@@ -31,6 +31,10 @@ export type RootStackParams = {
   ScamHistory: undefined;
   /** A new check also gets the model's judgment. */
   ScamResult: { checkId: string; isNew: boolean };
+  SpeechVoice: undefined;
+  Transcribe: undefined;
+  Transcript: { transcriptId: string };
+  Voice: undefined;
   Vibecode: undefined;
   VibecodeEditor: { projectId: string; path: string; content: string };
   VibecodeHistory: { projectId: string };

@@ -6,6 +6,7 @@ import { NetworkActivityRow } from '../components/models/settings/NetworkActivit
 import { WebSearchSetting } from '../components/chat/WebSearchSetting';
 import { ClearAllDataRow } from '../components/settings/ClearAllDataRow';
 import { StorageUseCard } from '../components/settings/StorageUseCard';
+import { SpeechVoiceRow } from '../components/speech/SpeechVoiceRow';
 import {
   Badge,
   LargeHeader,
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
               subtitleLineCount={1}
               onPress={() => navigation.navigate('CustomInstructions')}
             />
+            <SpeechVoiceRow />
           </ListGroup>
           <WebSearchSetting />
         </Section>

@@ -9,6 +9,7 @@ export interface StorageUse {
 const LABEL_BY_DIRECTORY: Record<string, string | undefined> = {
   creations: 'Gallery',
   models: 'Models',
+  recordings: 'Recordings',
 };
 
 async function measureEntry(

@@ -16,6 +16,7 @@ const settingsSchema = z.object({
   sourceLanguage: z.string().nullable().catch(null),
   targetLanguage: z.string().catch('en'),
   recentLanguages: z.array(z.string()).catch([]),
+  speechVoiceId: z.string().nullable().catch(null),
   isWebSearchEnabled: z.boolean().catch(false),
 });
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../chat';
 import { IconButton, spacing, Text } from '../../design';
 import { Markdown } from '../markdown/Markdown';
+import { SpeakButton } from '../speech/SpeakButton';
 import { Reasoning } from './Reasoning';
 import { ReplyNotice } from './ReplyNotice';
 import { ReplySources } from './ReplySources';
@@ -49,6 +50,7 @@ export function AssistantMessage({
             label="Copy answer"
             onPress={() => commands.copyMessage(message)}
           />
+          <SpeakButton text={text} iconSize={20} />
           {isLast && (
             <IconButton
               icon="refresh"

@@ -6,6 +6,7 @@ import { getErrorCode, getErrorText } from '../../common';
 import { createThemedStyles, IconButton, Notice, PlainInput, radius, spacing } from '../../design';
 import type { Model } from '../../models';
 import { useRuntime } from '../../state';
+import { DictationButton } from '../speech/DictationButton';
 import { AttachButton } from './attachments/AttachButton';
 import { AttachmentProgress, DraftAttachments } from './attachments/DraftAttachments';
 import type { DraftAttachmentState } from './attachments/useDraftAttachments';
@@ -110,6 +111,7 @@ export function Composer({
             onAttach={draft.addAttachment}
           />
           <View style={styles.options}>{children}</View>
+          <DictationButton onText={spoken => changeText(`${text} ${spoken}`.trim())} />
           {isReplying ? (
             <IconButton
               icon="stop"

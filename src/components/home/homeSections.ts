@@ -1,4 +1,5 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { transcripts } from '../../database/schema/speech';
 import { vibeProjects } from '../../database/schema/vibecode';
 import type { IconName, Tone } from '../../design';
 import type { ModelTask } from '../../models';
@@ -27,6 +28,14 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
     title: 'Assist',
     tiles: [
       {
+        title: 'Voice',
+        subtitle: 'Talk hands-free',
+        icon: 'microphone-outline',
+        tone: 'accent',
+        route: 'Voice',
+        requiredTasks: ['transcription', 'chat'],
+      },
+      {
         title: 'Language',
         subtitle: '50+ languages',
         icon: 'translate',
@@ -47,6 +56,15 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
   {
     title: 'Find and check',
     tiles: [
+      {
+        title: 'Transcribe',
+        subtitle: 'Audio to text',
+        icon: 'waveform',
+        tone: 'success',
+        route: 'Transcribe',
+        requiredTasks: ['transcription'],
+        savedWorkTable: transcripts,
+      },
       {
         title: 'Scam Check',
         subtitle: 'Paste a message or pick a screenshot',

@@ -20,6 +20,7 @@ interface MediaPlayerProps {
   startTimeSec?: number;
   autoPlay?: boolean;
   isLooping?: boolean;
+  onProgress?(timeSec: number): void;
   /** Draws the picture of an audio file. `fraction` is the played share. */
   renderArtwork?(fraction: number): ReactNode;
 }
@@ -30,6 +31,7 @@ export function MediaPlayer({
   startTimeSec = 0,
   autoPlay = false,
   isLooping = false,
+  onProgress,
   renderArtwork,
 }: MediaPlayerProps): ReactElement {
   const styles = useStyles();
@@ -56,7 +58,10 @@ export function MediaPlayer({
           isLooping={isLooping}
           seekRequest={seekRequest}
           onLoad={setDurationSec}
-          onProgress={setTimeSec}
+          onProgress={currentSec => {
+            setTimeSec(currentSec);
+            onProgress?.(currentSec);
+          }}
           onEnd={() => {
             setIsPlaying(false);
             seekTo(0);

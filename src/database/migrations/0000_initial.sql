@@ -165,6 +165,31 @@ CREATE TABLE `scam_checks` (
 );
 --> statement-breakpoint
 CREATE INDEX `scam_checks_by_time` ON `scam_checks` (`created_at`);--> statement-breakpoint
+CREATE TABLE `transcript_segments` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`transcript_id` text NOT NULL,
+	`start_sec` real NOT NULL,
+	`end_sec` real NOT NULL,
+	`text` text NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`transcript_id`) REFERENCES `transcripts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `transcript_segments_by_start` ON `transcript_segments` (`transcript_id`,`start_sec`);--> statement-breakpoint
+CREATE TABLE `transcripts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`search_text` text NOT NULL,
+	`audio_path` text NOT NULL,
+	`chosen_language` text,
+	`language` text,
+	`status` text NOT NULL,
+	`error_code` text,
+	`duration_sec` real DEFAULT 0 NOT NULL,
+	`transcribed_sec` real DEFAULT 0 NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `vibe_projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
