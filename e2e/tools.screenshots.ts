@@ -40,6 +40,8 @@ test('language photo', async ({ page }) => {
   await setPhoneState(page, { permissionAnswer: 'denied' });
   await pressControl(page, 'Take a photo');
   await captureScreen(page, 'language-camera-denied', 'The camera is off');
+  await pressControl(page, 'Audio', 'tab');
+  await captureScreen(page, 'language-audio', 'Import audio');
 });
 
 test('writing', async ({ page }) => {

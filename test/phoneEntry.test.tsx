@@ -10,7 +10,7 @@ const HEAVY_MODULES = [
   'onnx-proto',
   'onnxruntime-react-native',
   'unpdf',
-  'whisper.rn',
+  'whisper.rn/index',
 ];
 
 const loadedModules = [];

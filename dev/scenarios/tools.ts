@@ -3,9 +3,14 @@ import { createFakeLlm } from '../fakes/fakeLlm';
 import { importOcrModel } from '../node/importOcrModel';
 import { importSampleChatModel } from './common';
 import type { Scenario } from './scenario';
+import { importSampleSpeechModel } from './speech';
 
 export const ready: Scenario = {
-  seedData: runtime => importSampleChatModel(runtime).then(() => importOcrModel(runtime)),
+  async seedData(runtime) {
+    await importSampleChatModel(runtime);
+    await importSampleSpeechModel(runtime);
+    await importOcrModel(runtime);
+  },
 };
 
 export const stalled: Scenario = {

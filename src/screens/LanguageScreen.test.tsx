@@ -42,3 +42,25 @@ it('puts the text of a photo into the editable input', async () => {
 
   expect(await screen.findByDisplayValue(/Your parcel is on hold/)).toBeVisible();
 });
+
+it('reads the translation aloud', async () => {
+  await openLanguage();
+  await pressControl(/At the station/);
+  await screen.findByText('Detected');
+  await pressControl('Translate');
+
+  await pressControl('Read aloud');
+
+  expect(await screen.findByLabelText('Stop reading')).toBeVisible();
+});
+
+it('puts the words of a recording into the editable input', async () => {
+  await openLanguage({
+    nextPickedFiles: [describePickedFile('test/fixtures/speech/question.wav')],
+  });
+  await pressControl('Audio', 'tab');
+
+  await pressControl('Import audio');
+
+  expect(await screen.findByLabelText('Text to translate')).toHaveDisplayValue(/\w+ \w+/);
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { PhotoTextInput } from '../components/ocr/PhotoTextInput';
+import { SpeechInput } from '../components/speech/SpeechInput';
 import { ExampleList } from '../components/textTasks/ExampleList';
 import { TaskButton } from '../components/textTasks/TaskButton';
 import { TextInputCard } from '../components/textTasks/TextInputCard';
@@ -9,6 +10,7 @@ import { LanguagePickerSheet } from '../components/translation/LanguagePickerShe
 import { TranslationResult } from '../components/translation/TranslationResult';
 import { useLanguagePair, type LanguageSide } from '../components/translation/useLanguagePair';
 import { Screen, ScrollContent, SegmentedControl, StackHeader } from '../design';
+import { SPEECH_LANGUAGE_NAMES } from '../speech';
 import { useDraft, useRuntime, useTaskModel, useTextTask } from '../state';
 import {
   findLanguage,
@@ -20,6 +22,7 @@ import {
 const INPUT_OPTIONS = [
   { value: 'text', label: 'Text' },
   { value: 'photo', label: 'Photo' },
+  { value: 'audio', label: 'Audio' },
 ] as const;
 
 const EXAMPLES = [
@@ -64,6 +67,9 @@ export function LanguageScreen(): ReactElement {
     replaceText(task.status === 'done' ? task.text : text);
   }
 
+  // The speech model detects a language that it has no code for.
+  const spokenCode =
+    pair.sourceCode && pair.sourceCode in SPEECH_LANGUAGE_NAMES ? pair.sourceCode : null;
   const footer = input === 'text' && (
     <TaskButton
       task={task}
@@ -87,6 +93,9 @@ export function LanguageScreen(): ReactElement {
             hasCamera
             onText={replaceText}
           />
+        )}
+        {input === 'audio' && (
+          <SpeechInput language={spokenCode} onRecognized={result => replaceText(result.text)} />
         )}
         {input === 'text' && (
           <TextInputCard

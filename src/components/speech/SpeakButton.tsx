@@ -11,10 +11,16 @@ interface SpeakButtonProps {
   /** An ISO 639 code or BCP 47 tag. Detected from `text` when omitted. */
   language?: string;
   iconSize?: number;
+  color?: 'accent' | 'textMuted';
 }
 
 /** Reads `text` aloud. It stops when its text changes, or its screen is left or covered. */
-export function SpeakButton({ text, language, iconSize }: SpeakButtonProps): ReactElement {
+export function SpeakButton({
+  text,
+  language,
+  iconSize,
+  color = 'textMuted',
+}: SpeakButtonProps): ReactElement {
   const { speaker } = useRuntime().speech;
   const key = useId();
   const isReading = useStore(speaker.activeKey, activeKey => activeKey === key);
@@ -37,7 +43,7 @@ export function SpeakButton({ text, language, iconSize }: SpeakButtonProps): Rea
     <IconButton
       icon={isReading ? 'stop-circle-outline' : 'volume-high'}
       label={isReading ? 'Stop reading' : 'Read aloud'}
-      color={isReading ? 'accent' : 'textMuted'}
+      color={isReading ? 'accent' : color}
       iconSize={iconSize}
       onPress={() =>
         isReading

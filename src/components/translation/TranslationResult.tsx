@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Text } from '../../design';
 import { useActionRunner, useCopyText, useServices, type TextTaskState } from '../../state';
 import { getTextDirection, type Language } from '../../translation';
+import { SpeakButton } from '../speech/SpeakButton';
 import { TextResultCard } from '../textTasks/TextResultCard';
 
 const MAX_LARGE_TEXT_LENGTH = 200;
@@ -23,6 +24,7 @@ export function TranslationResult({
   const runAction = useActionRunner();
   const controls = (
     <>
+      <SpeakButton text={task.text} language={language.code} iconSize={20} color="accent" />
       <IconButton
         icon="share-variant-outline"
         iconSize={20}
