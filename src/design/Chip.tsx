@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
+
+/** The selected chip scrolls to this far from the edge, so that the one before it stays in view. */
+const SELECTED_CHIP_INSET = 140;
 
 interface ChipProps {
   label: string;
@@ -61,8 +64,17 @@ export function ChipGroup<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetByLabel, setOffsetByLabel] = useState<Record<string, number>>({});
+  const selectedOffset = offsetByLabel[options.find(option => option.value === value)?.label ?? ''];
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -72,13 +84,19 @@ export function ChipGroup<Value>({
       contentContainerStyle={styles.groupContent}
     >
       {options.map(option => (
-        <Chip
+        <View
           key={option.label}
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetByLabel(offsets => ({ ...offsets, [option.label]: layout.x }))
+          }
+        >
+          <Chip
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -34,6 +34,7 @@ export function PhotoTextInput({
   const task = useTextTask();
 
   async function readPhoto(source: PhotoSource): Promise<void> {
+    task.resetTask();
     const photo = await pickPhoto(source);
     if (!photo) return;
     task.startTask(async ({ signal, onProgress }) => {

@@ -20,25 +20,29 @@ const RING = {
 export function VerdictCard({ check }: { check: ScamCheck }): ReactElement {
   const colors = useColors();
   const { tone, title, summary } = describeCheck(check);
+  // A low score would read as safe when only the links were checked.
+  const isScoreKnown = check.isWordingChecked || check.verdict !== 'safe';
   return (
     <Card style={styles.card}>
       <View
         accessible
         role="img"
-        aria-label={`Risk score ${check.score} of 100`}
+        aria-label={isScoreKnown ? `Risk score ${check.score} of 100` : 'Risk not known'}
         style={styles.ring}
       >
         <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arc}>
           <Circle {...RING} stroke={colors.surfaceRaised} />
-          <Circle
-            {...RING}
-            stroke={colors[tone]}
-            strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * check.score) / 100, CIRCUMFERENCE]}
-          />
+          {isScoreKnown && (
+            <Circle
+              {...RING}
+              stroke={colors[tone]}
+              strokeLinecap="round"
+              strokeDasharray={[(CIRCUMFERENCE * check.score) / 100, CIRCUMFERENCE]}
+            />
+          )}
         </Svg>
         <Text variant="title" font="bold" maxFontSizeMultiplier={1.2}>
-          {check.score}
+          {isScoreKnown ? check.score : '?'}
         </Text>
       </View>
       <View style={styles.texts}>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice, spacing } from '../../design';
+import { Button, MessageCard, Notice, spacing } from '../../design';
 import type { RecognizedText } from '../../speech';
 import { useTaskModel } from '../../state';
 import { PermissionCard } from '../app/PermissionCard';
@@ -63,7 +63,11 @@ export function SpeechInput({
       {isMicrophoneDenied ? (
         <PermissionCard permission="microphone">{importButton}</PermissionCard>
       ) : (
-        <>
+        <MessageCard
+          icon="microphone-outline"
+          title="Say it out loud"
+          message="Your words become text that you can correct."
+        >
           <Button
             label="Record"
             icon="microphone"
@@ -71,7 +75,7 @@ export function SpeechInput({
             onPress={recordSpeech}
           />
           {importButton}
-        </>
+        </MessageCard>
       )}
     </View>
   );
