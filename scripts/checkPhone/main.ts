@@ -13,7 +13,11 @@ import {
 } from './checkNativeProjects';
 import { checkNativeSyntax } from './checkNativeSyntax';
 import { checkOwnModules } from './checkOwnModules';
-import { checkAndroidPermissions, checkIosDeclarations, checkIosPermissions } from './checkPermissions';
+import {
+  checkAndroidPermissions,
+  checkIosDeclarations,
+  checkIosPermissions,
+} from './checkPermissions';
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'atoll-check-'));
 

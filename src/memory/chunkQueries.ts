@@ -1,4 +1,15 @@
-import { and, asc, eq, getTableColumns, inArray, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  ne,
+  notExists,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { splitText } from '../common';
 import type { Queryable } from '../database';
 import { messages } from '../database/schema/chat';
@@ -35,25 +46,39 @@ export const CHUNK_COLUMNS = {
 };
 export const SOURCE_MESSAGE_JOIN = eq(messages.id, sourceMessageId);
 
+type NewChunk = typeof memoryChunks.$inferInsert;
+
+function createChunkRows(source: ChunkSource, sourceText: string): NewChunk[] {
+  return splitText(sourceText, MAX_CHUNK_LENGTH)
+    .map(part => part.trim())
+    .map(part => ({ ...source, text: part, searchText: createSearchText(part) }));
+}
+
 export async function insertChunks(
   database: Queryable,
   source: ChunkSource,
   sourceText: string
 ): Promise<void> {
-  const parts = splitText(sourceText, MAX_CHUNK_LENGTH).map(part => part.trim());
-  await database
-    .insert(memoryChunks)
-    .values(parts.map(part => ({ ...source, text: part, searchText: createSearchText(part) })));
+  await database.insert(memoryChunks).values(createChunkRows(source, sourceText));
 }
 
-/** Chunks a batch of finished messages that have no chunk yet. Returns false when none was left. */
-export function chunkNextMessages(database: Queryable, conversationId?: string): Promise<boolean> {
+/**
+ * Chunks a batch of finished messages that have no chunk yet, and returns the rowid of the last, or
+ * null when none was left. `afterRowId` keeps each batch from scanning the earlier ones again.
+ */
+export function chunkNextMessages(
+  database: Queryable,
+  conversationId: string | undefined,
+  afterRowId: number
+): Promise<number | null> {
+  const rowId = sql<number>`${messages}.rowid`;
   return database.transaction(async transaction => {
     const pendingMessages = await transaction
-      .select({ id: messages.id, text: messages.text })
+      .select({ rowId, id: messages.id, text: messages.text })
       .from(messages)
       .where(
         and(
+          gt(rowId, afterRowId),
           conversationId === undefined ? undefined : eq(messages.conversationId, conversationId),
           notExists(transaction.select({ id }).from(memoryChunks).where(SOURCE_MESSAGE_JOIN)),
           inArray(messages.role, ['user', 'assistant']),
@@ -61,11 +86,17 @@ export function chunkNextMessages(database: Queryable, conversationId?: string):
           ne(messages.text, '')
         )
       )
-      .orderBy(sql`${messages}.rowid`)
+      .orderBy(rowId)
       .limit(MESSAGE_BATCH_SIZE);
-    for (const message of pendingMessages)
-      await insertChunks(transaction, { sourceMessageId: message.id }, message.text);
-    return pendingMessages.length > 0;
+    if (pendingMessages.length === 0) return null;
+    await transaction
+      .insert(memoryChunks)
+      .values(
+        pendingMessages.flatMap(message =>
+          createChunkRows({ sourceMessageId: message.id }, message.text)
+        )
+      );
+    return pendingMessages[pendingMessages.length - 1].rowId;
   });
 }
 

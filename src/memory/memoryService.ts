@@ -24,7 +24,11 @@ export function createMemoryService(dependencies: EmbeddingDependencies): Memory
   const embedText = createTextEmbedder(dependencies);
 
   async function chunkMessages(conversationId?: string, signal?: AbortSignal): Promise<void> {
-    while (await chunkNextMessages(database, conversationId)) assertNotAborted(signal);
+    let lastRowId = await chunkNextMessages(database, conversationId, 0);
+    while (lastRowId !== null) {
+      assertNotAborted(signal);
+      lastRowId = await chunkNextMessages(database, conversationId, lastRowId);
+    }
   }
 
   /** Returns false when no chunk was left. */

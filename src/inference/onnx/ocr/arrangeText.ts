@@ -8,6 +8,7 @@ const WRAPPED_WIDTH_RATIO = 0.7;
 const FULL_WIDTH_RATIO = 0.94;
 const MIN_COLUMN_LINE_COUNT = 3;
 const LINK_END_PATTERN = /(?:https?:\/\/|www\.|\w\.\w+\/)\S*$/;
+const TOP_LEVEL_DOMAIN_PATTERN = /([a-z]{2}\.)([a-z][a-z0]{1,4}|0[a-z]{2,4})(?=\/|\s|$)/g;
 const UNSPACED_SCRIPT_PATTERN = /[\u0E00-\u0E7F\u3000-\u30FF\u4E00-\u9FFF\uFF00-\uFFEF]$/;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u06FF]/;
 
@@ -141,9 +142,18 @@ function joinLines(block: Block): string {
     );
 }
 
+/** A top-level domain has no digits, so a 0 in one is a misread o. */
+function correctTopLevelDomains(text: string): string {
+  return text.replace(
+    TOP_LEVEL_DOMAIN_PATTERN,
+    (_match, prefix: string, domain: string) => prefix + domain.replaceAll('0', 'o')
+  );
+}
+
 export function arrangeText(boxes: (TextBox & { text: string })[]): string {
   if (boxes.length === 0) return '';
   return orderBlocks(groupIntoBlocks(joinRowNeighbors(levelBoxes(boxes))))
     .map(joinLines)
+    .map(correctTopLevelDomains)
     .join('\n\n');
 }
