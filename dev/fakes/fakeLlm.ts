@@ -7,10 +7,12 @@ import { getSampleReply } from './sampleReplies';
 const CHARACTERS_PER_TOKEN = 4;
 const TEMPLATE_TOKENS_PER_MESSAGE = 4;
 
+export type FakeReply = PartialReply & Pick<Completion, 'toolCall'>;
+
 export interface FakeLlmOptions {
   sampleDelayMs?: number;
   onSampleResponse?(): void;
-  getReply?(prompt: Prompt): PartialReply;
+  getReply?(prompt: Prompt): FakeReply;
   /** The reply stalls after this many tokens, until it is aborted. */
   stallAfterTokenCount?: number;
 }
@@ -35,7 +37,7 @@ export function createFakeLlm({
 }: FakeLlmOptions = {}): Llm {
   async function generateCompletion(request: CompletionRequest): Promise<Completion> {
     const { signal, onUpdate, maxTokenCount } = request;
-    const fullReply = getReply(request);
+    const fullReply: FakeReply = getReply(request);
     const fullTokenCount = countTokens(fullReply.reasoning + fullReply.text);
     const startedAt = performance.now();
     let reply: PartialReply = { text: '', reasoning: '' };
@@ -59,6 +61,7 @@ export function createFakeLlm({
     const engineStopReason = tokenCount < fullTokenCount ? 'length' : 'end';
     return {
       ...reply,
+      toolCall: fullReply.toolCall,
       stopReason: signal?.aborted ? 'aborted' : engineStopReason,
       generatedTokenCount: tokenCount,
       evaluatedTokenCount: countPromptTokens(request),
@@ -69,6 +72,7 @@ export function createFakeLlm({
   return {
     loadModel: async ({ contextLength }) => ({
       contextLength,
+      supportsTools: true,
       countPromptTokens: async prompt => countPromptTokens(prompt),
       generateCompletion,
       prefillPrompt: async () => undefined,

@@ -6,6 +6,7 @@ import {
   type Downloader,
   type HttpClient,
   type HttpResponseHead,
+  type StreamRequest,
 } from '../../src/native';
 
 const PROGRESS_INTERVAL_MS = 250;
@@ -20,8 +21,41 @@ async function* readChunks({ body }: Response): AsyncGenerator<Uint8Array> {
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) yield chunk.value;
 }
 
+async function streamRequest({
+  url,
+  method,
+  headers,
+  body,
+  maxResponseLength,
+  signal,
+  onHead,
+  onText,
+}: StreamRequest): Promise<void> {
+  try {
+    const response = await fetch(url, { method, headers, body, signal });
+    onHead(getResponseHead(response));
+    const decoder = new TextDecoder();
+    let receivedLength = 0;
+    for await (const chunk of readChunks(response)) {
+      const text = decoder.decode(chunk, { stream: true });
+      receivedLength += text.length;
+      if (receivedLength > maxResponseLength)
+        throw new HttpError(
+          'response_too_large',
+          `The body exceeds maxResponseLength of ${maxResponseLength}`
+        );
+      onText(text);
+    }
+  } catch (error) {
+    throw error instanceof HttpError
+      ? error
+      : new HttpError(signal.aborted ? 'aborted' : 'connection_failed', String(error));
+  }
+}
+
 export function createNodeHttpClient(): HttpClient {
   return {
+    streamRequest,
     async sendRequest({ url, method, headers, body, maxResponseBytes, timeoutMs, signal }) {
       const controller = new AbortController();
       const timer = setTimeout(

@@ -26,6 +26,7 @@ export function createNodeLlamaBinding(): LlamaBinding {
       }
 
       return {
+        model: context.getModelInfo(),
         stopCompletion,
         getFormattedChat: (...formatArguments) =>
           callEngine(() => context.getFormattedChat(...formatArguments)),

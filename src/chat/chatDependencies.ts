@@ -1,3 +1,4 @@
+import type { Toolbox } from '../agent';
 import type { Database } from '../database';
 import type { MemoryService } from '../memory';
 import type { LanguageModels } from '../models';
@@ -14,4 +15,5 @@ export interface ChatDependencies {
   memory: MemoryService;
   webSearch?: WebSearch;
   settings: SettingsService;
+  toolbox: Toolbox;
 }

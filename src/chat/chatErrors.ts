@@ -1,3 +1,4 @@
+import { AGENT_ERROR_TEXTS } from '../agent';
 import { AppError, type ErrorTexts } from '../common';
 import { DOCUMENT_ERROR_TEXTS } from '../documents';
 import { MODEL_ERROR_TEXTS } from '../models';
@@ -15,6 +16,7 @@ export type ChatErrorCode =
 export class ChatError extends AppError<ChatErrorCode> {}
 
 export const CHAT_ERROR_TEXTS: ErrorTexts<ChatErrorCode> = {
+  ...AGENT_ERROR_TEXTS,
   ...MODEL_ERROR_TEXTS,
   ...DOCUMENT_ERROR_TEXTS,
   image_unreadable: 'This photo can’t be opened. Try another one.',

@@ -1,3 +1,4 @@
+import { denyPendingCall, markInterruptedCalls, storeDecision, type ToolDecision } from '../agent';
 import type { Model } from '../models';
 import { assertMessageFits } from './assertMessageFits';
 import { listDraftAttachments, listMessageAttachments } from './attachments/attachmentQueries';
@@ -10,10 +11,19 @@ import { deleteMessageRow, markInterruptedMessages, type Message } from './messa
 import { createRunningTurns, type RunningTurns, type StartedTurn } from './runningTurns';
 import { restartReply, storeTurn, type OutgoingMessage } from './storeTurn';
 
-export interface ChatService extends Pick<RunningTurns, 'activeReplies' | 'stopReply'> {
+export interface ChatService extends Pick<RunningTurns, 'activeReplies'> {
   /** Resolves once the message is stored. If it rejects, nothing was stored. */
   sendMessage(message: OutgoingMessage): Promise<StartedTurn>;
   regenerateReply(reply: Message, modelId: string | null): Promise<StartedTurn>;
+  /** Stores the decision and continues `reply`. Rejects with `call_not_proposed` for a decided call. */
+  decideToolCall(
+    reply: Message,
+    callId: string,
+    decision: ToolDecision,
+    modelId: string | null
+  ): Promise<StartedTurn>;
+  /** Also denies a call that waits for a decision. */
+  stopReply(conversationId: string): Promise<void>;
   /** Loads the model and evaluates the history in the background, ahead of a Send. */
   prepareConversation(conversationId: string, model: Model): void;
   /** Resolves when prefill and indexing have nothing left to do. */
@@ -27,7 +37,7 @@ export interface ChatService extends Pick<RunningTurns, 'activeReplies' | 'stopR
 export function createChatService(dependencies: ChatDependencies): ChatService {
   const { appLifecycle, attachments, database } = dependencies;
   const idleWork = createIdleWork(dependencies);
-  const { activeReplies, startTurn, stopReply, stopAllReplies } = createRunningTurns(
+  const { activeReplies, startTurn, queueTurn, stopReply, stopAllReplies } = createRunningTurns(
     dependencies,
     idleWork
   );
@@ -73,7 +83,12 @@ export function createChatService(dependencies: ChatDependencies): ChatService {
 
   return {
     activeReplies,
-    stopReply,
+    async stopReply(conversationId) {
+      await stopReply(conversationId);
+      await database.transaction(transaction => denyPendingCall(transaction, conversationId));
+    },
+    decideToolCall: (reply, callId, decision, modelId) =>
+      queueTurn(reply.conversationId, modelId, () => storeDecision(database, callId, decision)),
     sendMessage: message =>
       startTurn(message.conversationId, message.modelId, (model, signal) =>
         storeMessage(message, model, signal)
@@ -93,6 +108,7 @@ export function createChatService(dependencies: ChatDependencies): ChatService {
       await deleteContent(conversationId, () => deleteConversationRows(database, conversationId));
     },
     async reconcileState() {
+      await markInterruptedCalls(database);
       await markInterruptedMessages(database);
       await pruneKvStates(dependencies);
       idleWork.startWork();

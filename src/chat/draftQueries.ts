@@ -4,6 +4,7 @@ import { drafts } from '../database/schema/chat';
 
 /** The draft of a chat that has no message yet. */
 export const NEW_CHAT_DRAFT_KEY = 'new-chat';
+export const NEW_AGENT_DRAFT_KEY = 'new-agent';
 
 export async function getDraft(database: Queryable, key: string): Promise<string> {
   return (await database.select().from(drafts).where(eq(drafts.key, key)).get())?.text ?? '';

@@ -1,12 +1,12 @@
+import { runAgentLoop, type AgentEvent, type AgentOutcome } from '../agent';
 import { getErrorCode } from '../common';
 import type { Completion, PartialReply } from '../inference';
 import type { Model } from '../models';
 import type { ChatDependencies } from './chatDependencies';
 import { ChatError } from './chatErrors';
-import { createCacheOwner } from './kvStates';
-import { listRecentMessages, updateMessage, type Message } from './messageQueries';
-import { buildTurnPrompt } from './prompt/buildTurnPrompt';
-import { findWebResults } from './prompt/findWebResults';
+import { findConversation } from './conversationQueries';
+import { generateStep } from './generateStep';
+import { updateMessage, type Message } from './messageQueries';
 
 const SAVE_INTERVAL_MS = 1000;
 
@@ -17,7 +17,7 @@ const STATUS_BY_STOP_REASON: Record<Completion['stopReason'], Message['status']>
 };
 
 export interface ReplyProgress extends PartialReply {
-  phase: 'searching' | 'loading' | 'summarizing' | 'generating';
+  phase: 'searching' | 'loading' | 'summarizing' | 'generating' | 'calling_tool';
   /** How much of the document is read, in phase `summarizing`. */
   summaryFraction?: number;
   reasoningMs: number | null;
@@ -43,7 +43,8 @@ export async function generateReply(
   dependencies: ChatDependencies,
   { reply, model, signal, onProgress }: ReplyRequest
 ): Promise<Message['status']> {
-  const { database, languageModels } = dependencies;
+  const { database } = dependencies;
+  const step = { reply, model, signal, onPhase: showPhase };
   let progress = INITIAL_PROGRESS;
   let firstTokenAt: number | undefined;
   let savedAt = 0;
@@ -71,39 +72,36 @@ export async function generateReply(
     onProgress({ ...progress, phase, summaryFraction });
   }
 
-  try {
-    const [question] = await listRecentMessages(database, reply.conversationId, 1, reply.sequence);
-    const webResults = await findWebResults(dependencies, {
-      question,
-      reply,
+  function handleEvent(event: AgentEvent): void {
+    if (event.type === 'text_updated') return handleUpdate(event.reply);
+    // The text before a call is stored with that call, and the next step starts empty.
+    progress = INITIAL_PROGRESS;
+    firstTokenAt = undefined;
+    showPhase(event.type === 'call_started' ? 'calling_tool' : 'generating');
+  }
+
+  function runAgent(): Promise<AgentOutcome> {
+    return runAgentLoop(dependencies, {
+      replyId: reply.id,
       signal,
-      onStart: () => showPhase('searching'),
+      generateStep: (calls, onUpdate) => generateStep(dependencies, { ...step, calls, onUpdate }),
+      onEvent: handleEvent,
     });
-    showPhase('loading');
-    const cacheOwner = createCacheOwner(dependencies, reply.conversationId, model);
-    const completion = await languageModels.runWithModel(
-      model,
-      { signal, cacheOwner },
-      async (session, sessionSignal) => {
-        showPhase('generating');
-        const { prompt, promptTokenCount } = await buildTurnPrompt(dependencies, session, {
-          question,
-          reply,
-          model,
-          webResults,
-          signal: sessionSignal,
-          onSummaryProgress: fraction => showPhase('summarizing', fraction),
-        });
-        showPhase('generating');
-        const maxTokenCount = session.contextLength - promptTokenCount - 1;
-        return session.generateCompletion({
-          ...prompt,
-          maxTokenCount,
-          signal: sessionSignal,
-          onUpdate: handleUpdate,
-        });
-      }
-    );
+  }
+
+  async function runChat(): Promise<AgentOutcome> {
+    return {
+      type: 'answered',
+      completion: await generateStep(dependencies, { ...step, onUpdate: handleUpdate }),
+    };
+  }
+
+  try {
+    const conversation = await findConversation(database, reply.conversationId);
+    const outcome = await (conversation?.mode === 'agent' ? runAgent() : runChat());
+    if (outcome.type === 'awaiting_approval') return 'awaiting_approval';
+
+    const { completion } = outcome;
     if (completion.stopReason === 'end' && completion.text.trim() === '') {
       throw new ChatError(
         'reply_empty',

@@ -27,6 +27,8 @@ export interface RunningTurns {
     modelId: string | null,
     storeReply: ReplyFactory
   ): Promise<StartedTurn>;
+  /** Like `startTurn`, but waits for the running turn instead of refusing. */
+  queueTurn: RunningTurns['startTurn'];
   stopReply(conversationId: string): Promise<void>;
   stopAllReplies(): Promise<void>;
 }
@@ -92,6 +94,10 @@ export function createRunningTurns(
     activeReplies,
     startTurn,
     stopReply,
+    async queueTurn(conversationId, modelId, storeReply) {
+      while (turns.has(conversationId)) await turns.get(conversationId)?.finished;
+      return startTurn(conversationId, modelId, storeReply);
+    },
     async stopAllReplies() {
       await Promise.all([...turns.keys()].map(stopReply));
     },

@@ -1,8 +1,9 @@
+import { denyPendingCall } from '../agent';
 import type { Queryable } from '../database';
 import { conversations } from '../database/schema/chat';
 import { updateAttachment, type Attachment } from './attachments/attachmentQueries';
 import { ChatError } from './chatErrors';
-import { updateConversation } from './conversationQueries';
+import { updateConversation, type Conversation } from './conversationQueries';
 import { createTitle } from './createTitle';
 import {
   appendMessage,
@@ -20,6 +21,8 @@ export interface OutgoingMessage {
   /** The draft whose attachments are sent. Defaults to `conversationId`. */
   draftKey?: string;
   usesWebSearch?: boolean;
+  /** Applies to a new conversation. Defaults to `chat`. */
+  mode?: Conversation['mode'];
   /** The message being edited. It and every later message are deleted, and its attachments are kept. */
   replacedMessage?: Message;
 }
@@ -41,15 +44,16 @@ async function appendReply(
 /** Stores the user's message and an empty reply together, and returns the reply. */
 export function storeTurn(
   database: Queryable,
-  { conversationId, text, replacedMessage, usesWebSearch = false }: OutgoingMessage,
+  { conversationId, text, mode, replacedMessage, usesWebSearch = false }: OutgoingMessage,
   attachments: Attachment[],
   modelId: string
 ): Promise<Message> {
   return database.transaction(async transaction => {
     await transaction
       .insert(conversations)
-      .values({ id: conversationId, title: createTitle(text), webSearch: usesWebSearch })
+      .values({ id: conversationId, title: createTitle(text), mode, webSearch: usesWebSearch })
       .onConflictDoUpdate({ target: conversations.id, set: { webSearch: usesWebSearch } });
+    await denyPendingCall(transaction, conversationId);
     // Detached first, so that they are not deleted with `replacedMessage`.
     for (const { id } of attachments) await updateAttachment(transaction, id, { messageId: null });
     if (replacedMessage) await deleteMessagesFrom(transaction, replacedMessage);

@@ -1,8 +1,22 @@
+export interface ToolDefinition {
+  name: string;
+  description: string;
+  /** A JSON schema of the arguments object. */
+  inputSchema: object;
+}
+
+export interface RequestedToolCall {
+  name: string;
+  argumentsJson: string;
+}
+
 export interface PromptMessage {
-  role: 'system' | 'user' | 'assistant';
+  role: 'system' | 'user' | 'assistant' | 'tool';
   content: string;
   /** Absolute paths of images. The model must have a projector. */
   imagePaths?: string[];
+  /** The call that an `assistant` message makes, or that a `tool` message is the result of. */
+  toolCall?: RequestedToolCall & { id: string };
 }
 
 export interface Prompt {
@@ -11,6 +25,8 @@ export interface Prompt {
   allowsReasoning?: boolean;
   /** Constrains the reply to JSON that matches this schema. */
   jsonSchema?: object;
+  /** Rendered by the model's own template. A call's syntax and arguments are constrained to these. */
+  tools?: ToolDefinition[];
 }
 
 export interface SamplingSettings {
@@ -43,6 +59,8 @@ export interface PartialReply {
 
 export interface Completion extends PartialReply {
   stopReason: 'end' | 'length' | 'aborted';
+  /** At most one call is requested at a time. */
+  toolCall?: RequestedToolCall;
   generatedTokenCount: number;
   /** Prompt tokens that were not in the KV cache. */
   evaluatedTokenCount: number;
@@ -64,6 +82,8 @@ export type LlmErrorCode = 'model_load_failed' | 'generation_failed';
 /** One loaded model. The scheduler ensures that calls do not overlap. */
 export interface LlmSession {
   readonly contextLength: number;
+  /** Whether the model's chat template renders tools and calls. */
+  readonly supportsTools: boolean;
   /** Includes the tokens that the chat template adds. */
   countPromptTokens(prompt: Prompt): Promise<number>;
   /** An abort resolves with the partial reply. */

@@ -26,6 +26,15 @@ export interface HttpResponse extends HttpResponseHead {
   body: Uint8Array;
 }
 
+export interface StreamRequest extends Pick<HttpRequest, 'url' | 'method' | 'headers' | 'body'> {
+  /** In UTF-16 code units. A longer response is cut off, and rejects with `response_too_large`. */
+  maxResponseLength: number;
+  signal: AbortSignal;
+  onHead(head: HttpResponseHead): void;
+  /** Receives each new part of the body, after `onHead`. */
+  onText(text: string): void;
+}
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -42,6 +51,8 @@ export class HttpError extends AppError<HttpErrorCode> {}
 /** Follows redirects, and resolves for every status. Features use `Network`, which logs requests. */
 export interface HttpClient {
   sendRequest(request: HttpRequest): Promise<HttpResponse>;
+  /** Delivers a UTF-8 body as it arrives, and resolves at its end. It has no timeout. */
+  streamRequest(request: StreamRequest): Promise<void>;
 }
 
 /** Like `HttpClient`, but the body goes to a file without passing through JavaScript. */

@@ -1,3 +1,6 @@
+import { eq } from 'drizzle-orm';
+import type { ToolCall } from '../../agent';
+import { replyChunks } from '../../database/schema/memory';
 import type { LlmSession, Prompt } from '../../inference';
 import { saveReplyChunks } from '../../memory';
 import type { Model } from '../../models';
@@ -8,12 +11,18 @@ import { updateMessage, type Message } from '../messageQueries';
 import { createPrompt, getPromptBudget, type Reference } from './createPrompt';
 import { findLargestFit } from './findLargestFit';
 import { findReferences, type ReferenceRequest } from './findReferences';
+import { fitToolSteps } from './fitToolSteps';
 import { loadHistory } from './loadHistory';
+
+/** The share of an agent's prompt budget that references leave for tool results. */
+const TOOL_RESULT_RATIO = 0.3;
 
 export interface TurnPromptRequest extends Omit<ReferenceRequest, 'history'> {
   reply: Message;
   model: Model;
   webResults: WebResult[];
+  /** The finished steps of `reply`. */
+  calls?: ToolCall[];
 }
 
 export interface TurnPrompt {
@@ -29,6 +38,17 @@ function createWebReference(webResult: WebResult): Reference {
   };
 }
 
+async function assertPromptFits(session: LlmSession, prompt: Prompt): Promise<TurnPrompt> {
+  const budget = getPromptBudget(session.contextLength);
+  const promptTokenCount = await session.countPromptTokens(prompt);
+  if (promptTokenCount > budget)
+    throw new ChatError(
+      'message_too_long',
+      `promptTokenCount is ${promptTokenCount}, but budget is ${budget}`
+    );
+  return { prompt, promptTokenCount };
+}
+
 /** Builds the prompt for `reply`, and stores with it exactly the references that the prompt holds. */
 export async function buildTurnPrompt(
   dependencies: ChatDependencies,
@@ -36,7 +56,7 @@ export async function buildTurnPrompt(
   request: TurnPromptRequest
 ): Promise<TurnPrompt> {
   const { database } = dependencies;
-  const { reply, model, webResults } = request;
+  const { reply, model, webResults, calls = [] } = request;
   const budget = getPromptBudget(session.contextLength);
   const history = await loadHistory(dependencies, session, {
     conversationId: reply.conversationId,
@@ -48,20 +68,21 @@ export async function buildTurnPrompt(
     ...(await findReferences(dependencies, session, { ...request, history })),
   ];
 
+  const referenceBudget = history.tools ? budget * (1 - TOOL_RESULT_RATIO) : budget;
   const fitCount = await findLargestFit(
     candidates.length,
     async count =>
-      (await session.countPromptTokens(createPrompt(history, candidates.slice(0, count)))) <= budget
+      (await session.countPromptTokens(createPrompt(history, candidates.slice(0, count)))) <=
+      referenceBudget
   );
   const references = candidates.slice(0, fitCount);
   const prompt = createPrompt(history, references);
-  const promptTokenCount = await session.countPromptTokens(prompt);
-  if (promptTokenCount > budget)
-    throw new ChatError(
-      'message_too_long',
-      `promptTokenCount is ${promptTokenCount}, but budget is ${budget}`
-    );
+  const turnPrompt = history.tools
+    ? await fitToolSteps(session, prompt, calls)
+    : await assertPromptFits(session, prompt);
 
+  // An agent builds a prompt for each step, and the references of the last one are kept.
+  if (calls.length > 0) await database.delete(replyChunks).where(eq(replyChunks.replyId, reply.id));
   await saveReplyChunks(
     database,
     reply.id,
@@ -71,5 +92,5 @@ export async function buildTurnPrompt(
     await updateMessage(database, reply.id, {
       webResults: references.flatMap(reference => reference.webResult ?? []),
     });
-  return { prompt, promptTokenCount };
+  return turnPrompt;
 }

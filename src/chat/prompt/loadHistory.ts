@@ -1,3 +1,4 @@
+import { createStepMessages, listConversationToolCalls } from '../../agent';
 import type { LlmSession } from '../../inference';
 import type { Model } from '../../models';
 import { getAbsolutePath } from '../../native';
@@ -13,9 +14,12 @@ const MAX_HISTORY_LENGTH = 400;
 // Shares of the prompt budget.
 const REFERENCE_RATIO = 0.25;
 const DOCUMENT_REFERENCE_RATIO = 0.45;
+const AGENT_RESERVED_RATIO = 0.45;
 const NEXT_MESSAGE_RATIO = 0.05;
 /** Characters per token of the budget. Documents up to this length are part of their message. */
 const INLINE_LENGTH_RATIO = 0.5;
+/** An earlier reply keeps only the start of each tool result. */
+const EARLIER_RESULT_LENGTH = 400;
 
 export interface HistoryRequest {
   conversationId: string;
@@ -53,12 +57,22 @@ function formatContent(
 
 /** Reads the messages that are in the prompt, drops a block of them if needed, and stores the new start. */
 export async function loadHistory(
-  { database, fileSystem, settings }: ChatDependencies,
+  { database, fileSystem, settings, toolbox }: ChatDependencies,
   session: LlmSession,
   { conversationId, model, replySequence }: HistoryRequest
 ): Promise<LoadedHistory> {
   const budget = getPromptBudget(session.contextLength);
-  const storedStart = (await findConversation(database, conversationId))?.promptStartSequence ?? 0;
+  const conversation = await findConversation(database, conversationId);
+  const storedStart = conversation?.promptStartSequence ?? 0;
+  const isAgent = conversation?.mode === 'agent';
+  const tools = isAgent
+    ? (await toolbox.listTools()).map(({ name, description, inputSchema }) => ({
+        name,
+        description,
+        inputSchema,
+      }))
+    : undefined;
+  const calls = isAgent ? await listConversationToolCalls(database, conversationId) : [];
   const stored = await listRecentMessages(
     database,
     conversationId,
@@ -72,6 +86,12 @@ export async function loadHistory(
   }
   function convertMessage(message: Message): HistoryMessage[] {
     const { role, sequence, text } = message;
+    const steps = createStepMessages(
+      calls.filter(call => call.messageId === message.id),
+      EARLIER_RESULT_LENGTH
+    );
+    // The model must know of calls that ran, even if their reply did not finish.
+    if (text === '' && steps.length > 0) return [{ role, sequence, steps, content: '(stopped)' }];
     if (text === '' || (role !== 'user' && role !== 'assistant')) return [];
     const localPaths =
       model.kind === 'vision'
@@ -83,6 +103,7 @@ export async function loadHistory(
         role,
         sequence,
         imagePaths,
+        steps,
         content: formatContent(message, listAttachments(message), budget),
       },
     ];
@@ -96,13 +117,14 @@ export async function loadHistory(
     messages.push({ role: 'user', content: '.', sequence: lastSequence + 1 });
 
   const allDocuments = attachments.filter(attachment => attachment.kind !== 'image');
+  const referenceRatio = allDocuments.length > 0 ? DOCUMENT_REFERENCE_RATIO : REFERENCE_RATIO;
   const reservedRatio =
-    (allDocuments.length > 0 ? DOCUMENT_REFERENCE_RATIO : REFERENCE_RATIO) +
+    (isAgent ? AGENT_RESERVED_RATIO : referenceRatio) +
     (replySequence === undefined ? NEXT_MESSAGE_RATIO : 0);
   const { customInstructions } = settings.store.getState();
   const history = await trimHistory(
     session,
-    { customInstructions, messages },
+    { customInstructions, messages, tools },
     budget * (1 - reservedRatio)
   );
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../chat';
 import { IconButton, spacing, Text } from '../../design';
+import { ReplySteps } from '../agent/ReplySteps';
 import { Markdown } from '../markdown/Markdown';
 import { SpeakButton } from '../speech/SpeakButton';
 import { Reasoning } from './Reasoning';
@@ -30,6 +31,10 @@ export function AssistantMessage({
 
   return (
     <View style={styles.message}>
+      <ReplySteps
+        replyId={message.id}
+        onDecide={(callId, decision) => commands.decideToolCall(message, callId, decision)}
+      />
       {reasoning !== '' && (
         <Reasoning
           text={reasoning}

@@ -19,6 +19,7 @@ import { useConversationActions } from './useConversationActions';
 
 interface ChatHeaderProps {
   conversation: Conversation | null;
+  isAgent: boolean;
   model: Model | null;
   lastReplyId: string | undefined;
   onSelectModel(modelId: string): void;
@@ -26,12 +27,13 @@ interface ChatHeaderProps {
 
 export function ChatHeader({
   conversation,
+  isAgent,
   model,
   lastReplyId,
   onSelectModel,
 }: ChatHeaderProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = conversation?.title ?? 'New chat';
+  const title = conversation?.title ?? (isAgent ? 'Agent' : 'New chat');
   const titleButton = model && (
     <Touchable
       aria-label={`${title}. Change model, now ${model.name}`}

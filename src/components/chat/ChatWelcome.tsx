@@ -40,6 +40,27 @@ const EXAMPLES: Example[] = [
   },
 ];
 
+const AGENT_EXAMPLES: Example[] = [
+  {
+    title: 'Calculate',
+    text: 'Split 1284 euros between 6 people',
+    icon: 'calculator-variant-outline',
+    tone: 'success',
+  },
+  {
+    title: 'Check the time',
+    text: 'What time is it in Tokyo?',
+    icon: 'clock-outline',
+    tone: 'warning',
+  },
+  {
+    title: 'Save a file',
+    text: 'Save a packing list for the weekend',
+    icon: 'file-edit-outline',
+    tone: 'premium',
+  },
+];
+
 const DOCUMENT_EXAMPLES: Example[] = [
   { title: 'Summarize', text: 'Summarize this document', icon: 'text-short', tone: 'success' },
   {
@@ -66,6 +87,7 @@ interface ChatWelcomeProps {
   attachmentKind: Attachment['kind'] | undefined;
   /** Hides the examples while an attachment is being read. */
   isBusy: boolean;
+  isAgent: boolean;
   usesWebSearch: boolean;
   onSelectExample(text: string): void;
 }
@@ -73,21 +95,24 @@ interface ChatWelcomeProps {
 export function ChatWelcome({
   attachmentKind,
   isBusy,
+  isAgent,
   usesWebSearch,
   onSelectExample,
 }: ChatWelcomeProps): ReactElement {
-  const examples = attachmentKind ? EXAMPLES_BY_KIND[attachmentKind] : EXAMPLES;
+  const modeExamples = isAgent ? AGENT_EXAMPLES : EXAMPLES;
+  const examples = attachmentKind ? EXAMPLES_BY_KIND[attachmentKind] : modeExamples;
+  const privacyText = usesWebSearch
+    ? 'With Search on, your message goes to the search service.'
+    : 'Nothing you write here leaves this phone.';
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
         <Logo size={56} />
         <Text role="heading" variant="title" align="center">
-          What’s on your mind?
+          {isAgent ? 'What should I do?' : 'What’s on your mind?'}
         </Text>
         <Text variant="small" color="textMuted" align="center">
-          {usesWebSearch
-            ? 'With Search on, your message goes to the search service.'
-            : 'Nothing you write here leaves this phone.'}
+          {isAgent ? 'I can use tools. Nothing runs until you approve it.' : privacyText}
         </Text>
       </View>
       {!isBusy && (

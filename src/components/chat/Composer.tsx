@@ -25,6 +25,7 @@ interface ComposerProps {
   draft: DraftAttachmentState;
   model: Model;
   editedMessage: Message | null;
+  isAwaitingApproval: boolean;
   /** Controls beside the Attach button. */
   children?: ReactNode;
   onEndEditing(): void;
@@ -38,6 +39,7 @@ export function Composer({
   draft,
   model,
   editedMessage,
+  isAwaitingApproval,
   children,
   onEndEditing,
   onSelectModel,
@@ -53,6 +55,7 @@ export function Composer({
   const attachments = editedMessage ? [] : draft.attachments;
   const hasPhoto = attachments.some(attachment => attachment.kind === 'image');
   const needsVisionModel = hasPhoto && model.kind !== 'vision';
+  const placeholder = attachments.length > 0 ? 'Ask about this' : 'Message';
   const canSend =
     (text.trim() !== '' || attachments.length > 0) && !draft.isReading && !needsVisionModel;
 
@@ -99,7 +102,7 @@ export function Composer({
           ref={inputRef}
           multiline
           label="Message"
-          placeholder={attachments.length > 0 ? 'Ask about this' : 'Message'}
+          placeholder={isAwaitingApproval ? 'Waiting for your decision' : placeholder}
           value={text}
           onChangeText={changeText}
           onFocus={() => chat.prepareConversation(conversationId, model)}
@@ -112,7 +115,7 @@ export function Composer({
           />
           <View style={styles.options}>{children}</View>
           <DictationButton onText={spoken => changeText(`${text} ${spoken}`.trim())} />
-          {isReplying ? (
+          {isReplying || (isAwaitingApproval && !canSend) ? (
             <IconButton
               icon="stop"
               variant="primary"

@@ -6,6 +6,7 @@ import { formatRelativeDate } from '../../common';
 import {
   createThemedStyles,
   getAccessibilityActionProps,
+  Icon,
   spacing,
   SwipeRow,
   Text,
@@ -35,6 +36,11 @@ export function ConversationRow({
         style={styles.row}
       >
         <View style={styles.heading}>
+          {conversation.mode === 'agent' && (
+            <View role="img" aria-label="Agent" style={styles.modeIcon}>
+              <Icon name="robot-outline" size={18} color="accent" />
+            </View>
+          )}
           <Text variant="label" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
@@ -64,6 +70,7 @@ const useStyles = createThemedStyles(colors =>
       borderBottomColor: colors.border,
     },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    modeIcon: { marginEnd: -spacing.xs },
     title: { flex: 1 },
   })
 );

@@ -2,14 +2,18 @@ import { useState, type ReactElement } from 'react';
 import {
   findConversation,
   listRecentMessages,
+  NEW_AGENT_DRAFT_KEY,
   NEW_CHAT_DRAFT_KEY,
   updateConversation,
+  type Conversation,
   type Message,
   type SharedContent,
 } from '../../chat';
 import { conversations, messages as messagesTable } from '../../database/schema/chat';
 import { LoadingState, Screen, ScrollContent } from '../../design';
 import { useActionRunner, useLiveQuery, useRuntime, useTaskModel } from '../../state';
+import { ToolCallsProvider } from '../agent/ReplySteps';
+import { ToolsChip } from '../agent/ToolsChip';
 import { ModelRequiredCard } from '../models/ModelRequiredCard';
 import { useDraftAttachments } from './attachments/useDraftAttachments';
 import { ChatHeader } from './ChatHeader';
@@ -24,12 +28,15 @@ const PAGE_SIZE = 40;
 
 interface ConversationViewProps {
   conversationId: string;
+  /** Applies until the conversation is stored. */
+  initialMode?: Conversation['mode'];
   /** Is attached to the next message. */
   sharedContent?: SharedContent;
 }
 
 export function ConversationView({
   conversationId,
+  initialMode = 'chat',
   sharedContent,
 }: ConversationViewProps): ReactElement {
   const { database } = useRuntime();
@@ -50,12 +57,15 @@ export function ConversationView({
     () => listRecentMessages(database, conversationId, limit)
   );
   const model = useTaskModel('chat', pickedModelId ?? conversation?.modelId ?? null);
+  const mode = conversation?.mode ?? initialMode;
+  const isAgent = mode === 'agent';
+  const newDraftKey = isAgent ? NEW_AGENT_DRAFT_KEY : NEW_CHAT_DRAFT_KEY;
   // Shared content gets a draft of its own, so that it does not join an unsent new chat.
-  const draftKey = conversation === null && !sharedContent ? NEW_CHAT_DRAFT_KEY : conversationId;
+  const draftKey = conversation === null && !sharedContent ? newDraftKey : conversationId;
   const draft = useDraftAttachments(draftKey, sharedContent);
   const usesWebSearch = pickedWebSearch ?? conversation?.webSearch ?? false;
   const commands = useMessageCommands(
-    { conversationId, draftKey, modelId: model?.id ?? null, usesWebSearch },
+    { conversationId, draftKey, mode, modelId: model?.id ?? null, usesWebSearch },
     setEditedMessage
   );
 
@@ -87,14 +97,19 @@ export function ConversationView({
       model={model}
       onSelectModel={selectModel}
       editedMessage={editedMessage}
+      isAwaitingApproval={lastReply?.status === 'awaiting_approval'}
       onEndEditing={() => setEditedMessage(null)}
       onSend={commands.sendText}
     >
-      <WebSearchChip
-        isOn={usesWebSearch}
-        hasFailed={lastReply?.hasWebSearchFailed ?? false}
-        onChange={toggleWebSearch}
-      />
+      {isAgent ? (
+        <ToolsChip />
+      ) : (
+        <WebSearchChip
+          isOn={usesWebSearch}
+          hasFailed={lastReply?.hasWebSearchFailed ?? false}
+          onChange={toggleWebSearch}
+        />
+      )}
     </Composer>
   );
   return (
@@ -102,6 +117,7 @@ export function ConversationView({
       header={
         <ChatHeader
           conversation={conversation}
+          isAgent={isAgent}
           model={model}
           lastReplyId={lastReply?.id}
           onSelectModel={selectModel}
@@ -110,14 +126,17 @@ export function ConversationView({
       footer={composer ?? (!isEmpty && <ModelMissingNotice />)}
     >
       {!isEmpty && (
-        <MessageList
-          messages={messages}
-          commands={commands}
-          onLoadEarlier={() => messages.length === limit && setLimit(limit + PAGE_SIZE)}
-        />
+        <ToolCallsProvider conversationId={conversationId} startSequence={messages[0].sequence}>
+          <MessageList
+            messages={messages}
+            commands={commands}
+            onLoadEarlier={() => messages.length === limit && setLimit(limit + PAGE_SIZE)}
+          />
+        </ToolCallsProvider>
       )}
       {isEmpty && model && (
         <ChatWelcome
+          isAgent={isAgent}
           isBusy={draft.isReading}
           attachmentKind={draft.attachments.at(-1)?.kind}
           usesWebSearch={usesWebSearch}
@@ -126,7 +145,10 @@ export function ConversationView({
       )}
       {isEmpty && !model && (
         <ScrollContent>
-          <ModelRequiredCard task="chat" title="Chat needs a model" />
+          <ModelRequiredCard
+            task="chat"
+            title={isAgent ? 'The agent needs a model' : 'Chat needs a model'}
+          />
         </ScrollContent>
       )}
     </Screen>

@@ -51,7 +51,7 @@ export const MessageItem = memo(function MessageItemView({
   const actions = listMessageActions(message, commands);
 
   function openMenu(): void {
-    if (message.status === 'streaming') return;
+    if (message.status === 'streaming' || message.status === 'awaiting_approval') return;
     device.playHaptic('selection');
     showMenu({ title: message.role === 'user' ? 'Your message' : 'Answer', actions });
   }

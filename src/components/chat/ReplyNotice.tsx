@@ -16,6 +16,7 @@ export function ReplyNotice({
   switch (message.status) {
     case 'complete':
     case 'streaming':
+    case 'awaiting_approval':
       return null;
     case 'stopped':
       return message.text === '' ? (

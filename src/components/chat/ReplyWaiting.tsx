@@ -8,6 +8,7 @@ const PHASE_TEXTS: Record<ActiveReply['phase'], string> = {
   loading: 'Loading the model…',
   summarizing: 'Reading the whole document…',
   generating: 'Reading…',
+  calling_tool: 'Waiting for the tool…',
 };
 
 /** Shows what a reply is doing before its first token. */

@@ -18,7 +18,12 @@ export function useLiveReply({ id, conversationId, status }: Message): ActiveRep
       if (reply?.messageId === id) setLiveReply(reply);
     }
     readProgress();
-    return activeReplies.subscribe(readProgress);
+    const unsubscribe = activeReplies.subscribe(readProgress);
+    return () => {
+      unsubscribe();
+      // An agent's reply streams again after each decision, and starts empty then.
+      setLiveReply(null);
+    };
   }, [activeReplies, conversationId, id, isStreaming]);
 
   return isStreaming ? liveReply : null;

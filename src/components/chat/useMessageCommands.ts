@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
+import type { ToolDecision } from '../../agent';
 import {
   CHAT_ERROR_TEXTS,
   listRecentMessages,
   type Message,
   type OutgoingMessage,
 } from '../../chat';
+import { getErrorCode } from '../../common';
 import { useDialogs } from '../../design';
 import { clearCrashMarker } from '../../models';
 import { useActionRunner, useCopyText, useRuntime } from '../../state';
@@ -19,6 +21,7 @@ export interface MessageCommands {
   /** The user's consent to load a model that crashed the app. */
   retryCrashedModel(reply: Message): void;
   deleteMessage(message: Message): void;
+  decideToolCall(reply: Message, callId: string, decision: ToolDecision): void;
 }
 
 /** The result keeps its identity, so that it does not re-render the messages that receive it. */
@@ -26,6 +29,7 @@ export function useMessageCommands(
   {
     conversationId,
     draftKey,
+    mode,
     modelId,
     usesWebSearch,
   }: Omit<OutgoingMessage, 'text' | 'replacedMessage'>,
@@ -42,6 +46,7 @@ export function useMessageCommands(
         conversationId,
         draftKey,
         text,
+        mode,
         modelId,
         usesWebSearch,
         replacedMessage,
@@ -62,6 +67,21 @@ export function useMessageCommands(
       if (isConfirmed) await (await chat.regenerateReply(reply, modelId)).finished;
     }
 
+    async function decideToolCall(
+      reply: Message,
+      callId: string,
+      decision: ToolDecision
+    ): Promise<void> {
+      try {
+        await (
+          await chat.decideToolCall(reply, callId, decision, modelId)
+        ).finished;
+      } catch (error) {
+        // A double tap is not a failure to the user.
+        if (getErrorCode(error) !== 'call_not_proposed') throw error;
+      }
+    }
+
     async function deleteAfterConfirmation(message: Message): Promise<void> {
       const isConfirmed = await confirmAction({
         title: 'Delete this message?',
@@ -79,6 +99,8 @@ export function useMessageCommands(
       copyMessage: message => copyText(message.text),
       regenerateReply: reply => runAction(() => regenerateReply(reply)),
       deleteMessage: message => runAction(() => deleteAfterConfirmation(message)),
+      decideToolCall: (...decisionArguments) =>
+        runAction(() => decideToolCall(...decisionArguments)),
       retryCrashedModel: reply =>
         runAction(async () => {
           if (modelId) await clearCrashMarker(database, modelId);
@@ -90,6 +112,7 @@ export function useMessageCommands(
     database,
     conversationId,
     draftKey,
+    mode,
     modelId,
     usesWebSearch,
     editMessage,

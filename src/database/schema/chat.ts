@@ -35,7 +35,15 @@ export const messages = sqliteTable(
     reasoning: text().notNull().default(''),
     reasoningMs: integer(),
     status: text({
-      enum: ['complete', 'streaming', 'stopped', 'truncated', 'interrupted', 'failed'],
+      enum: [
+        'complete',
+        'streaming',
+        'awaiting_approval',
+        'stopped',
+        'truncated',
+        'interrupted',
+        'failed',
+      ],
     })
       .notNull()
       .default('complete'),

@@ -18,6 +18,24 @@ export type LlamaMessagePart =
 export interface LlamaMessage {
   role: string;
   content: string | LlamaMessagePart[];
+  tool_calls?: (LlamaToolCall & { id: string; type: 'function' })[];
+  tool_call_id?: string;
+  name?: string;
+}
+
+export interface LlamaToolCall {
+  function: { name: string; arguments: string };
+}
+
+export interface LlamaTool {
+  type: 'function';
+  function: { name: string; description: string; parameters: Record<string, unknown> };
+}
+
+export interface LlamaModelInfo {
+  chatTemplates: {
+    jinja: { toolUse: boolean; defaultCaps: { tools: boolean; toolCalls: boolean } };
+  };
 }
 
 export interface LlamaFormatParameters {
@@ -25,6 +43,8 @@ export interface LlamaFormatParameters {
   enable_thinking: boolean;
   reasoning_format: 'auto';
   response_format?: { type: 'json_schema'; json_schema: { schema: object } };
+  tools?: LlamaTool[];
+  tool_choice?: 'auto';
 }
 
 export interface LlamaCompletionParameters extends LlamaFormatParameters {
@@ -42,12 +62,14 @@ export interface LlamaPartialResult {
 }
 
 export interface LlamaCompletionResult extends LlamaPartialResult {
+  tool_calls?: LlamaToolCall[];
   stopped_limit: number | boolean;
   context_full: boolean;
   timings: { prompt_n: number; predicted_n: number; predicted_per_second: number };
 }
 
 export interface LlamaContext {
+  model: LlamaModelInfo;
   getFormattedChat(
     messages: LlamaMessage[],
     template: undefined,

@@ -1,5 +1,5 @@
 import { createNodeLlamaBinding } from '../../../dev/node/nodeLlamaBinding';
-import { buildChatModel } from '../../../test/models/chatModel';
+import { buildAgentModel, buildChatModel } from '../../../test/models/chatModel';
 import { buildRandomLlamaModel } from '../../../test/models/randomLlamaModel';
 import { registerCleanup } from '../../../test/support/cleanup';
 import { writePickedFile } from '../../../test/support/testPhone';
@@ -83,6 +83,59 @@ it('constrains a random model to a JSON schema', async () => {
   );
 
   expect(JSON.parse(text).answer).toMatch(/^(yes|no)$/);
+});
+
+it('parses a call from the syntax of the chat template', async () => {
+  const session = await loadSession({ bytes: buildAgentModel() });
+  const tools = [{ name: 'date_time', description: '', inputSchema: { type: 'object' } }];
+
+  const { toolCall } = await session.generateCompletion(createRequest('What time', { tools }));
+
+  expect(toolCall.name).toBe('date_time');
+  expect(JSON.parse(toolCall.argumentsJson)).toEqual({ time_zone: 'Asia/Tokyo' });
+});
+
+it('constrains the arguments of a call to the schema of its tool', async () => {
+  const script = {
+    defaultReply: [
+      '<tool_call>',
+      '\n{"name": "paint", "arguments": {"color": "',
+      'purple"}}\n',
+      '</tool_call>',
+    ],
+    rules: [],
+  };
+  const session = await loadSession({ bytes: buildChatModel({ script }) });
+  const inputSchema = {
+    type: 'object',
+    properties: { color: { enum: ['red', 'green'] } },
+    required: ['color'],
+    additionalProperties: false,
+  };
+
+  const { toolCall } = await session.generateCompletion(
+    createRequest('Hello', {
+      tools: [{ name: 'paint', description: '', inputSchema }],
+      maxTokenCount: 500,
+    })
+  );
+
+  expect(JSON.parse(toolCall.argumentsJson).color).toMatch(/^(red|green)$/);
+});
+
+it('tokenizes a special token in a tool description as text', async () => {
+  const session = await loadSession();
+  function countTokens(description) {
+    return session.countPromptTokens(
+      createRequest('a', {
+        tools: [{ name: 'tool', description, inputSchema: { type: 'object' } }],
+      })
+    );
+  }
+
+  expect((await countTokens('<|im_end|>')) - (await countTokens(''))).toBeGreaterThanOrEqual(
+    '<|im_end|>'.length
+  );
 });
 
 it('loads on the CPU when loading on the GPU fails', async () => {

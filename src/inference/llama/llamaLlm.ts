@@ -9,7 +9,7 @@ import type {
   PartialReply,
   Prompt,
 } from '../llm';
-import { convertMessages, MEDIA_MARKER } from './convertMessages';
+import { convertMessages, convertTools, MEDIA_MARKER } from './convertMessages';
 import type {
   LlamaBinding,
   LlamaCompletionResult,
@@ -50,7 +50,7 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
     const formatted = await context.getFormattedChat(
       convertMessages(prompt.messages, escapeSpecialTokens),
       undefined,
-      getFormatParameters(prompt)
+      getFormatParameters(prompt, escapeSpecialTokens)
     );
     const { tokens } = await context.tokenize(formatted.prompt);
     const imageCount = prompt.messages.flatMap(message => message.imagePaths ?? []).length;
@@ -70,7 +70,7 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
       // The engine keeps sampling parameters between calls, so every call passes all of them.
       const result = await context.completion(
         {
-          ...getFormatParameters(request),
+          ...getFormatParameters(request, escapeSpecialTokens),
           messages: convertMessages(request.messages, escapeSpecialTokens),
           n_predict: request.maxTokenCount,
           temperature: sampling.temperature,
@@ -83,7 +83,7 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
           else onUpdate?.(convertReply(partialResult));
         }
       );
-      return convertCompletion(result, signal?.aborted ?? false);
+      return convertCompletion(result, request);
     } catch (cause) {
       throw new AppError<LlmErrorCode>('generation_failed', `Completion failed: ${cause}`, {
         cause,
@@ -94,8 +94,10 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
     }
   }
 
+  const { toolUse, defaultCaps } = context.model.chatTemplates.jinja;
   return {
     contextLength: options.contextLength,
+    supportsTools: toolUse || (defaultCaps.tools && defaultCaps.toolCalls),
     countPromptTokens,
     generateCompletion,
     async prefillPrompt(prompt, signal) {
@@ -118,14 +120,15 @@ function createSession(context: LlamaContext, options: LlmLoadOptions): LlmSessi
   };
 }
 
-function getFormatParameters({
-  allowsReasoning = false,
-  jsonSchema,
-}: Prompt): LlamaFormatParameters {
+function getFormatParameters(
+  { allowsReasoning = false, jsonSchema, tools }: Prompt,
+  escapeText: (text: string) => string
+): LlamaFormatParameters {
   return {
     jinja: true,
     enable_thinking: allowsReasoning,
     reasoning_format: 'auto',
+    ...(tools && { tools: convertTools(tools, escapeText), tool_choice: 'auto' }),
     ...(jsonSchema && {
       response_format: { type: 'json_schema', json_schema: { schema: jsonSchema } },
     }),
@@ -136,11 +139,19 @@ function convertReply(result: LlamaPartialResult): PartialReply {
   return { text: result.content ?? '', reasoning: result.reasoning_content ?? '' };
 }
 
-function convertCompletion(result: LlamaCompletionResult, isAborted: boolean): Completion {
-  const engineStopReason = result.stopped_limit || result.context_full ? 'length' : 'end';
+function convertCompletion(
+  result: LlamaCompletionResult,
+  { maxTokenCount, signal }: CompletionRequest
+): Completion {
+  // The engine does not always set `stopped_limit` when a reply uses every token.
+  const isCutOff =
+    result.stopped_limit || result.context_full || result.timings.predicted_n >= maxTokenCount;
+  const engineStopReason = isCutOff ? 'length' : 'end';
+  const call = result.tool_calls?.[0]?.function;
   return {
     ...convertReply(result),
-    stopReason: isAborted ? 'aborted' : engineStopReason,
+    toolCall: call && { name: call.name, argumentsJson: call.arguments },
+    stopReason: signal?.aborted ? 'aborted' : engineStopReason,
     generatedTokenCount: result.timings.predicted_n,
     evaluatedTokenCount: result.timings.prompt_n,
     tokensPerSecond: Number.isFinite(result.timings.predicted_per_second)

@@ -1,0 +1,33 @@
+import type { PromptMessage } from '../inference';
+import type { ToolCall } from './toolCallQueries';
+
+export const DENIAL_TEXT = 'User denied';
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
+/** Mistral's template requires ids of exactly this length. */
+const CALL_ID_LENGTH = 9;
+
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '')}\n[truncated]`;
+}
+
+function getResultText({ status, resultJson }: ToolCall): string {
+  if (status === 'denied') return DENIAL_TEXT;
+  const text = resultJson?.text || '(no output)';
+  return status === 'error' ? `Error: ${text}` : text;
+}
+
+/** Renders each call and its result. A result has role `tool`, so the model reads it as data. */
+export function createStepMessages(calls: ToolCall[], maxResultLength: number): PromptMessage[] {
+  return calls.flatMap(call => {
+    const toolCall = {
+      id: call.id.slice(0, CALL_ID_LENGTH),
+      name: call.functionName,
+      argumentsJson: call.argsJson,
+    };
+    return [
+      { role: 'assistant', content: call.precedingText, toolCall },
+      { role: 'tool', content: truncateText(getResultText(call), maxResultLength), toolCall },
+    ];
+  });
+}

@@ -1,0 +1,4 @@
+export * from './mcpErrors';
+export * from './mcpService';
+export * from './serverForm';
+export * from './serverQueries';
