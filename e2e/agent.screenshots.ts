@@ -24,9 +24,9 @@ test('a call that leaves the phone', async ({ page }) => {
   await captureScreen(page, 'agent-card-offline', 'Needs internet');
   await setPhoneState(page, { isOnline: true });
   await pressControl(page, 'Approve');
-  await captureScreen(page, 'agent-card-running', 'Waiting for the tool');
+  await captureScreen(page, 'agent-card-running', /^Web fetch$/);
   await pressControl(page, 'Stop');
-  await captureScreen(page, 'agent-card-stopped', 'You stopped this step');
+  await captureScreen(page, 'agent-card-stopped', 'You stopped this answer');
 });
 
 test('stored agent chats', async ({ page }) => {

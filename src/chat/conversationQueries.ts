@@ -9,6 +9,8 @@ export type Conversation = typeof conversations.$inferSelect;
 export interface ConversationSummary extends Conversation {
   /** The start of the newest message that has text, as markdown. */
   preview: string | null;
+  /** Whether a tool call waits for the user. Search results leave it out. */
+  isAwaitingApproval?: boolean;
 }
 
 /** Lists the `limit` most recently updated conversations. */
@@ -21,8 +23,11 @@ export function listConversations(
     where conversation_id = conversations.id and text <> ''
     order by sequence desc limit 1
   )`;
+  const isAwaitingApproval = sql`conversations.id in (
+    select conversation_id from messages where status = 'awaiting_approval'
+  )`.mapWith(Boolean);
   return database
-    .select({ ...getTableColumns(conversations), preview })
+    .select({ ...getTableColumns(conversations), preview, isAwaitingApproval })
     .from(conversations)
     .orderBy(desc(conversations.updatedAt))
     .limit(limit);

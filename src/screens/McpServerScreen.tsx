@@ -119,7 +119,7 @@ function ToolSwitches({ server: { id, tools } }: { server: McpServer }): ReactEl
             title={name}
             subtitle={description}
             subtitleLineCount={3}
-            control={
+            accessory={
               <Toggle
                 label={name}
                 value={isEnabled}

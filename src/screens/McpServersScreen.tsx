@@ -35,7 +35,7 @@ export function McpServersScreen({ navigation }: RootScreenProps<'McpServers'>):
       {!servers && <LoadingState />}
       {servers?.length === 0 && (
         <EmptyState
-          icon="server-network"
+          icon="server-network-outline"
           tone="premium"
           title="No servers yet"
           message="Give the agent more tools from an MCP server, online or on your own network. It still asks before every step."

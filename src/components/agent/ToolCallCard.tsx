@@ -14,16 +14,20 @@ const BADGE_BY_STATUS: Partial<Record<ToolCall['status'], ComponentProps<typeof 
   error: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
 };
 
+const STOPPED_BADGE = { label: 'Stopped', tone: 'textSecondary', icon: 'stop' } as const;
+
 /** A decided call. A tap shows its arguments and its result. */
 export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { status, errorCode, resultJson } = call;
   const { title, source, icon, argumentEntries } = describeToolCall(call);
-  const badge = BADGE_BY_STATUS[status];
+  const badge = errorCode === 'aborted' ? STOPPED_BADGE : BADGE_BY_STATUS[status];
   // Other errors hold technical text that is meant for the model.
   const resultText =
     status === 'done' || errorCode === 'server_tool_failed' ? resultJson?.text : undefined;
-  const summary = argumentEntries[0]?.value ?? resultText;
+  const firstValue = argumentEntries[0]?.value;
+  const isCalculation = call.functionName === 'calculator' && status === 'done';
+  const summary = isCalculation ? `${firstValue} = ${resultText}` : (firstValue ?? resultText);
 
   return (
     <Card style={styles.card}>
@@ -45,7 +49,7 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
         </View>
         {badge ? <Badge {...badge} /> : <Spinner label="Running" />}
       </Touchable>
-      {status === 'error' && (
+      {status === 'error' && errorCode !== 'aborted' && (
         <Text variant="small" color="textSecondary">
           {getErrorCodeText(errorCode, TOOL_ERROR_TEXTS)}
         </Text>

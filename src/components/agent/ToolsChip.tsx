@@ -74,7 +74,7 @@ function ToolsSheet({ tools, onClose }: { tools: AgentTool[]; onClose(): void })
                 {serverTools.map(({ name, target }) => (
                   <ListRow
                     key={name}
-                    icon="server-network"
+                    icon="server-network-outline"
                     tone="premium"
                     title={target.tool}
                     subtitle={target.serverName ?? undefined}

@@ -13,7 +13,7 @@ export const BUILT_IN_TOOL_LABELS: Record<string, ToolLabel> = {
   calculator: {
     title: 'Calculator',
     question: 'Calculate this?',
-    summary: 'Exact arithmetic',
+    summary: 'Arithmetic and percentages',
     icon: 'calculator-variant-outline',
   },
   date_time: {
@@ -89,7 +89,7 @@ export function describeToolCall({
     return {
       title,
       question: `Run ${title}?`,
-      icon: 'server-network',
+      icon: 'server-network-outline',
       source: `${serverName} · MCP server`,
       destinationText: describeDestination(serverUrl ?? ''),
       argumentEntries,

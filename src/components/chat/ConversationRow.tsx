@@ -53,6 +53,11 @@ export function ConversationRow({
             {previewText}
           </Text>
         )}
+        {conversation.isAwaitingApproval && (
+          <Text variant="caption" font="semibold" color="accent">
+            Waiting for your decision
+          </Text>
+        )}
       </Touchable>
     </SwipeRow>
   );

@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import type { ActiveReply } from '../../chat';
 import { ProgressBar, spacing, Spinner, Text } from '../../design';
 
-const PHASE_TEXTS: Record<ActiveReply['phase'], string> = {
+const PHASE_TEXTS: Record<Exclude<ActiveReply['phase'], 'calling_tool'>, string> = {
   searching: 'Searching the web…',
   loading: 'Loading the model…',
   summarizing: 'Reading the whole document…',
   generating: 'Reading…',
-  calling_tool: 'Waiting for the tool…',
 };
 
 /** Shows what a reply is doing before its first token. */
-export function ReplyWaiting({ liveReply }: { liveReply: ActiveReply | null }): ReactElement {
+export function ReplyWaiting({
+  liveReply,
+}: {
+  liveReply: ActiveReply | null;
+}): ReactElement | null {
+  // The call's own card shows that it runs.
+  if (liveReply?.phase === 'calling_tool') return null;
   const text = PHASE_TEXTS[liveReply?.phase ?? 'loading'];
   return (
     <>

@@ -21,7 +21,7 @@ export function McpServersRow({
   const isLocked = !useIsPremium() && !serverCount;
   return (
     <ListRow
-      icon="server-network"
+      icon="server-network-outline"
       tone="premium"
       title="MCP Servers"
       subtitle={serverCount ? formatCount(serverCount, 'server') : 'More tools for the agent'}

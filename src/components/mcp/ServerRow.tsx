@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ListRow, Toggle } from '../../design';
+import { StyleSheet, View } from 'react-native';
+import { ListRow, spacing, Toggle } from '../../design';
 import type { McpServer } from '../../mcp';
 import { useActionRunner, useRuntime } from '../../state';
 import { ServerSummary } from './ServerSummary';
@@ -19,11 +20,14 @@ export function ServerRow({
       subtitle={server.url}
       subtitleLineCount={onPress ? 1 : undefined}
       control={
-        <Toggle
-          label={`Enable ${server.name}`}
-          value={server.enabled}
-          onChange={enabled => runAction(() => mcp.setServerEnabled(server.id, enabled))}
-        />
+        <View style={styles.toggle}>
+          {' '}
+          <Toggle
+            label={`Enable ${server.name}`}
+            value={server.enabled}
+            onChange={enabled => runAction(() => mcp.setServerEnabled(server.id, enabled))}
+          />
+        </View>
       }
       onPress={onPress}
     >
@@ -31,3 +35,5 @@ export function ServerRow({
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { paddingHorizontal: spacing.sm } });

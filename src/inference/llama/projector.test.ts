@@ -3,6 +3,7 @@ import { createLlamaLlm } from './llamaLlm';
 
 function loadVisionModel(isProjectorValid) {
   const context = {
+    model: { chatTemplates: { jinja: { toolUse: true } } },
     initMultimodal: jest.fn(async () => isProjectorValid),
     completion: jest.fn(async () => ({ timings: {} })),
     release: jest.fn(),
