@@ -106,8 +106,14 @@ it('rejects with the text of an error result', async () => {
 
   await expect(callTool('tool_1')).rejects.toMatchObject({
     code: 'server_tool_failed',
-    message: 'Out of paper',
+    message: 'Invalid key none',
   });
+});
+
+it('removes a header value that a result quotes', async () => {
+  const { callTool } = await addServer('private', { headers: KEY_HEADERS });
+
+  await expect(callTool('tool_1')).rejects.toThrow('Invalid key [redacted]');
 });
 
 it('names an image instead of returning its bytes', async () => {

@@ -24,10 +24,15 @@ function createPagedServer() {
       nextCursor: pageIndex + 1 < PAGE_COUNT ? String(pageIndex + 1) : undefined,
     };
   });
-  server.setRequestHandler(CallToolRequestSchema, ({ params: { name } }) => {
+  server.setRequestHandler(CallToolRequestSchema, ({ params: { name } }, { requestInfo }) => {
     if (name === 'tool_0') return { content: [{ type: 'text', text: `Call ${++callCount}` }] };
     if (name === 'tool_1')
-      return { isError: true, content: [{ type: 'text', text: 'Out of paper' }] };
+      return {
+        isError: true,
+        content: [
+          { type: 'text', text: `Invalid key ${requestInfo.headers['x-api-key'] ?? 'none'}` },
+        ],
+      };
     return new Promise(() => setTimeout(() => process.exit(), 100));
   });
   return server;

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(colors =>
     card: { borderColor: colors.accent },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     button: { flexGrow: 1, minWidth: '45%' },
   })

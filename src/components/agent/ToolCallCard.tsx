@@ -75,6 +75,12 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
-  heading: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  heading: {
+    minHeight: 44,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1, minWidth: 96 },
 });

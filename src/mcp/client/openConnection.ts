@@ -9,7 +9,7 @@ import type { Network } from '../../network';
 import { McpServerError } from '../mcpErrors';
 import type { ServerHeader } from '../serverForm';
 import type { ListedTool, McpServer } from '../serverQueries';
-import { formatToolResult } from './formatToolResult';
+import { formatToolResult, redactHeaderValues } from './formatToolResult';
 import { createServerFetch } from './serverFetch';
 import { createStreamingFetch, type Fetch } from './streamingFetch';
 
@@ -87,10 +87,10 @@ export async function openConnection(
   } finally {
     unsubscribe();
   }
-  return wrapClient(client);
+  return wrapClient(client, headers);
 }
 
-function wrapClient(client: Client): McpConnection {
+function wrapClient(client: Client, headers: ServerHeader[]): McpConnection {
   let runningPing: Promise<boolean> | undefined;
 
   function checkIsAlive(): Promise<boolean> {
@@ -135,10 +135,10 @@ function wrapClient(client: Client): McpConnection {
           assertNotAborted(signal);
           // The body of an HTTP error can repeat the request's headers, so it is not passed on.
           throw isErrorResponse(error)
-            ? new McpServerError('server_tool_failed', error.message)
+            ? new McpServerError('server_tool_failed', redactHeaderValues(error.message, headers))
             : new McpServerError('server_disconnected', 'The connection failed during the call');
         })) as CallToolResult;
-      const text = formatToolResult(result);
+      const text = redactHeaderValues(formatToolResult(result), headers);
       if (result.isError) throw new McpServerError('server_tool_failed', text);
       return text;
     },
