@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ActiveReply } from '../../chat';
 import { ProgressBar, spacing, Spinner, Text } from '../../design';
 
-const PHASE_TEXTS: Record<ActiveReply['phase'], string> = {
+const PHASE_TEXTS: Record<Exclude<ActiveReply['phase'], 'calling_tool'>, string> = {
   searching: 'Searching the web…',
   loading: 'Loading the model…',
   summarizing: 'Reading the whole document…',
@@ -11,7 +11,13 @@ const PHASE_TEXTS: Record<ActiveReply['phase'], string> = {
 };
 
 /** Shows what a reply is doing before its first token. */
-export function ReplyWaiting({ liveReply }: { liveReply: ActiveReply | null }): ReactElement {
+export function ReplyWaiting({
+  liveReply,
+}: {
+  liveReply: ActiveReply | null;
+}): ReactElement | null {
+  // The call's own card shows that it runs.
+  if (liveReply?.phase === 'calling_tool') return null;
   const text = PHASE_TEXTS[liveReply?.phase ?? 'loading'];
   return (
     <>
