@@ -1,3 +1,4 @@
+import { createToolbox, createWorkspace, type Toolbox, type Workspace } from './agent';
 import {
   createAttachmentService,
   createChatService,
@@ -7,6 +8,7 @@ import {
 import { createCreationService, type CreationService } from './creations';
 import { openDatabase, type Database } from './database';
 import { createModelScopeHub, type ModelHub } from './hub';
+import { createMcpService, type McpService } from './mcp';
 import { createMemoryService, type MemoryService } from './memory';
 import { MODEL_FORMATS } from './modelFormats';
 import {
@@ -43,6 +45,9 @@ export interface Runtime {
   memory: MemoryService;
   attachments: AttachmentService;
   chat: ChatService;
+  mcp: McpService;
+  toolbox: Toolbox;
+  workspace: Workspace;
   ocr: OcrService;
   speech: SpeechService;
   vibecode: VibecodeService;
@@ -83,7 +88,10 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const memory = createMemoryService(base);
   const ocr = createOcrService({ ...base, languageModels });
   const attachments = createAttachmentService({ ...base, ocr });
-  const chat = createChatService({ ...base, attachments, languageModels, memory });
+  const mcp = createMcpService(base);
+  const workspace = createWorkspace(base);
+  const toolbox = createToolbox({ ...base, mcp, workspace });
+  const chat = createChatService({ ...base, attachments, languageModels, memory, toolbox });
   const features = {
     premium,
     modelDownloads,
@@ -93,6 +101,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     attachments,
     chat,
     speech: createSpeechService({ ...base, chat }),
+    mcp,
+    workspace,
     creations: createCreationService(base),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
@@ -119,6 +129,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     network,
     hub,
     memory,
+    toolbox,
     ...features,
     close,
   };

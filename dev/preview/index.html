@@ -42,6 +42,7 @@
           <option value="common/freshInstall">Fresh install</option>
           <option value="models/firstRun">First run</option>
           <option value="create/gallery">Create and Gallery</option>
+          <option value="agent/premium">Agent with Premium</option>
           <option value="chat/history">Chat history</option>
           <option value="speech/history">Speech</option>
         </select>

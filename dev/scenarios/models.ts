@@ -139,8 +139,9 @@ export const fullDisk: Scenario = {
 };
 
 export const unreachableHub: Scenario = {
-  overrideServices: () => ({
+  overrideServices: ({ httpClient }) => ({
     httpClient: {
+      ...httpClient,
       sendRequest: () => Promise.reject(new HttpError('connection_failed', 'ECONNREFUSED')),
     },
   }),

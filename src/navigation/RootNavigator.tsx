@@ -2,6 +2,11 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { darkColors, useColors, type Colors } from '../design';
+import { AgentScreen } from '../screens/AgentScreen';
+import { McpServerScreen } from '../screens/McpServerScreen';
+import { McpServerFormScreen } from '../screens/McpServerFormScreen';
+import { McpServersScreen } from '../screens/McpServersScreen';
+import { WorkspaceScreen } from '../screens/WorkspaceScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { GetModelScreen } from '../screens/GetModelScreen';
 import { CreationScreen } from '../screens/CreationScreen';
@@ -57,6 +62,11 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Main" component={MainTabs} />
         <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Agent" component={AgentScreen} />
+        <Stack.Screen name="McpServer" component={McpServerScreen} />
+        <Stack.Screen name="McpServerForm" component={McpServerFormScreen} />
+        <Stack.Screen name="McpServers" component={McpServersScreen} />
+        <Stack.Screen name="Workspace" component={WorkspaceScreen} />
         <Stack.Screen name="GetModel" component={GetModelScreen} />
         <Stack.Screen name="Create" component={CreateTabs} />
         <Stack.Screen name="Creation" component={CreationScreen} />

@@ -14,6 +14,7 @@ export type MainTabParams = {
 
 export type RootStackParams = {
   Main: NavigatorScreenParams<MainTabParams> | undefined;
+  Agent: undefined;
   /** Without `conversationId`, a new chat. `attachment` is added to its message. */
   Chat: { conversationId?: string; attachment?: SharedContent } | undefined;
   CustomInstructions: undefined;
@@ -23,6 +24,10 @@ export type RootStackParams = {
   FirstRun: undefined;
   GetModel: { task: ModelTask };
   Licenses: undefined;
+  McpServer: { serverId: string };
+  /** Without `serverId`, a new server. */
+  McpServerForm: { serverId: string } | undefined;
+  McpServers: undefined;
   NetworkActivity: undefined;
   Premium: undefined;
   Language: undefined;
@@ -39,6 +44,7 @@ export type RootStackParams = {
   VibecodeEditor: { projectId: string; path: string; content: string };
   VibecodeHistory: { projectId: string };
   VibecodeProject: { projectId: string };
+  Workspace: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

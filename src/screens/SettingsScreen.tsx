@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { McpServersRow } from '../components/mcp/McpServersRow';
 import { DefaultModelsRow } from '../components/models/settings/DefaultModelsRow';
 import { HubTokenRow } from '../components/models/settings/HubTokenRow';
 import { NetworkActivityRow } from '../components/models/settings/NetworkActivityRow';
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => navigation.navigate('CustomInstructions')}
             />
             <SpeechVoiceRow />
+            <McpServersRow />
           </ListGroup>
           <WebSearchSetting />
         </Section>

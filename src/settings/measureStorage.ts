@@ -10,6 +10,7 @@ const LABEL_BY_DIRECTORY: Record<string, string | undefined> = {
   creations: 'Gallery',
   models: 'Models',
   recordings: 'Recordings',
+  workspace: 'Agent workspace',
 };
 
 async function measureEntry(

@@ -7,7 +7,7 @@ import { writePickedFile } from '../support/testPhone';
 test('check 4, offline chat: llama.cpp answers, and both messages survive a restart', async () => {
   const phone = await launchScenario(freshInstall);
   phone.state.setState({ nextPickedFiles: [writePickedFile('model.gguf', buildChatModel())] });
-  await pressControl('Get model');
+  await pressControl('Agent, Get model');
   await pressControl('Import a model file');
   await pressControl('Continue');
   await pressControl('Ask anything');

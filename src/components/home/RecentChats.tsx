@@ -17,10 +17,10 @@ export function RecentChats(): ReactElement | null {
   return (
     <Section title="Pick up where you left off">
       <ListGroup>
-        {recentChats.map(({ id, title, updatedAt }) => (
+        {recentChats.map(({ id, title, mode, updatedAt }) => (
           <ListRow
             key={id}
-            icon="chat-outline"
+            icon={mode === 'agent' ? 'robot-outline' : 'chat-outline'}
             title={title}
             subtitle={formatRelativeDate(updatedAt)}
             onPress={() => navigation.navigate('Chat', { conversationId: id })}

@@ -36,6 +36,14 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
         requiredTasks: ['transcription', 'chat'],
       },
       {
+        title: 'Agent',
+        subtitle: 'Uses your tools',
+        icon: 'robot-outline',
+        tone: 'accent',
+        route: 'Agent',
+        requiredTasks: ['chat'],
+      },
+      {
         title: 'Language',
         subtitle: '50+ languages',
         icon: 'translate',

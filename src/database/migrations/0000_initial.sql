@@ -1,3 +1,34 @@
+CREATE TABLE `mcp_servers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`transport` text NOT NULL,
+	`url` text NOT NULL,
+	`enabled` integer DEFAULT true NOT NULL,
+	`status` text DEFAULT 'unknown' NOT NULL,
+	`error_code` text,
+	`tools` text DEFAULT '[]' NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tool_calls` (
+	`id` text PRIMARY KEY NOT NULL,
+	`message_id` text NOT NULL,
+	`step_index` integer NOT NULL,
+	`preceding_text` text DEFAULT '' NOT NULL,
+	`function_name` text NOT NULL,
+	`server` text NOT NULL,
+	`server_name` text,
+	`server_url` text,
+	`tool` text NOT NULL,
+	`args_json` text NOT NULL,
+	`status` text NOT NULL,
+	`result_json` text,
+	`error_code` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `tool_calls_by_step` ON `tool_calls` (`message_id`,`step_index`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`message_id` text,

@@ -21,7 +21,7 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:largeHeap="true"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}"
+      android:networkSecurityConfig="@xml/network_security_config"
       android:supportsRtl="true">
       <uses-native-library android:name="libOpenCL.so" android:required="false" />
       <activity
