@@ -7,6 +7,7 @@ const HEAVY_MODULES = [
   '@modelcontextprotocol/sdk/client/index.js',
   'eld/medium',
   'llama.rn',
+  'mathjs/number',
   'onnx-proto',
   'onnxruntime-react-native',
   'unpdf',

@@ -1,15 +1,4 @@
-import {
-  and,
-  asc,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  ne,
-  notExists,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { splitText } from '../common';
 import type { Queryable } from '../database';
 import { messages } from '../database/schema/chat';
@@ -62,41 +51,28 @@ export async function insertChunks(
   await database.insert(memoryChunks).values(createChunkRows(source, sourceText));
 }
 
-/**
- * Chunks a batch of finished messages that have no chunk yet, and returns the rowid of the last, or
- * null when none was left. `afterRowId` keeps each batch from scanning the earlier ones again.
- */
-export function chunkNextMessages(
-  database: Queryable,
-  conversationId: string | undefined,
-  afterRowId: number
-): Promise<number | null> {
-  const rowId = sql<number>`${messages}.rowid`;
+/** Chunks a batch of finished messages that have no chunk yet. Returns false when none was left. */
+export function chunkNextMessages(database: Queryable, conversationId?: string): Promise<boolean> {
   return database.transaction(async transaction => {
     const pendingMessages = await transaction
-      .select({ rowId, id: messages.id, text: messages.text })
+      .select({ id: messages.id, text: messages.text })
       .from(messages)
       .where(
         and(
-          gt(rowId, afterRowId),
+          eq(messages.isChunked, false),
           conversationId === undefined ? undefined : eq(messages.conversationId, conversationId),
-          notExists(transaction.select({ id }).from(memoryChunks).where(SOURCE_MESSAGE_JOIN)),
           inArray(messages.role, ['user', 'assistant']),
-          ne(messages.status, 'streaming'),
+          notInArray(messages.status, ['streaming', 'awaiting_approval']),
           ne(messages.text, '')
         )
       )
-      .orderBy(rowId)
+      .orderBy(sql`${messages}.rowid`)
       .limit(MESSAGE_BATCH_SIZE);
-    if (pendingMessages.length === 0) return null;
-    await transaction
-      .insert(memoryChunks)
-      .values(
-        pendingMessages.flatMap(message =>
-          createChunkRows({ sourceMessageId: message.id }, message.text)
-        )
-      );
-    return pendingMessages[pendingMessages.length - 1].rowId;
+    const rows = pendingMessages.flatMap(message =>
+      createChunkRows({ sourceMessageId: message.id }, message.text)
+    );
+    if (rows.length > 0) await transaction.insert(memoryChunks).values(rows);
+    return rows.length > 0;
   });
 }
 

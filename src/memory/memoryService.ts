@@ -24,11 +24,7 @@ export function createMemoryService(dependencies: EmbeddingDependencies): Memory
   const embedText = createTextEmbedder(dependencies);
 
   async function chunkMessages(conversationId?: string, signal?: AbortSignal): Promise<void> {
-    let lastRowId = await chunkNextMessages(database, conversationId, 0);
-    while (lastRowId !== null) {
-      assertNotAborted(signal);
-      lastRowId = await chunkNextMessages(database, conversationId, lastRowId);
-    }
+    while (await chunkNextMessages(database, conversationId)) assertNotAborted(signal);
   }
 
   /** Returns false when no chunk was left. */

@@ -86,6 +86,7 @@ CREATE TABLE `messages` (
 	`tokens` integer DEFAULT 0 NOT NULL,
 	`tokens_per_second` real,
 	`web_results` text,
+	`is_chunked` integer DEFAULT false NOT NULL,
 	`has_web_search_failed` integer DEFAULT false NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON UPDATE no action ON DELETE cascade
@@ -93,6 +94,7 @@ CREATE TABLE `messages` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_by_sequence` ON `messages` (`conversation_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
+CREATE INDEX `messages_by_chunked` ON `messages` (`is_chunked`);--> statement-breakpoint
 CREATE TABLE `creations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

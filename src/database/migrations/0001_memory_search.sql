@@ -14,3 +14,7 @@ END;
 CREATE TRIGGER `memory_search_delete` AFTER DELETE ON `memory_chunks` BEGIN
 	INSERT INTO `memory_search` (`memory_search`, `rowid`, `search_text`) VALUES ('delete', old.`id`, old.`search_text`);
 END;
+--> statement-breakpoint
+CREATE TRIGGER `messages_mark_chunked` AFTER INSERT ON `memory_chunks` BEGIN
+	UPDATE `messages` SET `is_chunked` = true WHERE `id` = new.`source_message_id`;
+END;

@@ -53,12 +53,15 @@ export const messages = sqliteTable(
     tokensPerSecond: real(),
     /** The results that were in the prompt of this reply. */
     webResults: text({ mode: 'json' }).$type<WebResult[]>(),
+    /** Set by a trigger on `memory_chunks`, so that finding new messages scans no old ones. */
+    isChunked: integer({ mode: 'boolean' }).notNull().default(false),
     hasWebSearchFailed: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: createTimestampColumn(),
   },
   table => [
     uniqueIndex('messages_by_sequence').on(table.conversationId, table.sequence),
     index('messages_by_status').on(table.status),
+    index('messages_by_chunked').on(table.isChunked),
   ]
 );
 

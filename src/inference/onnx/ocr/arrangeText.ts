@@ -8,7 +8,7 @@ const WRAPPED_WIDTH_RATIO = 0.7;
 const FULL_WIDTH_RATIO = 0.94;
 const MIN_COLUMN_LINE_COUNT = 3;
 const LINK_END_PATTERN = /(?:https?:\/\/|www\.|\w\.\w+\/)\S*$/;
-const TOP_LEVEL_DOMAIN_PATTERN = /([a-z]{2}\.)([a-z][a-z0]{1,4}|0[a-z]{2,4})(?=\/|\s|$)/g;
+const TOP_LEVEL_DOMAIN_PATTERN = /(\w[a-z]\.)([a-z][a-z0]{1,4}|0[a-z]{2,4})(?=\/|\s|$)/g;
 const UNSPACED_SCRIPT_PATTERN = /[\u0E00-\u0E7F\u3000-\u30FF\u4E00-\u9FFF\uFF00-\uFFEF]$/;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u06FF]/;
 
