@@ -107,7 +107,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 
-  async function close(): Promise<void> {
+  async function closeRuntime(): Promise<void> {
     await Promise.all(lifecycles.map(feature => feature.stopWork?.()));
     await scheduler.releaseModels();
     await database.close();
@@ -116,7 +116,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   try {
     for (const feature of lifecycles) await feature.reconcileState?.();
   } catch (error) {
-    await close();
+    await closeRuntime();
     throw error;
   }
   return {
@@ -131,6 +131,6 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     memory,
     toolbox,
     ...features,
-    close,
+    close: closeRuntime,
   };
 }

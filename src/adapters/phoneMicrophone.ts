@@ -29,7 +29,7 @@ async function startRecorder(
     if (type === 'began') onInterruption();
   });
 
-  async function release(): Promise<void> {
+  async function releaseCapture(): Promise<void> {
     onRelease();
     subscription.remove();
     AudioManager.observeAudioInterruptions(false);
@@ -53,12 +53,12 @@ async function startRecorder(
       () => false
     );
   if (!hasStarted) {
-    await release().catch(() => undefined);
+    await releaseCapture().catch(() => undefined);
     return { status: 'unavailable' };
   }
   return {
     status: 'started',
-    capture: { cancelsEcho: isConversation && Platform.OS === 'ios', release },
+    capture: { cancelsEcho: isConversation && Platform.OS === 'ios', release: releaseCapture },
   };
 }
 

@@ -1,10 +1,10 @@
 import { denyPendingCall } from '../agent';
+import { createTitle } from '../common';
 import type { Queryable } from '../database';
 import { conversations } from '../database/schema/chat';
 import { updateAttachment, type Attachment } from './attachments/attachmentQueries';
 import { ChatError } from './chatErrors';
 import { updateConversation, type Conversation } from './conversationQueries';
-import { createTitle } from './createTitle';
 import {
   appendMessage,
   deleteMessagesFrom,

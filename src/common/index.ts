@@ -1,5 +1,6 @@
 export * from './abort';
 export * from './createId';
+export * from './createTitle';
 export * from './errors';
 export * from './format';
 export * from './parseJson';

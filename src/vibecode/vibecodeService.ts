@@ -1,7 +1,6 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createTitle } from '../chat/createTitle';
-import { getErrorCode } from '../common';
+import { getErrorCode, createTitle } from '../common';
 import type { Queryable } from '../database';
 import { vibeProjects } from '../database/schema/vibecode';
 import { requireTaskModel, type LanguageModels } from '../models';

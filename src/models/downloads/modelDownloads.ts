@@ -40,7 +40,7 @@ export interface ModelDownloads {
 interface RunningDownload {
   completion: Promise<void>;
   /** `cause` is null when the user paused. */
-  stop(cause: AppError | null): void;
+  stopDownload(cause: AppError | null): void;
 }
 
 export function createModelDownloads(
@@ -71,13 +71,13 @@ export function createModelDownloads(
   function launchDownload(modelId: string, options: DownloadOptions): void {
     const controller = new AbortController();
     let stopCause: AppError | null = null;
-    function stop(cause: AppError | null): void {
+    function stopDownload(cause: AppError | null): void {
       if (!controller.signal.aborted) stopCause = cause;
       controller.abort();
     }
     function checkConnection(): void {
       const error = findConnectionError(options);
-      if (error) stop(error);
+      if (error) stopDownload(error);
     }
 
     const releaseScreen = keepAwake.keepScreenAwake();
@@ -99,7 +99,7 @@ export function createModelDownloads(
         runningDownloads.delete(modelId);
         progress.setState({ [modelId]: undefined });
       });
-    runningDownloads.set(modelId, { completion, stop });
+    runningDownloads.set(modelId, { completion, stopDownload });
   }
 
   async function resumeModel(model: Model, options: DownloadOptions): Promise<void> {
@@ -117,7 +117,7 @@ export function createModelDownloads(
 
   async function stopDownload(modelId: string, cause: AppError | null): Promise<void> {
     const download = runningDownloads.get(modelId);
-    download?.stop(cause);
+    download?.stopDownload(cause);
     await download?.completion;
   }
 

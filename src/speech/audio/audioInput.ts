@@ -47,7 +47,7 @@ export function createAudioInput(
       if (previous.isForeground && !isForeground) void interruptCapture();
     });
 
-    function release(): Promise<void> {
+    function releaseCapture(): Promise<void> {
       if (!released) {
         unsubscribe();
         allowSleep();
@@ -59,13 +59,13 @@ export function createAudioInput(
 
     function interruptCapture(): Promise<void> {
       if (released) return released;
-      const releasing = release();
+      const releasing = releaseCapture();
       onInterruption();
       return releasing;
     }
 
     interruptCurrent = interruptCapture;
-    return { cancelsEcho: capture.cancelsEcho, release };
+    return { cancelsEcho: capture.cancelsEcho, release: releaseCapture };
   }
 
   return { startCapture: options => mutex.runExclusive(() => startCapture(options)) };
