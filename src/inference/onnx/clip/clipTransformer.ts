@@ -48,7 +48,7 @@ export function addClipEncoder(
     .reduce((hidden, layer) => addEncoderLayer(graph, layer, hidden, config), input);
 }
 
-/** Maps `tokenIds` of shape [CLIP_TOKEN_COUNT] to the last hidden state, with a row for each token. */
+/** Maps `tokenIds` (at most CLIP_TOKEN_COUNT) to the last hidden state, with a row for each token. */
 export function addClipTextTransformer(
   graph: CheckpointGraph,
   tokenIds: string,
@@ -59,7 +59,12 @@ export function addClipTextTransformer(
   const tokens = graph.addNode('Cast', [graph.addNode('Gather', [table, tokenIds])], {
     to: DataType.FLOAT,
   });
-  const positions = graph.addWeight('text_model.embeddings.position_embedding.weight', tokens);
+  const positionTable = graph.addWeight('text_model.embeddings.position_embedding.weight', tokens);
+  const positions = graph.addNode('Slice', [
+    positionTable,
+    graph.addIntegers([0]),
+    graph.addNode('Shape', [tokenIds]),
+  ]);
   const embeddings = graph.addNode('Add', [tokens, positions]);
   const hidden = addClipEncoder(graph, 'text_model.encoder', embeddings, {
     ...config,

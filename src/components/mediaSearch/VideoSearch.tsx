@@ -1,0 +1,140 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+import { getErrorCodeText } from '../../common';
+import { videos } from '../../database/schema/mediaSearch';
+import { LoadingState, Notice, ScrollContent, SearchField, spacing, Text } from '../../design';
+import {
+  findVideo,
+  getSampleIntervalSec,
+  listSampleTimesSec,
+  MAX_QUERY_LENGTH,
+  MEDIA_SEARCH_ERROR_TEXTS,
+  type Video,
+} from '../../mediaSearch';
+import type { PickedFile } from '../../native';
+import { useLiveQuery, useRuntime } from '../../state';
+import { MediaPlayer } from '../media/MediaPlayer';
+import { ExampleQueries } from './ExampleQueries';
+import { MomentList } from './MomentList';
+import { ProgressCard } from './ProgressCard';
+import { QueryResults } from './QueryResults';
+
+const EXAMPLES = ['sunset', 'people laughing', 'a dog running', 'city at night'];
+
+function ScanProgress({
+  video,
+  file,
+  frameCount,
+}: {
+  video: Video;
+  file: PickedFile;
+  frameCount: number;
+}): ReactElement {
+  const { momentFinder } = useRuntime().mediaSearch;
+  const { isWorking, errorCode } = useStore(momentFinder.store);
+  const continueSampling = (): Promise<void> => momentFinder.sampleVideo(file);
+  if (errorCode)
+    return (
+      <Notice
+        text={getErrorCodeText(errorCode, MEDIA_SEARCH_ERROR_TEXTS)}
+        action={{ label: 'Try again', onPress: continueSampling }}
+      />
+    );
+  return (
+    <ProgressCard
+      title={isWorking ? 'Scanning the video' : 'Scan canceled'}
+      doneCount={video.sampledCount}
+      totalCount={frameCount}
+      unit="frames"
+      isRunning={isWorking}
+      action={
+        isWorking
+          ? { label: 'Cancel', onPress: momentFinder.cancelSampling }
+          : { label: 'Continue', onPress: continueSampling }
+      }
+    />
+  );
+}
+
+/** The player, the query and the moments of one video. */
+export function VideoSearch({
+  videoId,
+  file,
+}: {
+  videoId: string;
+  file: PickedFile;
+}): ReactElement {
+  const [text, setText] = useState('');
+  const [playRequest, setPlayRequest] = useState<{ startSec: number; requestCount: number } | null>(
+    null
+  );
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const { data: video } = useLiveQuery(['video', videoId], [videos], database =>
+    findVideo(database, videoId)
+  );
+  if (!video) return <LoadingState />;
+
+  const frameCount = listSampleTimesSec(video.durationSec).length;
+  const intervalSec = getSampleIntervalSec(video.durationSec);
+  const isSampled = video.sampledCount === frameCount;
+
+  function playFrom(startSec: number): void {
+    Keyboard.dismiss();
+    setPlayRequest({ startSec, requestCount: (playRequest?.requestCount ?? 0) + 1 });
+  }
+
+  return (
+    <>
+      <View style={isKeyboardVisible ? styles.hidden : styles.player}>
+        <MediaPlayer
+          key={playRequest?.requestCount}
+          uri={file.uri}
+          startTimeSec={playRequest?.startSec}
+          autoPlay={playRequest !== null}
+        />
+      </View>
+      <View style={styles.controls}>
+        <SearchField
+          label="Describe a moment"
+          maxLength={MAX_QUERY_LENGTH}
+          value={text}
+          onChangeText={setText}
+        />
+        {!isSampled && <ScanProgress video={video} file={file} frameCount={frameCount} />}
+      </View>
+      {text.trim() === '' ? (
+        <ScrollContent>
+          <ExampleQueries examples={EXAMPLES} onSelect={setText} />
+          <Text variant="small" color="textMuted" style={styles.hint}>
+            Atoll looks at one frame every {intervalSec === 1 ? 'second' : `${intervalSec} seconds`}
+            . It doesn’t search the sound.
+          </Text>
+        </ScrollContent>
+      ) : (
+        <QueryResults
+          text={text.trim()}
+          modelId={video.modelId}
+          renderResults={query => (
+            <MomentList
+              key={query.text}
+              video={video}
+              query={query}
+              isSampled={isSampled}
+              selectedSec={playRequest?.startSec}
+              onPlay={playFrom}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: { height: '39%' },
+  hidden: { display: 'none' },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  hint: { marginHorizontal: spacing.xs },
+});

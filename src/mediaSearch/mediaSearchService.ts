@@ -1,0 +1,56 @@
+import { requireTaskModel } from '../models';
+import { createEmbedderRunner, type EmbedderDependencies } from './embedderEngine';
+import { createPhotoFiles, type PhotoFiles } from './photos/photoFiles';
+import {
+  createPhotoIndexer,
+  type PhotoIndexer,
+  type PhotoIndexerDependencies,
+} from './photos/photoIndexer';
+import { embedQueryText, type SearchQuery } from './searchQuery';
+import {
+  createMomentFinder,
+  type MomentFinder,
+  type MomentFinderDependencies,
+} from './videos/momentFinder';
+import { pruneVideoCache } from './videos/videoCache';
+
+type MediaSearchDependencies = Omit<
+  PhotoIndexerDependencies & MomentFinderDependencies,
+  'runWithEmbedder'
+> &
+  EmbedderDependencies;
+
+export interface MediaSearchService {
+  photoIndexer: PhotoIndexer;
+  momentFinder: MomentFinder;
+  loadPhotoFile: PhotoFiles['loadPhotoFile'];
+  /** The result serves `searchPhotos` and `findMoments`. */
+  embedQuery(text: string, signal?: AbortSignal): Promise<SearchQuery>;
+  reconcileState(): Promise<void>;
+  stopWork(): Promise<void>;
+}
+
+export function createMediaSearchService(base: MediaSearchDependencies): MediaSearchService {
+  const runWithEmbedder = createEmbedderRunner(base);
+  const photoIndexer = createPhotoIndexer({ ...base, runWithEmbedder });
+  const momentFinder = createMomentFinder({ ...base, runWithEmbedder });
+  const { loadPhotoFile, deletePhotoFiles } = createPhotoFiles(base.fileSystem, base.photoLibrary);
+  return {
+    photoIndexer,
+    momentFinder,
+    loadPhotoFile,
+    async embedQuery(text, signal) {
+      const model = await requireTaskModel(base.database, 'photo_search');
+      return runWithEmbedder(model, { signal }, session => embedQueryText(session, model.id, text));
+    },
+    async reconcileState() {
+      await deletePhotoFiles();
+      await pruneVideoCache(base);
+      photoIndexer.startWatching();
+    },
+    async stopWork() {
+      await Promise.all([photoIndexer.stopWork(), momentFinder.closeVideo()]);
+      await deletePhotoFiles();
+    },
+  };
+}
