@@ -78,6 +78,8 @@ test('media search without a model', async ({ page }) => {
   await openApp(page, 'common/sampleModels');
   await pressControl(page, /^Media Search,/);
   await captureScreen(page, 'media-search-get-model', 'BGE-VL Base');
+  await pressControl(page, 'Download BGE-VL Base');
+  await captureScreen(page, 'media-search-model-ready', 'Ready');
 });
 
 test('video moments', async ({ page }) => {

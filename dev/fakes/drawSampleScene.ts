@@ -19,7 +19,7 @@ const SCENES = {
     offset: number
   ) => `${drawSky('#6FBDF0', '#A9DCF7')}<circle cx="${25 + 3 * offset}" cy="30" r="6" fill="#FFF"/>
     <rect y="${42 + offset / 3}" width="100" height="60" fill="#1A9CC0"/>
-    <path d="M0 68Q35 ${54 + offset} 100 66V100H0z" fill="#F0D9A0" stroke="#FFF" stroke-width="1.2"/>
+    <path d="M-2 68Q35 ${54 + offset} 102 66V102H-2z" fill="#F0D9A0" stroke="#FFF" stroke-width="1.2"/>
     <g transform="translate(${70 - 2 * offset} 64) rotate(${offset - 10})"><path d="M0 0v16" stroke="#7A5230"/><path d="M-10 2a10 9 0 0 1 20 0z" fill="#E0452B"/></g>`,
   forest: (offset: number) => `${drawSky('#BFE3B4', '#8CC982')}
     ${repeatShape(7, index => drawTree(index * 17 - offset / 2, 74, 36 + ((index * 7 + offset) % 16), '#4E9B58'))}<rect y="73" width="100" height="30" fill="#4E9B58"/>

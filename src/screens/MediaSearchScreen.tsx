@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PermissionCard } from '../components/app/PermissionCard';
@@ -29,7 +28,9 @@ export function MediaSearchScreen({ navigation }: RootScreenProps<'MediaSearch'>
   const model = useTaskModel('photo_search');
   const access = useStore(photoIndexer.store, state => state.access);
   const { data: index } = useLiveQuery(['photoIndex'], [photoIndexes], findPhotoIndex);
-  useFocusEffect(useCallback(() => void photoIndexer.refreshIndex(), [photoIndexer]));
+  useEffect(() => {
+    void photoIndexer.refreshIndex();
+  }, [photoIndexer]);
 
   const requestAccess = (): void => runAction(photoIndexer.enableIndexing);
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getErrorCodeText } from '../common';
@@ -12,6 +13,7 @@ export function VideoMomentsScreen(): ReactElement {
     mediaSearch: { momentFinder },
     services: { videoPicker },
   } = useRuntime();
+  const navigation = useNavigation();
   const { openVideo, isWorking, errorCode } = useStore(momentFinder.store);
   const runAction = useActionRunner(MEDIA_SEARCH_ERROR_TEXTS);
   // iOS copies the video before its picker answers, which can take a while.
@@ -22,7 +24,10 @@ export function VideoMomentsScreen(): ReactElement {
     runAction(async () => {
       setIsPicking(true);
       const file = await videoPicker.pickVideo().finally(() => setIsPicking(false));
-      if (file) await momentFinder.sampleVideo(file);
+      if (!file) return;
+      await (navigation.isFocused()
+        ? momentFinder.sampleVideo(file)
+        : videoPicker.releaseVideo(file.uri));
     });
   }
 

@@ -35,7 +35,7 @@ function MomentRow({
 }: MomentRowProps): ReactElement {
   const styles = useStyles();
   const { getFileUri } = useServices();
-  const details = [isBest && 'Best match', endSec > startSec && `until ${formatTimestamp(endSec)}`]
+  const details = [endSec > startSec && `Until ${formatTimestamp(endSec)}`, isBest && 'Best match']
     .filter(Boolean)
     .join(' · ');
   return (

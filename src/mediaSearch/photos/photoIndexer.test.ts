@@ -144,11 +144,9 @@ it('stays paused after a restart', async () => {
 it('yields to another model after the current photo, then continues', async () => {
   const readAssetIds = [];
   const app = await startWithModel(
-    createLibraryOverrides(
-      createSamplePhotos(6),
-      readAssetIds,
-      count => void (count === 2 && runChat())
-    )
+    createLibraryOverrides(createSamplePhotos(6), readAssetIds, count => {
+      if (count === 2) void runChat();
+    })
   );
   let readCountAfterChat;
   function runChat() {

@@ -16,16 +16,14 @@ async function storeOffsetVectors() {
     photoId,
     embedding: new Float32Array(64).map(() => 1 + getRandom()),
   }));
-  await database
-    .insert(photos)
-    .values(
-      results.map(({ photoId }) => ({
-        id: photoId,
-        assetId: String(photoId),
-        takenAt: new Date(),
-        modifiedAt: new Date(),
-      }))
-    );
+  await database.insert(photos).values(
+    results.map(({ photoId }) => ({
+      id: photoId,
+      assetId: String(photoId),
+      takenAt: new Date(),
+      modifiedAt: new Date(),
+    }))
+  );
   for (let start = 0; start < PHOTO_COUNT; start += 250)
     await storePhotoEmbeddings(database, results.slice(start, start + 250));
   return { database, results };

@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startWithModel, writeVideo } from '../../../test/support/mediaSearch';
 import { writePickedFile } from '../../../test/support/testPhone';
@@ -98,6 +98,16 @@ it('keeps the finished batches when canceled', async () => {
 
   expect(await finder.getVideo()).toMatchObject({ sampledCount: 4 });
   expect(finder.store.getState()).toMatchObject({ isWorking: false, errorCode: null });
+});
+
+it('stops when the video becomes unreadable, and caches no gap', async () => {
+  const file = writeVideo([['beach', 20]]);
+  const finder = await startFinder(timeSec => timeSec === 5 && writeFileSync(file.uri, ''));
+
+  await finder.sampleVideo(file);
+
+  expect(finder.store.getState().errorCode).toBe('video_unsupported');
+  expect(await finder.getVideo()).toMatchObject({ sampledCount: 4 });
 });
 
 it('reports a file that is not a video', async () => {

@@ -42,8 +42,10 @@ async function embedFrame(
   try {
     await frameSampler.writeFrame(uri, timeSec, path);
   } catch (error) {
-    if (getErrorCode(error) === 'video_unsupported') return null;
-    throw error;
+    if (getErrorCode(error) !== 'video_unsupported') throw error;
+    // This throws if the whole video has become unreadable, which must not be cached as a gap.
+    await frameSampler.readDurationSec(uri);
+    return null;
   }
   return { videoId, timeSec, embedding: convertVectorToBytes(await session.embedImage(path)) };
 }
