@@ -92,8 +92,8 @@ test('video moments', async ({ page }) => {
   await pressControl(page, 'Cancel');
   await typeText(page, 'Describe a moment', 'beach');
   await captureScreen(page, 'video-moments-canceled', /Best match/);
-  await pressControl(page, 'Continue');
-  await findText(page, /of 60 frames/).waitFor({ state: 'hidden' });
+  await pressControl(page, 'Resume');
+  await findText(page, /of 60 frames/).waitFor({ state: 'hidden', timeout: 60_000 });
   await typeText(page, 'Describe a moment', 'sunset');
   await pressControl(page, 'Play from 0:21');
   await captureScreen(page, 'video-moments-results', '2 moments');

@@ -72,7 +72,7 @@ function PhotoView({ photo }: { photo: Photo }): ReactElement {
           icon="cloud-off-outline"
           text={
             getErrorCode(fullSize.error) === 'image_unreadable'
-              ? 'Only a small preview is on this phone. Open the photo in your photos app to download it.'
+              ? 'Only a small preview is on this phone.'
               : getErrorText(fullSize.error)
           }
         />

@@ -29,7 +29,7 @@ export function IndexProgress({
   const doneCount = counts.indexed + counts.skipped;
   return (
     <ProgressCard
-      title={isPaused ? 'Indexing paused' : 'Indexing, newest first'}
+      title={isPaused ? 'Paused' : 'Indexing'}
       doneCount={doneCount}
       totalCount={doneCount + counts.pending}
       unit="photos"

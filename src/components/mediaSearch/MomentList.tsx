@@ -5,12 +5,11 @@ import { videoFrames } from '../../database/schema/mediaSearch';
 import {
   Button,
   createThemedStyles,
-  EmptyState,
   Icon,
   ListGroup,
   LoadingState,
+  MessageCard,
   radius,
-  ScrollContent,
   Section,
   spacing,
   Text,
@@ -92,7 +91,8 @@ export function MomentList({
   const { moments, hasGoodMatch } = results;
   if (!hasGoodMatch && !showsClosest) {
     return (
-      <EmptyState
+      <MessageCard
+        icon="movie-search-outline"
         title={isSampled ? 'No good match' : 'No good match yet'}
         message={
           isSampled
@@ -107,25 +107,23 @@ export function MomentList({
             onPress={() => setShowsClosest(true)}
           />
         )}
-      </EmptyState>
+      </MessageCard>
     );
   }
   return (
-    <ScrollContent>
-      <Section title={hasGoodMatch ? formatCount(moments.length, 'moment') : 'Closest moments'}>
-        <ListGroup>
-          {moments.map((moment, index) => (
-            <MomentRow
-              key={moment.startSec}
-              moment={moment}
-              isBest={hasGoodMatch && index === 0}
-              isSelected={moment.startSec === selectedSec}
-              onPress={() => onPlay(moment.startSec)}
-            />
-          ))}
-        </ListGroup>
-      </Section>
-    </ScrollContent>
+    <Section title={hasGoodMatch ? formatCount(moments.length, 'moment') : 'Closest moments'}>
+      <ListGroup>
+        {moments.map((moment, index) => (
+          <MomentRow
+            key={moment.startSec}
+            moment={moment}
+            isBest={hasGoodMatch && index === 0}
+            isSelected={moment.startSec === selectedSec}
+            onPress={() => onPlay(moment.startSec)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
   );
 }
 

@@ -38,15 +38,9 @@ export function ProgressCard({
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text variant="small" font="semibold">
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted" style={styles.count}>
-            {doneCount.toLocaleString()} of {totalCount.toLocaleString()} {unit}
-            {isRunning && <TimeLeft doneCount={doneCount} totalCount={totalCount} />}
-          </Text>
-        </View>
+        <Text variant="small" font="semibold" style={styles.title}>
+          {title}
+        </Text>
         <Button isCompact variant="link" {...action} style={styles.action} />
       </View>
       <ProgressBar
@@ -54,14 +48,18 @@ export function ProgressCard({
         fraction={doneCount / totalCount}
         color={isRunning ? 'accent' : 'textMuted'}
       />
+      <Text variant="caption" color="textMuted" style={styles.count}>
+        {doneCount.toLocaleString()} of {totalCount.toLocaleString()} {unit}
+        {isRunning && <TimeLeft doneCount={doneCount} totalCount={totalCount} />}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm, gap: spacing.xs },
+  card: { paddingTop: 0, paddingBottom: spacing.md, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
-  count: { fontVariant: ['tabular-nums'] },
+  title: { flex: 1 },
+  count: { marginTop: spacing.sm, fontVariant: ['tabular-nums'] },
   action: { marginEnd: -spacing.md },
 });

@@ -44,7 +44,7 @@ function ScanProgress({
     );
   return (
     <ProgressCard
-      title={isWorking ? 'Scanning the video' : 'Scan canceled'}
+      title={isWorking ? 'Scanning' : 'Stopped'}
       doneCount={video.sampledCount}
       totalCount={frameCount}
       unit="frames"
@@ -52,7 +52,7 @@ function ScanProgress({
       action={
         isWorking
           ? { label: 'Cancel', onPress: momentFinder.cancelSampling }
-          : { label: 'Continue', onPress: continueSampling }
+          : { label: 'Resume', onPress: continueSampling }
       }
     />
   );
@@ -95,7 +95,7 @@ export function VideoSearch({
           autoPlay={playRequest !== null}
         />
       </View>
-      <View style={styles.controls}>
+      <ScrollContent>
         <SearchField
           label="Describe a moment"
           maxLength={MAX_QUERY_LENGTH}
@@ -103,31 +103,33 @@ export function VideoSearch({
           onChangeText={setText}
         />
         {!isSampled && <ScanProgress video={video} file={file} frameCount={frameCount} />}
-      </View>
-      {text.trim() === '' ? (
-        <ScrollContent>
-          <ExampleQueries examples={EXAMPLES} onSelect={setText} />
-          <Text variant="small" color="textMuted" style={styles.hint}>
-            Atoll looks at one frame every {intervalSec === 1 ? 'second' : `${intervalSec} seconds`}
-            . It doesn’t search the sound.
-          </Text>
-        </ScrollContent>
-      ) : (
-        <QueryResults
-          text={text.trim()}
-          modelId={video.modelId}
-          renderResults={query => (
-            <MomentList
-              key={query.text}
-              video={video}
-              query={query}
-              isSampled={isSampled}
-              selectedSec={playRequest?.startSec}
-              onPlay={playFrom}
-            />
-          )}
-        />
-      )}
+        {text.trim() === '' ? (
+          <>
+            {' '}
+            <ExampleQueries examples={EXAMPLES} onSelect={setText} />
+            <Text variant="small" color="textMuted" style={styles.hint}>
+              Atoll looks at one frame every{' '}
+              {intervalSec === 1 ? 'second' : `${intervalSec} seconds`}. It doesn’t search the
+              sound.
+            </Text>
+          </>
+        ) : (
+          <QueryResults
+            text={text.trim()}
+            modelId={video.modelId}
+            renderResults={query => (
+              <MomentList
+                key={query.text}
+                video={video}
+                query={query}
+                isSampled={isSampled}
+                selectedSec={playRequest?.startSec}
+                onPlay={playFrom}
+              />
+            )}
+          />
+        )}
+      </ScrollContent>
     </>
   );
 }
@@ -135,6 +137,5 @@ export function VideoSearch({
 const styles = StyleSheet.create({
   player: { height: '39%' },
   hidden: { display: 'none' },
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   hint: { marginHorizontal: spacing.xs },
 });
