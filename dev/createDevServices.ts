@@ -15,6 +15,7 @@ export interface BrowserOverrides {
   pickFiles?(): Promise<PickedFile[]>;
   rootUri?: string;
   PlayerView?: Services['PlayerView'];
+  videoServices?: Pick<Services, 'frameSampler' | 'videoPicker'>;
 }
 
 /** Joins the Node adapters with fakes of the phone. Runs in Jest and in the preview's browser. */
@@ -45,6 +46,11 @@ export function createDevServices(
     PlayerView: overrides.PlayerView ?? createFakePlayerView(phone),
     secretStore: createFakeSecretStore(phone),
     sharing: createFakeSharing(phone),
+    videoPicker: {
+      pickVideo: async () => (await pickFiles())[0] ?? null,
+      releaseVideo: async () => undefined,
+    },
     webSearch: createFakeWebSearch(phone),
+    ...overrides.videoServices,
   };
 }

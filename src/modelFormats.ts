@@ -1,4 +1,5 @@
 import { depthFormat, diffusionFormat, musicFormat, upscalerFormat } from './creations';
+import { clipFormat } from './mediaSearch';
 import { ggufFormat, type ModelFormat } from './models';
 import { ocrFormat } from './ocr';
 import { whisperFormat } from './speech';
@@ -8,6 +9,7 @@ export const MODEL_FORMATS: ModelFormat[] = [
   ggufFormat,
   whisperFormat,
   diffusionFormat,
+  clipFormat,
   musicFormat,
   ocrFormat,
   upscalerFormat,

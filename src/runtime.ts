@@ -9,6 +9,7 @@ import { createCreationService, type CreationService } from './creations';
 import { openDatabase, type Database } from './database';
 import { createModelScopeHub, type ModelHub } from './hub';
 import { createMcpService, type McpService } from './mcp';
+import { createMediaSearchService, type MediaSearchService } from './mediaSearch';
 import { createMemoryService, type MemoryService } from './memory';
 import { MODEL_FORMATS } from './modelFormats';
 import {
@@ -52,6 +53,7 @@ export interface Runtime {
   speech: SpeechService;
   vibecode: VibecodeService;
   creations: CreationService;
+  mediaSearch: MediaSearchService;
   /** Stops all work, releases the models and closes the database. */
   close(): Promise<void>;
 }
@@ -104,6 +106,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     mcp,
     workspace,
     creations: createCreationService(base),
+    mediaSearch: createMediaSearchService(base),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 

@@ -20,18 +20,22 @@ export interface Services extends Native.FileUris, SpeechServices, MediaServices
   entitlements: Native.Entitlements;
   filePicker: Native.FilePicker;
   fileSystem: Native.FileSystem;
+  frameSampler: Native.FrameSampler;
   httpClient: Native.HttpClient;
   hubUrl: string;
+  imageEmbedder: Inference.ImageEmbedder;
   imagePicker: Native.ImagePicker;
   imageResizer: Native.ImageResizer;
   keepAwake: Native.KeepAwake;
   keyValueStore: Native.KeyValueStore;
   llm: Inference.Llm;
   permissions: Native.Permissions;
+  photoLibrary: Native.PhotoLibrary;
   SandboxView: Native.SandboxView;
   secretStore: Native.SecretStore;
   sharing: Native.Sharing;
   sqlDriver: Native.SqlDriver;
+  videoPicker: Native.VideoPicker;
   /** The phone has none, which hides the controls for it. */
   webSearch?: Native.WebSearch;
 }

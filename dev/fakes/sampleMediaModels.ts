@@ -10,7 +10,7 @@ import {
   buildUpscalerModel,
 } from '../../test/models/mediaModels';
 
-const SAMPLE_MARKER = 'atoll.sample';
+export const SAMPLE_MARKER = 'atoll.sample';
 
 type ModelBytes = Record<string, Uint8Array | string>;
 

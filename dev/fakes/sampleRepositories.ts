@@ -3,6 +3,7 @@ import { createFakeFile, type FakeFile } from '../../test/hub/fakeFile';
 import type { FakeRepository } from '../../test/hub/fakeHub';
 import { buildProjector } from '../../test/models/projectorModel';
 import { buildRandomBertModel } from '../../test/models/randomBertModel';
+import { buildSampleClipFiles } from './fakeImageEmbedder';
 import { buildSampleChatModel } from './sampleModels';
 
 const SAMPLE_SIZE_BYTES = 12e6;
@@ -46,6 +47,13 @@ export function createSampleRepositories(): FakeRepository[] {
       id: entry.repoId,
       license: entry.license,
       files: entry.fileNames.map(path => createCatalogFile(entry, path)),
+    })),
+    ...CATALOG.filter(entry => entry.kind === 'image_embedding').map(entry => ({
+      id: entry.repoId,
+      license: entry.license,
+      files: Object.entries({ ...buildSampleClipFiles(), 'preprocessor_config.json': '{}' }).map(
+        ([path, content]) => createFakeFile(path, Buffer.from(content))
+      ),
     })),
     ...COMMUNITY_NAMES.flatMap(name =>
       PARAMETER_COUNTS.map(size => ({

@@ -9,6 +9,10 @@ import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeImageResizer } from './nodeImageResizer';
 import { createNodeDownloader, createNodeHttpClient } from './nodeHttpClient';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
+import {
+  createNodeMediaSearchServices,
+  type NodeMediaSearchServices,
+} from './nodeMediaSearchServices';
 import { createNodeMediaServices, type NodeMediaServices } from './nodeMediaServices';
 import { createNodeSpeechServices } from './nodeSpeechServices';
 import { createNodeSqlDriver } from './nodeSqlDriver';
@@ -18,6 +22,7 @@ export interface NodeServices
   extends
     NodeMediaServices,
     SpeechServices,
+    NodeMediaSearchServices,
     Pick<
       Services,
       | 'downloader'
@@ -48,6 +53,7 @@ export function createNodeServices(options: NodeServiceOptions): NodeServices {
   return {
     ...createNodeMediaServices(fileSystem, options),
     ...createNodeSpeechServices(options),
+    ...createNodeMediaSearchServices(fileSystem, options),
     copyPickedFile: createPickedFileCopier(rootDirectory),
     downloader: createNodeDownloader(rootDirectory),
     embedder: routeSampleEmbedders(createLlamaEmbedder(createNodeLlamaBinding())),

@@ -7,6 +7,7 @@ import { createFakePhone, type FakePhone, type FakePhoneState } from '../fakes/f
 import { connectPeer } from '../rpc/connectPeer';
 import { FILES_PATH, RPC_PATH, type Session, type SessionRequest } from '../rpc/protocol';
 import { BrowserPlayerView } from './BrowserPlayerView';
+import { createBrowserVideos } from './browserVideos';
 import { pickBrowserFiles } from './pickBrowserFiles';
 
 declare global {
@@ -62,6 +63,7 @@ async function startApp(): Promise<void> {
     pickFiles: pickBrowserFiles,
     PlayerView: BrowserPlayerView,
     rootUri: `${FILES_PATH}/${profileName}`,
+    videoServices: createBrowserVideos(services.fileSystem),
   };
   createRoot(document.querySelector('#root')!).render(
     <App services={createDevServices(services, phone, overrides)} />

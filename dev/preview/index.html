@@ -43,6 +43,7 @@
           <option value="models/firstRun">First run</option>
           <option value="create/gallery">Create and Gallery</option>
           <option value="agent/premium">Agent with Premium</option>
+          <option value="mediaSearch/ready">Media Search</option>
           <option value="chat/history">Chat history</option>
           <option value="speech/history">Speech</option>
         </select>

@@ -6,13 +6,17 @@ async function uploadFile(file: File): Promise<PickedFile> {
   return { uri: await response.text(), name: file.name, sizeBytes: file.size };
 }
 
-/** Opens the browser's file dialog, and hands the chosen files to the dev server. */
-export async function pickBrowserFiles(): Promise<PickedFile[]> {
+export async function chooseBrowserFiles(): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);
     input.click();
   });
-  return Promise.all(Array.from(input.files ?? [], uploadFile));
+  return Array.from(input.files ?? []);
+}
+
+/** Opens the browser's file dialog, and hands the chosen files to the dev server. */
+export async function pickBrowserFiles(): Promise<PickedFile[]> {
+  return Promise.all((await chooseBrowserFiles()).map(uploadFile));
 }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { MODEL_SCOPE_URL } from '../hub';
 import { createLlamaEmbedder, createLlamaLlm } from '../inference/llama';
 import { ignoreSystemScreens } from '../native';
+import { createClipEmbedder } from '../inference/onnx/clip/clipEmbedder';
 import type { Services } from '../services';
 import { createPhoneClipboard, createPhoneDevice } from './phoneDevice';
 import { createPhoneDownloader } from './phoneDownloader';
@@ -14,6 +15,7 @@ import { createPhoneKeyValueStore, createPhoneSecretStore } from './phoneKeyValu
 import { createPhoneLlamaBinding } from './phoneLlamaBinding';
 import { createPhoneMediaServices } from './phoneMediaServices';
 import { createPhonePermissions } from './phonePermissions';
+import { createPhonePhotoLibrary } from './phonePhotoLibrary';
 import { PhoneSandboxView } from './PhoneSandboxView';
 import { createPhoneFileUris, createPhoneSharing } from './phoneSharing';
 import { createPhoneSpeechServices } from './phoneSpeech';
@@ -23,6 +25,7 @@ import {
   createPhoneConnectivity,
   createPhoneKeepAwake,
 } from './phoneSystemState';
+import { createPhoneFrameSampler, createPhoneVideoPicker } from './phoneVideos';
 
 export function createPhoneServices(): Services {
   const services = createAdapters();
@@ -30,10 +33,11 @@ export function createPhoneServices(): Services {
 }
 
 function createAdapters(): Services {
+  const mediaServices = createPhoneMediaServices();
   return {
     ...createPhoneFileUris(),
-    ...createPhoneMediaServices(),
     ...createPhoneSpeechServices(),
+    ...mediaServices,
     appLifecycle: createPhoneAppLifecycle(),
     clipboard: createPhoneClipboard(),
     connectivity: createPhoneConnectivity(),
@@ -43,17 +47,21 @@ function createAdapters(): Services {
     entitlements: createPhoneEntitlements(),
     filePicker: createPhoneFilePicker(),
     fileSystem: createPhoneFileSystem(),
+    frameSampler: createPhoneFrameSampler(),
     httpClient: createPhoneHttpClient(),
     hubUrl: MODEL_SCOPE_URL,
+    imageEmbedder: createClipEmbedder({ ...mediaServices, fileSystem: createPhoneFileSystem() }),
     imagePicker: createPhoneImagePicker(),
     imageResizer: createPhoneImageResizer(),
     keepAwake: createPhoneKeepAwake(),
     keyValueStore: createPhoneKeyValueStore(),
     llm: createLlamaLlm(createPhoneLlamaBinding()),
     permissions: createPhonePermissions(),
+    photoLibrary: createPhonePhotoLibrary(),
     SandboxView: PhoneSandboxView,
     secretStore: createPhoneSecretStore(),
     sharing: createPhoneSharing(),
     sqlDriver: createPhoneSqlDriver(),
+    videoPicker: createPhoneVideoPicker(),
   };
 }

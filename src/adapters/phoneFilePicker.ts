@@ -16,6 +16,7 @@ const PICKER_TYPES = {
   any: [types.allFiles],
   document: [types.pdf, types.plainText, types.json, types.csv].flat(),
   audio: [types.audio],
+  video: [types.video],
 };
 
 export function createPhoneFilePicker(): FilePicker {

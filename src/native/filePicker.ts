@@ -6,7 +6,7 @@ export interface PickedFile {
 }
 
 export interface FilePickerOptions {
-  contentType: 'any' | 'document' | 'audio';
+  contentType: 'any' | 'document' | 'audio' | 'video';
   allowsMultiple: boolean;
 }
 

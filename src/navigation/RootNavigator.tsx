@@ -24,6 +24,10 @@ import { VibecodeEditorScreen } from '../screens/VibecodeEditorScreen';
 import { VibecodeHistoryScreen } from '../screens/VibecodeHistoryScreen';
 import { VibecodeProjectScreen } from '../screens/VibecodeProjectScreen';
 import { VoiceScreen } from '../screens/VoiceScreen';
+import { MediaSearchScreen } from '../screens/MediaSearchScreen';
+import { PhotoScreen } from '../screens/PhotoScreen';
+import { SimilarPhotosScreen } from '../screens/SimilarPhotosScreen';
+import { VideoMomentsScreen } from '../screens/VideoMomentsScreen';
 import { useSettings } from '../state';
 import { CreateTabs } from './CreateTabs';
 import { LanguageScreen } from '../screens/LanguageScreen';
@@ -89,6 +93,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Transcribe" component={TranscribeScreen} />
         <Stack.Screen name="Transcript" component={TranscriptScreen} />
         <Stack.Screen name="Voice" component={VoiceScreen} />
+        <Stack.Screen name="MediaSearch" component={MediaSearchScreen} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="SimilarPhotos" component={SimilarPhotosScreen} />
+        <Stack.Screen name="VideoMoments" component={VideoMomentsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -28,7 +28,9 @@ export type RootStackParams = {
   /** Without `serverId`, a new server. */
   McpServerForm: { serverId: string } | undefined;
   McpServers: undefined;
+  MediaSearch: undefined;
   NetworkActivity: undefined;
+  Photo: { photoId: number };
   Premium: undefined;
   Language: undefined;
   Writing: undefined;
@@ -40,11 +42,13 @@ export type RootStackParams = {
   Transcribe: undefined;
   Transcript: { transcriptId: string };
   Voice: undefined;
+  SimilarPhotos: { photoId: number };
   Vibecode: undefined;
   VibecodeEditor: { projectId: string; path: string; content: string };
   VibecodeHistory: { projectId: string };
   VibecodeProject: { projectId: string };
   Workspace: undefined;
+  VideoMoments: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

@@ -11,6 +11,8 @@ const LABEL_BY_DIRECTORY: Record<string, string | undefined> = {
   models: 'Models',
   recordings: 'Recordings',
   workspace: 'Agent workspace',
+  photoCache: 'Media Search',
+  videoFrames: 'Media Search',
 };
 
 async function measureEntry(

@@ -1,23 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Creation } from '../../creations';
-import {
-  Card,
-  createThemedStyles,
-  Icon,
-  IconButton,
-  radius,
-  spacing,
-  Text,
-  Touchable,
-  type IconName,
-} from '../../design';
+import { Card, IconButton, spacing, Text } from '../../design';
 import { useCopyText } from '../../state';
+import { ActionTile, ActionTileRow } from '../media/ActionTiles';
 import { listCreationFacts } from './describeCreation';
 import type { CreationActions } from './useCreationActions';
 
 export function CreationFacts({ creation }: { creation: Creation }): ReactElement {
-  const styles = useStyles();
   const copyText = useCopyText();
   const { prompt } = creation;
   return (
@@ -51,26 +41,6 @@ export function CreationFacts({ creation }: { creation: Creation }): ReactElemen
   );
 }
 
-function ActionTile({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.tile}>
-      <Icon name={icon} color="textPrimary" />
-      <Text variant="caption" font="medium" align="center">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 export function CreationActionTiles({
   creation: { type },
   actions,
@@ -79,7 +49,7 @@ export function CreationActionTiles({
   actions: CreationActions;
 }): ReactElement {
   return (
-    <View style={useStyles().tiles}>
+    <ActionTileRow>
       <ActionTile icon="export-variant" label="Share" onPress={actions.shareCreation} />
       {type !== 'music' && (
         <ActionTile icon="tray-arrow-down" label="Save to Photos" onPress={actions.saveToPhotos} />
@@ -90,26 +60,13 @@ export function CreationActionTiles({
       {(type === 'image' || type === 'upscale') && (
         <ActionTile icon="movie-open-outline" label="Animate" onPress={actions.animateImage} />
       )}
-    </View>
+    </ActionTileRow>
   );
 }
 
-const useStyles = createThemedStyles(colors =>
-  StyleSheet.create({
-    promptRow: { flexDirection: 'row', marginVertical: -10, marginEnd: -spacing.md },
-    prompt: { flex: 1, paddingVertical: 10 },
-    facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
-    fact: { maxWidth: '100%' },
-    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    tile: {
-      flexGrow: 1,
-      minHeight: 60,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 2,
-      padding: spacing.sm,
-      borderRadius: radius.button,
-      backgroundColor: colors.surfaceRaised,
-    },
-  })
-);
+const styles = StyleSheet.create({
+  promptRow: { flexDirection: 'row', marginVertical: -10, marginEnd: -spacing.md },
+  prompt: { flex: 1, paddingVertical: 10 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
+  fact: { maxWidth: '100%' },
+});

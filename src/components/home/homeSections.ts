@@ -65,6 +65,14 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
     title: 'Find and check',
     tiles: [
       {
+        title: 'Media Search',
+        subtitle: 'Photos and videos',
+        icon: 'image-search-outline',
+        tone: 'success',
+        route: 'MediaSearch',
+        requiredTasks: ['photo_search'],
+      },
+      {
         title: 'Transcribe',
         subtitle: 'Audio to text',
         icon: 'waveform',

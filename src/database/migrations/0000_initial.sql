@@ -113,6 +113,49 @@ CREATE TABLE `creations` (
 --> statement-breakpoint
 CREATE INDEX `creations_by_status` ON `creations` (`status`,`created_at`);--> statement-breakpoint
 CREATE INDEX `creations_by_type` ON `creations` (`type`,`status`,`created_at`);--> statement-breakpoint
+CREATE TABLE `photo_indexes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`model_id` text,
+	`mean_embedding` blob,
+	`is_paused` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `photo_vectors` (
+	`photo_id` integer PRIMARY KEY NOT NULL,
+	`sign_bits` blob NOT NULL,
+	`embedding` blob NOT NULL,
+	`indexed_at` integer NOT NULL,
+	FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photo_vectors_by_bits` ON `photo_vectors` (`photo_id`,`sign_bits`);--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`asset_id` text NOT NULL,
+	`taken_at` integer NOT NULL,
+	`modified_at` integer NOT NULL,
+	`status` text DEFAULT 'pending' NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `photos_assetId_unique` ON `photos` (`asset_id`);--> statement-breakpoint
+CREATE INDEX `photos_by_status` ON `photos` (`status`,`taken_at`);--> statement-breakpoint
+CREATE TABLE `video_frames` (
+	`video_id` text NOT NULL,
+	`time_sec` integer NOT NULL,
+	`embedding` blob NOT NULL,
+	PRIMARY KEY(`video_id`, `time_sec`),
+	FOREIGN KEY (`video_id`) REFERENCES `videos`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `videos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`fingerprint` text NOT NULL,
+	`model_id` text NOT NULL,
+	`duration_sec` real NOT NULL,
+	`sampled_count` integer DEFAULT 0 NOT NULL,
+	`opened_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `memory_chunks` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`source_message_id` text,
