@@ -53,7 +53,7 @@ async function startApp(): Promise<void> {
   const profileName = parameters.get('profile') ?? 'default';
   const { services, phoneState } = await openRemoteSession({
     profileName,
-    scenarioName: parameters.get('scenario') ?? 'common/sampleModels',
+    scenarioName: parameters.get('scenario') ?? 'preview/everyModel',
     onSampleResponse: () => parent.postMessage('sample-response', location.origin),
   });
   const phone = createPersistentPhone(profileName, phoneState);

@@ -38,7 +38,7 @@
       <label
         >Scenario
         <select id="scenario">
-          <option value="common/sampleModels">Sample models</option>
+          <option value="preview/everyModel">Sample models</option>
           <option value="common/freshInstall">Fresh install</option>
           <option value="models/firstRun">First run</option>
           <option value="create/gallery">Create and Gallery</option>

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 /** The selected chip scrolls to this far from the edge, so that the one before it stays in view. */
-const SELECTED_CHIP_INSET = 140;
+const SELECTED_CHIP_INSET = 72;
 
 interface ChipProps {
   label: string;

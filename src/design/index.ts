@@ -22,3 +22,4 @@ export * from './theme';
 export * from './Toggle';
 export * from './tokens';
 export * from './Touchable';
+export * from './useIsNarrow';

@@ -1,7 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes, getErrorCode } from '../../common';
-import { Badge, IconButton, ListRow, MIN_TOUCH_SIZE, Spinner, Text } from '../../design';
+import {
+  Badge,
+  IconButton,
+  ListRow,
+  MIN_TOUCH_SIZE,
+  Spinner,
+  Text,
+  useIsNarrow,
+} from '../../design';
 import {
   createCatalogRequest,
   findRequestedModel,
@@ -26,6 +34,7 @@ export function CatalogRow({
   isBestFit: boolean;
 }): ReactElement {
   const { modelDownloads, totalMemoryBytes } = useRuntime();
+  const isNarrow = useIsNarrow();
   const isOnline = useIsOnline();
   const { isStarting, beginDownload } = useDownloadStarter();
   const [isAskingForToken, setIsAskingForToken] = useState(false);
@@ -45,6 +54,7 @@ export function CatalogRow({
   }
 
   const isSuited = isSuitedToDevice(entry, totalMemoryBytes);
+  const badge = model && <Badge label="Ready" tone="success" icon="check" />;
   const control = isStarting ? (
     <View style={styles.spinner}>
       <Spinner label={`Starting ${entry.name}`} />
@@ -64,9 +74,10 @@ export function CatalogRow({
         icon={getTaskIcon(entry.task)}
         title={entry.name}
         subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
-        accessory={model && <Badge label="Ready" tone="success" icon="check" />}
+        accessory={!isNarrow && badge}
         control={model ? undefined : control}
       >
+        {isNarrow && badge && <View style={styles.badge}>{badge}</View>}
         {!isSuited && <FitWarning />}
         {isSuited && isBestFit && (
           <Text variant="small" font="medium" color="accent">
@@ -85,4 +96,7 @@ export function CatalogRow({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { width: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  badge: { alignItems: 'flex-start' },
+  spinner: { width: MIN_TOUCH_SIZE },
+});

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getErrorCodeText } from '../../common';
-import { Badge, Icon, IconButton, ListRow, spacing } from '../../design';
+import { Badge, Icon, IconButton, ListRow, spacing, useIsNarrow } from '../../design';
 import {
   exceedsDeviceMemory,
   MODEL_ERROR_TEXTS,
@@ -15,9 +15,6 @@ import { describeModel, MODEL_KIND_ICONS } from './describeModel';
 import { FitWarning } from './FitWarning';
 import { ModelDetailSheet } from './ModelDetailSheet';
 import { useDefaultTasks } from './useDefaultTasks';
-
-/** In points at the default text size. In a narrower window the badge goes under the name. */
-const MIN_INLINE_BADGE_WIDTH = 360;
 
 export function IncompatibleModelRow({ model }: { model: Model }): ReactElement {
   const { modelLibrary } = useRuntime();
@@ -47,8 +44,7 @@ export function ModelRow({ model, task }: { model: Model; task?: ModelTask }): R
   const badgeTask =
     task ?? MODEL_TASK_NAMES.find(name => MODEL_TASKS[name].kinds[0] === model.kind);
   const isDefault = useDefaultTasks(model.id).some(name => name === badgeTask);
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = !useIsNarrow();
   const badge = isDefault && <Badge label="Default" />;
   const accessory = (
     <>

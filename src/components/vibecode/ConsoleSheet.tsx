@@ -47,6 +47,6 @@ export function ConsoleSheet({ entries, onFixError, onClose }: ConsoleSheetProps
 
 const styles = StyleSheet.create({
   empty: { marginHorizontal: spacing.xs, marginBottom: spacing.lg },
-  entry: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, padding: spacing.md },
+  entry: { alignItems: 'flex-end' },
+  text: { alignSelf: 'stretch', padding: spacing.md },
 });
