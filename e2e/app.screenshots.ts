@@ -7,6 +7,11 @@ test('home without a model', async ({ page }) => {
   await captureScreen(page, 'home-no-model', 'Get model');
 });
 
+test('home with every model', async ({ page }) => {
+  await openApp(page, 'preview/everyModel');
+  await captureScreen(page, 'home-ready', 'Photos and videos');
+});
+
 test('home with chats', async ({ page }) => {
   await openApp(page, 'chat/history');
   await captureScreen(page, 'home', 'Dinners this week');

@@ -66,7 +66,7 @@ export function chunkNextMessages(database: Queryable, conversationId?: string):
           ne(messages.text, '')
         )
       )
-      .orderBy(sql`${messages}.rowid`)
+      .orderBy(messages.conversationId, messages.sequence)
       .limit(MESSAGE_BATCH_SIZE);
     const rows = pendingMessages.flatMap(message =>
       createChunkRows({ sourceMessageId: message.id }, message.text)

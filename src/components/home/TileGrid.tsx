@@ -62,13 +62,21 @@ function Tile({
     return { caption: subtitle, color: 'textMuted', onPress: () => navigation.navigate(route) };
   }
 
+  const tileStyle = [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
+  // Until the query ends, the tile's caption and destination are unknown.
+  if (!data) {
+    return (
+      <View style={tileStyle}>
+        <Card style={styles.card}>
+          <IconTile name={icon} tone={tone} />
+        </Card>
+      </View>
+    );
+  }
+
   const { caption, color, onPress } = getState();
   return (
-    <Touchable
-      aria-label={`${title}, ${caption}`}
-      onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-    >
+    <Touchable aria-label={`${title}, ${caption}`} onPress={onPress} style={tileStyle}>
       <Card style={styles.card}>
         <IconTile name={icon} tone={color === 'accent' ? 'textSecondary' : tone} />
         <View style={styles.texts}>

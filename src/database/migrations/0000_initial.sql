@@ -94,7 +94,7 @@ CREATE TABLE `messages` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `messages_by_sequence` ON `messages` (`conversation_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
-CREATE INDEX `messages_by_chunked` ON `messages` (`is_chunked`);--> statement-breakpoint
+CREATE INDEX `messages_by_chunked` ON `messages` (`is_chunked`,`conversation_id`,`sequence`);--> statement-breakpoint
 CREATE TABLE `creations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,

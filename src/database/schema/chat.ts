@@ -61,7 +61,7 @@ export const messages = sqliteTable(
   table => [
     uniqueIndex('messages_by_sequence').on(table.conversationId, table.sequence),
     index('messages_by_status').on(table.status),
-    index('messages_by_chunked').on(table.isChunked),
+    index('messages_by_chunked').on(table.isChunked, table.conversationId, table.sequence),
   ]
 );
 
