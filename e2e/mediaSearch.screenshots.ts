@@ -99,4 +99,6 @@ test('video moments', async ({ page }) => {
   await captureScreen(page, 'video-moments-results', '2 moments');
   await typeText(page, 'Describe a moment', 'giraffe');
   await captureScreen(page, 'video-moments-no-match', 'No good match');
+  await pressControl(page, 'Show closest moments');
+  await captureScreen(page, 'video-moments-closest', 'Closest moments');
 });

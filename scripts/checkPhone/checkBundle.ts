@@ -24,6 +24,8 @@ export function checkBundle(platform: 'ios' | 'android', outputDirectory: string
   ]);
   runCommand(`node_modules/hermes-compiler/hermesc/${HERMES_BINARIES[process.platform]}`, [
     '-w',
+    // The optimizer accepts the same syntax, and takes a minute on the language detector's tables.
+    '-O0',
     '-emit-binary',
     `-out=${bundlePath}.hbc`,
     bundlePath,

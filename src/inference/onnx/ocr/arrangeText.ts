@@ -126,7 +126,7 @@ function getSeparator(textSoFar: string, line: Line, nextLine: Line, block: Bloc
     /[-/?=&_]$/.test(line.text) ||
     (!line.text.includes(' ') &&
       widthRatio > FULL_WIDTH_RATIO &&
-      /^\S*[\d/=&?_.-]\w/.test(nextLine.text));
+      /^\S*([\d/=&?_.-]\w|[a-z][A-Z])/.test(nextLine.text));
   if (LINK_END_PATTERN.test(textSoFar) && isLinkCut) return '';
   if (/\w-$/.test(line.text)) return '';
   if (widthRatio < WRAPPED_WIDTH_RATIO) return '\n';
