@@ -1,3 +1,4 @@
+import { hasMethods, interceptCalls, type ServiceCall } from './interceptCalls';
 import type { NodeServices } from './nodeServices';
 
 export interface KillableServices {
@@ -6,14 +7,7 @@ export interface KillableServices {
   killProcess(): Promise<void>;
 }
 
-const RELEASE_METHOD_NAMES = ['close', 'release'];
-
-function hasMethods(value: unknown): value is Record<string, unknown> {
-  const isPlainObject = Object.prototype.toString.call(value) === '[object Object]';
-  return (
-    isPlainObject && Object.values(value as object).some(member => typeof member === 'function')
-  );
-}
+export const RELEASE_METHOD_NAMES = ['close', 'release'];
 
 /** Wraps `services`, and each connection or session that they return. */
 export function createKillableServices(services: NodeServices): KillableServices {
@@ -21,36 +15,38 @@ export function createKillableServices(services: NodeServices): KillableServices
   const neverSettled = new Promise<never>(() => undefined);
   let isKilled = false;
 
-  function wrapMember(owner: Record<string, unknown>, name: string): unknown {
-    const member = owner[name];
-    if (typeof member !== 'function') return wrapValue(member);
-    const isRelease = RELEASE_METHOD_NAMES.includes(name);
-    if (isRelease) releaseByResource.set(owner, () => member.call(owner));
-
-    return async (...parameters: unknown[]) => {
-      if (isKilled) return neverSettled;
-      if (isRelease) releaseByResource.delete(owner);
-      const [outcome] = await Promise.allSettled([member.apply(owner, parameters)]);
-      if (isKilled) return neverSettled;
-      if (outcome.status === 'rejected') throw outcome.reason;
-      return wrapValue(outcome.value);
-    };
+  function trackResource(resource: unknown): void {
+    if (!hasMethods(resource)) return;
+    for (const name of RELEASE_METHOD_NAMES) {
+      const release = resource[name];
+      if (typeof release === 'function')
+        releaseByResource.set(resource, () => release.call(resource));
+    }
+    Object.values(resource).forEach(trackResource);
   }
 
-  function wrapValue<Value>(value: Value): Value {
-    if (!hasMethods(value)) return value;
-    return Object.fromEntries(
-      Object.keys(value).map(name => [name, wrapMember(value, name)])
-    ) as Value;
+  async function releaseResources(): Promise<void> {
+    const releases = [...releaseByResource.values()];
+    releaseByResource.clear();
+    await Promise.allSettled(releases.map(release => release()));
+  }
+
+  async function runUnlessKilled({ owner, methodName, invoke }: ServiceCall): Promise<unknown> {
+    if (isKilled) return neverSettled;
+    if (RELEASE_METHOD_NAMES.includes(methodName)) releaseByResource.delete(owner);
+    const [outcome] = await Promise.allSettled([invoke()]);
+    if (outcome.status === 'fulfilled') trackResource(outcome.value);
+    // A resource that finished opening after the kill is released too.
+    if (isKilled) return releaseResources().then(() => neverSettled);
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
   }
 
   return {
-    services: wrapValue(services),
-    async killProcess() {
+    services: interceptCalls(services, runUnlessKilled),
+    killProcess() {
       isKilled = true;
-      const releases = [...releaseByResource.values()];
-      releaseByResource.clear();
-      await Promise.allSettled(releases.map(release => release()));
+      return releaseResources();
     },
   };
 }

@@ -30,7 +30,10 @@ export function createNodeSqlDriver(rootDirectory: string): SqlDriver {
           return rows.map(row => row.map(convertColumnValue));
         },
         async close() {
-          if (database.open) database.close();
+          if (!database.open) return;
+          // libsql keeps the connection, with its write lock, until its statements are collected.
+          if (database.inTransaction) database.exec('ROLLBACK');
+          database.close();
         },
       };
     },

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { StoreApi } from 'zustand/vanilla';
 import { creations } from '../database/schema/creations';
+import { allowLoadOnRetry } from '../models';
 import { deleteOrphanEntries } from '../native';
 import type { PremiumService } from '../premium';
 import { CREATIONS_DIRECTORY, discardJobOutput, getCreationDirectory } from './creationFiles';
@@ -66,6 +67,7 @@ export function createCreationService(
     async retryJob(creationId) {
       const job = await findCreation(database, creationId);
       if (job && isPremiumType(job.type)) premium.assertPremium();
+      if (job) await allowLoadOnRetry(database, job.type, job.errorCode);
       await updateJob(database, creationId, ['canceled', 'failed'], {
         status: 'queued',
         errorCode: null,

@@ -57,9 +57,22 @@ export function createJobQueue(
     };
   }
 
+  /** Returns false when the job was canceled, or when its status cannot be stored. */
+  async function startJob(job: Creation): Promise<boolean> {
+    try {
+      return await updateJob(database, job.id, ['queued'], { status: 'running' });
+    } catch (error) {
+      await updateJob(database, job.id, ['queued'], {
+        status: 'failed',
+        errorCode: getErrorCode(error),
+      });
+      return false;
+    }
+  }
+
   /** A cancel changes the status at once, so each update here applies only to a `running` row. */
   async function executeJob(job: Creation, signal: AbortSignal): Promise<void> {
-    if (!(await updateJob(database, job.id, ['queued'], { status: 'running' }))) return;
+    if (!(await startJob(job))) return;
     const allowSleep = keepAwake.keepScreenAwake();
     try {
       await runJob(job, { signal, onProgress: createProgressReporter(job.id, signal) });

@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { createNodeSqlDriver } from '../../dev/node/nodeSqlDriver';
 import { registerCleanup } from '../../test/support/cleanup';
 import { createTemporaryDirectory } from '../../test/support/testPhone';
+import { getErrorCode } from '../common';
 import { migrateDatabase } from './migrateDatabase';
 import { openDatabase } from './openDatabase';
 import { drafts, messages } from './schema/chat';
@@ -73,4 +75,17 @@ it('refuses a database from a newer release', async () => {
   await expect(migrateDatabase(connection, [[]])).rejects.toMatchObject({
     code: 'database_too_new',
   });
+});
+
+it('reports a full disk that made SQLite roll the transaction back', async () => {
+  const database = await openTemporaryDatabase();
+  await database.run(sql`PRAGMA max_page_count = 1`);
+
+  const error = await database
+    .transaction(transaction =>
+      transaction.insert(drafts).values({ key: 'key', text: 'x'.repeat(1e6) })
+    )
+    .catch(cause => cause);
+
+  expect(getErrorCode(error)).toBe('disk_full');
 });

@@ -8,6 +8,7 @@ import migrations from './migrations/statements.json';
 
 export const DATABASE_FILE_NAME = 'atoll.sqlite';
 
+const ROLLBACK_PATTERN = /^rollback/i;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "?(\w+)/i;
 
 /** The database or a transaction. Inside a transaction, a query on the database deadlocks. */
@@ -53,7 +54,11 @@ function wrapConnection(connection: SqlConnection): Database {
   const writtenTableNames = new Set<string>();
 
   const executeQuery: RemoteCallback = async (sql, parameters, method) => {
-    const rows = await connection.executeSql(sql, parameters);
+    const rows = await connection.executeSql(sql, parameters).catch(error => {
+      // On a full disk SQLite has already rolled back, and this error would replace that cause.
+      if (ROLLBACK_PATTERN.test(sql)) return [];
+      throw error;
+    });
     const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
     if (tableName) writtenTableNames.add(tableName);
     return { rows: method === 'get' ? rows[0] : rows };

@@ -3,7 +3,7 @@ export * from './formats/ggufFormat';
 export * from './formats/modelFormat';
 export { sumSizeBytes } from './importModel';
 export * from './languageModels';
-export { clearCrashMarker } from './loadMarker';
+export { allowLoadOnRetry, clearCrashMarker } from './loadMarker';
 export * from './modelErrors';
 export * from './modelLibrary';
 export * from './modelQueries';

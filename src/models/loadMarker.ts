@@ -4,8 +4,10 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { models } from '../database/schema/models';
 import { ModelError } from './modelErrors';
+import { findTaskModel } from './modelQueries';
+import type { ModelTask } from './modelTasks';
 
-export async function loadWithCrashMarker<Session>(
+export async function loadWithCrashMarker<Session extends { release(): Promise<unknown> }>(
   database: Queryable,
   modelId: string,
   loadSession: () => Promise<Session>
@@ -20,11 +22,15 @@ export async function loadWithCrashMarker<Session>(
     throw new ModelError('model_crashed', `Model ${modelId} has loadState "crashed"`);
   }
   await database.update(models).set({ loadState: 'loading' }).where(isThisModel);
+  const [outcome] = await Promise.allSettled([loadSession()]);
   try {
-    return await loadSession();
-  } finally {
     await database.update(models).set({ loadState: 'idle' }).where(isThisModel);
+  } catch (error) {
+    if (outcome.status === 'fulfilled') await outcome.value.release();
+    throw error;
   }
+  if (outcome.status === 'rejected') throw outcome.reason;
+  return outcome.value;
 }
 
 export async function markCrashedModels(database: Queryable): Promise<void> {
@@ -40,4 +46,15 @@ export async function clearCrashMarker(database: Queryable, modelId: string): Pr
     .update(models)
     .set({ loadState: 'idle' })
     .where(and(eq(models.id, modelId), eq(models.loadState, 'crashed')));
+}
+
+/** Call when the user repeats work that ended with `errorCode`. Retrying a crash is their agreement. */
+export async function allowLoadOnRetry(
+  database: Queryable,
+  task: ModelTask,
+  errorCode: string | null | undefined
+): Promise<void> {
+  if (errorCode !== 'model_crashed') return;
+  const model = await findTaskModel(database, task);
+  if (model) await clearCrashMarker(database, model.id);
 }

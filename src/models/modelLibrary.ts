@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { models } from '../database/schema/models';
+import { modelFiles, models } from '../database/schema/models';
+import { getTemporaryGraphPath } from '../inference/onnx/temporaryGraphPath';
 import { deleteOrphanEntries, type PickedFile } from '../native';
 import type { ModelDownloads } from './downloads/modelDownloads';
 import type { ModelFormat } from './formats/modelFormat';
@@ -84,8 +85,14 @@ export function createModelLibrary(
     },
     async reconcileState() {
       await markCrashedModels(database);
-      const modelIds = (await listModels(database)).map(model => model.id);
+      const modelIds = (await listModels(database))
+        .filter(model => model.status !== 'incompatible')
+        .map(model => model.id);
       await deleteOrphanEntries(fileSystem, MODELS_DIRECTORY, modelIds);
+      const files = await database.select().from(modelFiles);
+      await Promise.all(
+        files.map(file => fileSystem.deletePath(getTemporaryGraphPath(file.localPath)))
+      );
     },
   };
 }

@@ -1,5 +1,7 @@
 import type { Device, FileSystem, KeyValueStore, SecretStore } from '../native';
 
+const ERASE_PENDING_KEY = 'isErasePending';
+
 interface EraseDependencies {
   device: Device;
   fileSystem: FileSystem;
@@ -14,8 +16,16 @@ export async function eraseStoredData({
   keyValueStore,
   secretStore,
 }: EraseDependencies): Promise<void> {
+  // Erasing is how a user frees a full disk, so it proceeds when the marker cannot be written.
+  await keyValueStore.setItem(ERASE_PENDING_KEY, 'true').catch(() => undefined);
   await secretStore.deleteAllSecrets();
   await fileSystem.deletePath('');
   await device.clearCaches();
   await keyValueStore.clear();
+}
+
+/** Completes an erase that a kill interrupted. Runs at launch, before anything is read. */
+export async function resumeInterruptedErase(dependencies: EraseDependencies): Promise<void> {
+  if (await dependencies.keyValueStore.getItem(ERASE_PENDING_KEY))
+    await eraseStoredData(dependencies);
 }

@@ -3,12 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode, createTitle } from '../common';
 import type { Queryable } from '../database';
 import { vibeProjects } from '../database/schema/vibecode';
-import { requireTaskModel, type LanguageModels } from '../models';
+import { allowLoadOnRetry, requireTaskModel, type LanguageModels } from '../models';
 import type { PremiumService } from '../premium';
 import { generateFiles, type GenerationProgress } from './generateFiles';
 import { assertWithinLimits, type ProjectFiles } from './projectFiles';
 import {
   appendVersion,
+  findProject,
   findVersion,
   updateProject,
   type VibeProject,
@@ -70,6 +71,7 @@ export function createVibecodeService({
     prompt: string,
     stopSignal: AbortSignal
   ): Promise<void> {
+    await allowLoadOnRetry(database, 'code', (await findProject(database, projectId))?.errorCode);
     const pending = { pendingPrompt: prompt, errorCode: null };
     await database
       .insert(vibeProjects)

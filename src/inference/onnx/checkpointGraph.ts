@@ -5,6 +5,7 @@ import { DataType, GraphBuilder } from './graphBuilder';
 import type { BindingSessionOptions } from './onnxBinding';
 import type { OnnxSession, SessionOpener } from './onnxSession';
 import { readSafetensorsIndex, type SafetensorsEntry, type SafetensorsIndex } from './safetensors';
+import { getTemporaryGraphPath } from './temporaryGraphPath';
 
 const DATA_TYPES: Record<string, DataType | undefined> = {
   F16: DataType.FLOAT16,
@@ -107,7 +108,7 @@ export async function openCheckpointSession(
   addLayers(graph);
 
   // ONNX Runtime resolves external data only within the directory of the model's file.
-  const modelPath = `${weightsPath}.onnx`;
+  const modelPath = getTemporaryGraphPath(weightsPath);
   try {
     await fileSystem.writeBytes(modelPath, graph.encodeModel());
     return await openSession(getAbsolutePath(fileSystem, modelPath), SESSION_OPTIONS);

@@ -9,11 +9,13 @@ const LENGTH_PREFIX_BYTES = 8;
 const MAX_HEADER_BYTES = 8e6;
 const OPENING_BRACE = 0x7b;
 
+const sizeSchema = z.int().nonnegative();
+
 const entrySchema = z.object({
   dtype: z.string(),
-  shape: z.array(z.number()),
+  shape: z.array(sizeSchema),
   /** Start and end in bytes, relative to `SafetensorsIndex.dataOffset`. */
-  data_offsets: z.tuple([z.number(), z.number()]),
+  data_offsets: z.tuple([sizeSchema, sizeSchema]).refine(([start, end]) => start <= end),
 });
 
 export type SafetensorsEntry = z.infer<typeof entrySchema>;

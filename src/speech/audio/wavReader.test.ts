@@ -1,5 +1,6 @@
 import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
 import { encodeWav, type WavOptions } from '../../../test/support/encodeWav';
+import { createSingleFileSystem, listMutations } from '../../../test/support/mutateBytes';
 import { createTemporaryDirectory } from '../../../test/support/testPhone';
 import { openWavReader } from './wavReader';
 
@@ -59,4 +60,28 @@ it.each([
   ['a compressed WAV', encodeTone({ formatTag: 7, bitsPerSample: 8 })],
 ])('returns null for %s', async (_name, bytes) => {
   expect(await openBytes(bytes)).toBeNull();
+});
+
+it.each<WavOptions>([{ channelCount: 2 }, { bitsPerSample: 32, formatTag: 3, isExtensible: true }])(
+  'returns null or finite samples, in small reads, for seeded mutations of %j',
+  async options => {
+    const original = Buffer.concat([encodeTone(options), Buffer.alloc(200_000)]);
+    let readerCount = 0;
+
+    for (const bytes of listMutations(original, 400, 120)) {
+      const reader = await openWavReader(createSingleFileSystem(bytes, 50_000), 'audio.wav');
+      if (!reader) continue;
+      readerCount++;
+      expect((await reader.readSamples(0, 100)).every(Number.isFinite)).toBe(true);
+    }
+
+    expect(readerCount).toBeGreaterThan(100);
+  }
+);
+
+it('reads an infinite float sample as full scale', async () => {
+  const reader = await openBytes(
+    encodeWav(Float32Array.of(Infinity, -Infinity, NaN), { formatTag: 3, bitsPerSample: 32 })
+  );
+  expect([...(await reader!.readSamples(0, 3))]).toEqual([1, -1, 0]);
 });

@@ -8,7 +8,12 @@ const CHUNK_HEADER_BYTES = 8;
 const MAX_FORMAT_BYTES = 40;
 const MAX_CHUNK_COUNT = 64;
 const MIN_SAMPLE_RATE = 4000;
-const MAX_SAMPLE_RATE = 768_000;
+/** Eight channels of 32 bits at 192 kHz. It bounds the memory that reading a second of audio takes. */
+const MAX_BYTES_PER_SECOND = 8 * 4 * 192_000;
+
+function limitSample(value: number): number {
+  return Math.max(-1, Math.min(1, value || 0));
+}
 
 /** By format tag (1 is integer, 3 is float) and bits per sample. */
 const SAMPLE_READERS: Record<string, SampleReader | undefined> = {
@@ -17,8 +22,8 @@ const SAMPLE_READERS: Record<string, SampleReader | undefined> = {
   '1/24': (view, offset) =>
     (view.getInt8(offset + 2) * 2 ** 16 + view.getUint16(offset, true)) / 2 ** 23,
   '1/32': (view, offset) => view.getInt32(offset, true) / 2 ** 31,
-  '3/32': (view, offset) => view.getFloat32(offset, true) || 0,
-  '3/64': (view, offset) => view.getFloat64(offset, true) || 0,
+  '3/32': (view, offset) => limitSample(view.getFloat32(offset, true)),
+  '3/64': (view, offset) => limitSample(view.getFloat64(offset, true)),
 };
 
 interface WavFormat {
@@ -49,9 +54,12 @@ function parseFormat(view: DataView): WavFormat | null {
   const sampleRate = view.getUint32(4, true);
   const bitsPerSample = view.getUint16(14, true);
   const readSample = SAMPLE_READERS[`${formatTag}/${bitsPerSample}`];
-  const hasValidRate = sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE;
+  const bytesPerSample = bitsPerSample / 8;
+  const hasValidRate =
+    sampleRate >= MIN_SAMPLE_RATE &&
+    sampleRate * channelCount * bytesPerSample <= MAX_BYTES_PER_SECOND;
   if (!readSample || channelCount === 0 || !hasValidRate) return null;
-  return { channelCount, sampleRate, bytesPerSample: bitsPerSample / 8, readSample };
+  return { channelCount, sampleRate, bytesPerSample, readSample };
 }
 
 function decodeMono(

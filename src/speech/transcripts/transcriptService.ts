@@ -122,6 +122,9 @@ export function createTranscriptService(
           durationSec,
           title,
           status: 'canceled',
+        }).catch(async error => {
+          await fileSystem.deletePath(audioPath);
+          throw error;
         });
         return id;
       });

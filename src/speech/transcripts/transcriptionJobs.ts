@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../../common';
+import { allowLoadOnRetry } from '../../models';
 import type { Recognizer } from '../recognition/recognizer';
 import { createRunningTasks } from '../runningTasks';
 import type { SpeechDependencies } from '../speechDependencies';
@@ -24,6 +25,7 @@ export function createTranscriptionJobs(
   async function transcribeAudio(id: string, signal: AbortSignal): Promise<void> {
     const transcript = await findTranscript(database, id);
     if (!transcript || transcript.status === 'done') return;
+    await allowLoadOnRetry(database, 'transcription', transcript.errorCode);
     await updateTranscript(database, id, { status: 'transcribing', errorCode: null });
     await recognizer.recognizeFile({
       wavPath: transcript.audioPath,

@@ -1,4 +1,5 @@
 import { buildClipTokenizerFiles } from '../../../../test/models/diffusionModel';
+import { collectErrors, listMutations } from '../../../../test/support/mutateBytes';
 import { createClipTokenizer } from './clipTokenizer';
 
 const files = buildClipTokenizerFiles();
@@ -18,3 +19,17 @@ it('ends text that is too long with the end token', () => {
 
   expect([endIndex, tokenIds[76]]).toEqual([76, vocabulary['<|endoftext|>']]);
 });
+
+it.each(['vocab.json', 'merges.txt'])(
+  'throws only AppError for seeded mutations of %s',
+  async fileName => {
+    const mutations = [...listMutations(Buffer.from(files[fileName]), 300), Buffer.from('null')];
+
+    const errors = await collectErrors(mutations, bytes => {
+      const mutated = { ...files, [fileName]: String(bytes) };
+      createClipTokenizer(mutated['vocab.json'], mutated['merges.txt'])('A red kite, 雨');
+    });
+
+    expect(errors.untyped).toEqual([]);
+  }
+);

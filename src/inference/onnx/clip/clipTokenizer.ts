@@ -1,4 +1,5 @@
-import { AppError } from '../../../common';
+import { z } from 'zod';
+import { AppError, parseJson } from '../../../common';
 import type { FileSystem } from '../../../native';
 import { mergeSymbolPairs } from '../mergeSymbolPairs';
 
@@ -25,9 +26,16 @@ export function listByteSymbols(): string[] {
   });
 }
 
+/** A schema would visit all 49,408 entries, so `getTokenId` checks only those that are used. */
+function parseVocabulary(vocabularyJson: string): Record<string, unknown> {
+  const vocabulary = parseJson(vocabularyJson, z.custom<Record<string, unknown>>(Boolean));
+  if (!vocabulary) throw new AppError('file_corrupt', 'vocabularyJson is not a JSON object');
+  return vocabulary;
+}
+
 /** Takes the contents of `vocab.json` and `merges.txt`. */
 export function createClipTokenizer(vocabularyJson: string, mergesText: string): ClipTokenizer {
-  const vocabulary: Record<string, unknown> = JSON.parse(vocabularyJson);
+  const vocabulary = parseVocabulary(vocabularyJson);
   const mergeRanks = new Map(mergesText.split(/\r?\n/).map((line, rank) => [line, rank]));
   const byteSymbols = listByteSymbols();
 

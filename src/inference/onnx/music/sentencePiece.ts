@@ -74,7 +74,11 @@ export async function encodeSentencePieces(
   text: string
 ): Promise<number[]> {
   const words = text.trim().replace(/\s+/g, WORD_BOUNDARY);
-  const { pieces, addsDummyPrefix } = await readModel(modelBytes, WORD_BOUNDARY + words);
+  const { pieces, addsDummyPrefix } = await readModel(modelBytes, WORD_BOUNDARY + words).catch(
+    cause => {
+      throw new AppError('file_corrupt', `modelBytes is not a SentencePiece model: ${cause}`);
+    }
+  );
 
   function getByteId(byte: number): number {
     const piece = pieces.get(`<0x${byte.toString(16).toUpperCase().padStart(2, '0')}>`);

@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { eraseStoredData } from '../../src/settings';
+import type { TestPhone } from '../support/testPhone';
+import { findInconsistencies, listFilePaths } from './support/findInconsistencies';
+import { startFaultyRuntime } from './support/injectFault';
+import { copyInstall, createInstall, selectCallIndexes } from './support/installs';
+import { MARKER_TEXT, OPERATIONS, runToEnd } from './support/operations';
+
+/** Names each store and file that holds the marker text. */
+function findMarker({ rootDirectory, state }: TestPhone) {
+  const { storedValues, secrets } = state.getState();
+  return [
+    ['storedValues', JSON.stringify(storedValues)],
+    ['secrets', JSON.stringify(secrets)],
+    ...listFilePaths(rootDirectory).map(path => [path, readFileSync(join(rootDirectory, path))]),
+  ].flatMap(([name, content]) => (content.includes(MARKER_TEXT) ? [name] : []));
+}
+
+async function createUsedInstall(operations) {
+  const { phone } = await createInstall(operations);
+  for (const operation of operations)
+    await runToEnd(operation, await phone.startRuntime(operation.overrides));
+  const runtime = await phone.startRuntime();
+  await runtime.settings.updateSettings({ customInstructions: MARKER_TEXT });
+  await runtime.services.secretStore.setSecret('token', MARKER_TEXT);
+  await runtime.close();
+  expect(findMarker(phone)).toEqual(
+    expect.arrayContaining(['storedValues', 'secrets', expect.stringContaining('atoll.sqlite')])
+  );
+  return phone;
+}
+
+async function clearAllData(runtime) {
+  await runtime.close();
+  await eraseStoredData(runtime.services);
+}
+
+function listContentPaths({ rootDirectory }: TestPhone) {
+  return listFilePaths(rootDirectory).filter(path => !path.startsWith('atoll.sqlite'));
+}
+
+it('leaves no content of any feature', async () => {
+  const phone = await createUsedInstall(OPERATIONS);
+
+  await clearAllData(await phone.startRuntime());
+  await phone.startRuntime();
+
+  expect([...findMarker(phone), ...listContentPaths(phone)]).toEqual([]);
+});
+
+it('finishes at the next launch after a kill', async () => {
+  const original = await createUsedInstall(
+    OPERATIONS.filter(({ name }) => /chat|audio/.test(name))
+  );
+  const counted = await startFaultyRuntime(copyInstall(original), {
+    type: 'kill',
+    callIndex: Infinity,
+  });
+  await clearAllData(counted.runtime);
+
+  for (const callIndex of selectCallIndexes(counted.callLabels.length)) {
+    const phone = copyInstall(original);
+    const { runtime, killed } = await startFaultyRuntime(phone, { type: 'kill', callIndex });
+    await Promise.race([killed, clearAllData(runtime)]);
+
+    const relaunched = await phone.startRuntime();
+
+    expect([
+      ...findMarker(phone),
+      ...listContentPaths(phone),
+      ...(await findInconsistencies(relaunched)),
+    ]).toEqual([]);
+  }
+});
+
+it('erases when the disk is too full to record that it started', async () => {
+  const phone = await createUsedInstall(OPERATIONS.slice(0, 1));
+  const services = await phone.startProcess();
+  const keyValueStore = {
+    ...services.keyValueStore,
+    setItem: () => Promise.reject(new Error('ENOSPC')),
+  };
+
+  await eraseStoredData({ ...services, keyValueStore });
+  await phone.startRuntime();
+
+  expect(findMarker(phone)).toEqual([]);
+});

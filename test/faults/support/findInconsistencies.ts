@@ -1,0 +1,77 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { getKvStatePath } from '../../../src/chat/kvStates';
+import type { Runtime } from '../../../src/runtime';
+
+/** Each query selects the rows that must not exist while no work is running. */
+const INVALID_ROW_QUERIES = [
+  "select 'streaming message', id from messages where status = 'streaming'",
+  "select 'extracting attachment', id from attachments where status = 'extracting'",
+  "select 'unfinished model', id from models where load_state = 'loading' or status = 'downloading'",
+  "select 'unfinished creation', id from creations where status in ('queued', 'running')",
+  "select 'unfinished transcript', id from transcripts where status in ('recording', 'transcribing')",
+  "select 'generating project', id from vibe_projects where pending_prompt not null and error_code is null",
+  "select 'model without files', id from models where status = 'ready' and id not in (select model_id from model_files)",
+  "select 'conversation without messages', id from conversations where id not in (select conversation_id from messages)",
+  "select 'repeated segment', transcript_id from transcript_segments group by transcript_id, start_sec having count(*) > 1",
+  "select 'repeated chunk', text from memory_chunks group by source_message_id, attachment_id, page_number, text having count(*) > 1",
+  "select 'integrity_check', * from pragma_integrity_check where integrity_check != 'ok'",
+  "select 'foreign_key_check', * from pragma_foreign_key_check",
+];
+
+const REFERENCED_PATH_QUERIES = [
+  'select local_path from model_files',
+  'select local_path from attachments',
+  'select audio_path from transcripts',
+  'select source_path from creations',
+  "select output_path from creations where status = 'done'",
+  "select thumbnail_path from creations where status = 'done'",
+];
+
+/** The files that no row refers to by design. */
+const UNREFERENCED_PATH_PATTERN = /^(atoll\.sqlite|workspace\/)/;
+
+export async function selectRows({ database }: Runtime, queries: string[]) {
+  const results = await Promise.all(
+    queries.map(query => database.values<string[]>(sql.raw(query)))
+  );
+  return results.flat();
+}
+
+export function listFilePaths(rootDirectory: string) {
+  return readdirSync(rootDirectory, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => relative(rootDirectory, join(entry.parentPath, entry.name)));
+}
+
+export async function findInvalidRows(runtime: Runtime) {
+  // Rejects if the full-text index differs from its table.
+  await runtime.database.run(
+    sql`insert into memory_search (memory_search, rank) values ('integrity-check', 1)`
+  );
+  return (await selectRows(runtime, INVALID_ROW_QUERIES)).map(row => row.join(' '));
+}
+
+export async function findInvalidFiles(runtime: Runtime) {
+  const { rootDirectory } = runtime.services.fileSystem;
+  const referencedPaths = [
+    ...(await selectRows(runtime, REFERENCED_PATH_QUERIES)).flat().filter(Boolean),
+    ...(await selectRows(runtime, ['select conversation_id from kv_states']))
+      .flat()
+      .map(getKvStatePath),
+  ];
+  return [
+    ...referencedPaths
+      .filter(path => !existsSync(join(rootDirectory, path)))
+      .map(path => `missing file ${path}`),
+    ...listFilePaths(rootDirectory)
+      .filter(path => !referencedPaths.includes(path) && !UNREFERENCED_PATH_PATTERN.test(path))
+      .map(path => `orphan file ${path}`),
+  ];
+}
+
+/** Describes each stuck status, broken reference, missing file and orphan file. */
+export async function findInconsistencies(runtime: Runtime) {
+  return [...(await findInvalidRows(runtime)), ...(await findInvalidFiles(runtime))];
+}

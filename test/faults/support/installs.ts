@@ -1,0 +1,51 @@
+import { cpSync } from 'node:fs';
+import { PREMIUM_PHONE_STATE, type FakePhoneState } from '../../../dev/fakes/fakePhone';
+import { buildSampleEmbeddingModel } from '../../../dev/fakes/sampleModels';
+import { importModelBytes } from '../../../dev/node/importModelBytes';
+import { seedConversation } from '../../../dev/scenarios/chat';
+import { importSampleChatModel } from '../../../dev/scenarios/common';
+import { importSampleSpeechModel } from '../../../dev/scenarios/speech';
+import type { Runtime } from '../../../src/runtime';
+import { createSeededRandom } from '../../models/seededRandom';
+import { createTestPhone, type TestPhone } from '../../support/testPhone';
+import { selectRows } from './findInconsistencies';
+import type { Operation } from './operations';
+
+/** Raise it to try more points than CI has time for. */
+const FAULT_POINT_COUNT = Number(process.env.FAULT_POINT_COUNT ?? 3);
+const FAULT_SEED = Number(process.env.FAULT_SEED ?? 1);
+
+/** A closed install with an earlier conversation, and the models that `operations` need. */
+export async function createInstall(operations: Operation[], state?: Partial<FakePhoneState>) {
+  const phone = createTestPhone({ ...PREMIUM_PHONE_STATE, ...state });
+  const runtime = await phone.startRuntime();
+  await importSampleChatModel(runtime);
+  await importSampleSpeechModel(runtime);
+  await importModelBytes(runtime, { 'memory.gguf': buildSampleEmbeddingModel('Memory') });
+  for (const operation of operations) await operation.installModels?.(runtime);
+  await seedConversation(runtime, 'Earlier', 0, ['My dog is Rex.', 'Noted.']);
+  await runtime.memory.updateIndex();
+  const savedRows = await listSavedRows(runtime);
+  await runtime.close();
+  return { phone, savedRows };
+}
+
+/** What a failure in a later operation must not destroy. */
+export function listSavedRows(runtime: Runtime) {
+  return selectRows(runtime, ['select id, text from messages', 'select id, status from models']);
+}
+
+export function copyInstall(original: TestPhone) {
+  const phone = createTestPhone(original.state.getState());
+  cpSync(original.rootDirectory, phone.rootDirectory, { recursive: true });
+  return phone;
+}
+
+/** Returns distinct seeded indexes below `callCount`. */
+export function selectCallIndexes(callCount: number) {
+  const getRandom = createSeededRandom(FAULT_SEED, 1);
+  return Array.from({ length: callCount }, (_value, index) => ({ index, rank: getRandom() }))
+    .sort((left, right) => left.rank - right.rank)
+    .slice(0, FAULT_POINT_COUNT)
+    .map(({ index }) => index);
+}

@@ -1,0 +1,168 @@
+import sharp from 'sharp';
+import { createManualMicrophone, createSilence, readClip } from '../../../dev/fakes/fakeAudio';
+import { createFakeLlm } from '../../../dev/fakes/fakeLlm';
+import {
+  buildSampleDepthFiles,
+  buildSampleDiffusionFiles,
+  buildSampleMusicFiles,
+} from '../../../dev/fakes/sampleMediaModels';
+import { buildSampleChatModel } from '../../../dev/fakes/sampleModels';
+import { importModelBytes } from '../../../dev/node/importModelBytes';
+import type { NodeServices } from '../../../dev/node/nodeServices';
+import { createImageSettings } from '../../../dev/scenarios/create';
+import { AppError, getErrorCode } from '../../../src/common';
+import { listJobs, type CreationSettings } from '../../../src/creations';
+import type { Runtime } from '../../../src/runtime';
+import { buildPdf, createLeasePages } from '../../documents/buildPdf';
+import { completeTurn, CONVERSATION_ID } from '../../support/chat';
+import { PHOTO_PATH } from '../../support/media';
+import { writePickedWav } from '../../support/speech';
+import { writePickedFile } from '../../support/testPhone';
+import { waitUntil } from '../../support/waitUntil';
+import { selectRows } from './findInconsistencies';
+
+/** Stands for the user's own words in every operation that takes text. */
+export const MARKER_TEXT = 'zebrafinch';
+
+export interface Operation {
+  name: string;
+  overrides?: Partial<NodeServices>;
+  /** Adds to the chat, memory and speech models that every install has. */
+  installModels?(runtime: Runtime): Promise<unknown>;
+  runOperation(runtime: Runtime): Promise<unknown>;
+  /** Selects one row for each time that the operation completed. */
+  resultQuery: string;
+}
+
+const input = createManualMicrophone();
+
+function replyWith(text: string) {
+  return { llm: createFakeLlm({ getReply: () => ({ text, reasoning: '' }) }) };
+}
+
+async function writePickedPhoto() {
+  return writePickedFile('photo.png', await sharp(PHOTO_PATH).resize(24).png().toBuffer());
+}
+
+export async function waitUntilIdle({ chat, database }: Runtime) {
+  await chat.waitUntilIdle();
+  await waitUntil(async () => (await listJobs(database, ['queued', 'running'])).length === 0);
+}
+
+function describeCreation(settings: CreationSettings, buildModelFiles?): Operation {
+  return {
+    name: `${settings.type} creation`,
+    installModels: buildModelFiles && (runtime => importModelBytes(runtime, buildModelFiles())),
+    async runOperation({ creations }) {
+      const photo =
+        'prompt' in settings
+          ? undefined
+          : await creations.preparePhoto((await writePickedPhoto()).uri);
+      await creations.enqueueJob(settings, photo);
+    },
+    resultQuery: `select id from creations where type = '${settings.type}' and status = 'done'`,
+  };
+}
+
+/** Every long operation except a download, which `downloadSchedules.test.ts` covers. */
+export const OPERATIONS: Operation[] = [
+  {
+    name: 'model import',
+    runOperation: runtime =>
+      importModelBytes(runtime, { 'new.gguf': buildSampleChatModel(MARKER_TEXT) }),
+    resultQuery: `select id from models where name = '${MARKER_TEXT}'`,
+  },
+  {
+    name: 'import of a file that is no model',
+    runOperation: runtime => importModelBytes(runtime, { 'notes.gguf': MARKER_TEXT }),
+    resultQuery: "select id from models where status = 'incompatible'",
+  },
+  {
+    name: 'chat reply with memory indexing',
+    overrides: replyWith('A small bird.'),
+    runOperation: runtime => completeTurn(runtime, `What is a ${MARKER_TEXT}?`),
+    resultQuery: "select id from messages where text = 'A small bird.' and status = 'complete'",
+  },
+  {
+    name: 'document attachment',
+    runOperation: ({ attachments }) =>
+      attachments.addAttachment(CONVERSATION_ID, {
+        type: 'file',
+        file: writePickedFile(`${MARKER_TEXT}.pdf`, buildPdf(createLeasePages().slice(0, 3))),
+      }),
+    resultQuery: "select id from attachments where kind = 'pdf' and page_count = 3",
+  },
+  {
+    name: 'photo attachment',
+    runOperation: async ({ attachments }) =>
+      attachments.addAttachment('draft', { type: 'photo', file: await writePickedPhoto() }),
+    resultQuery: "select id from attachments where kind = 'image'",
+  },
+  {
+    name: 'Vibecode generation',
+    overrides: replyWith('FILE: index.html\n```html\n<h1>Birds</h1>\n```'),
+    runOperation: ({ vibecode }) =>
+      vibecode.requestChange('project', `A page on the ${MARKER_TEXT}`),
+    resultQuery: 'select id from vibe_versions',
+  },
+  describeCreation(
+    { ...createImageSettings(MARKER_TEXT), size: 'draft', stepCount: 1 },
+    buildSampleDiffusionFiles
+  ),
+  describeCreation({ type: 'upscale', factor: 2 }),
+  describeCreation({ type: 'video', durationSec: 1, move: 'orbit' }, buildSampleDepthFiles),
+  describeCreation(
+    { type: 'music', prompt: MARKER_TEXT, mode: 'effect', durationSec: 1, seed: 0 },
+    buildSampleMusicFiles
+  ),
+  {
+    name: 'recording',
+    overrides: { microphone: input.microphone },
+    async runOperation({ speech: { transcripts } }) {
+      await transcripts.startRecording(null);
+      const { recorder } = transcripts.activeRecording.getState()!;
+      input.playSamples(await readClip('question'));
+      await transcripts.finishRecording();
+      const { errorCode } = recorder.state.getState();
+      if (errorCode) throw new AppError(errorCode, 'The recorder failed');
+    },
+    resultQuery: 'select id from transcripts where duration_sec > 0',
+  },
+  {
+    name: 'compressed audio import',
+    runOperation: ({ speech }) =>
+      speech.transcripts.importFile(writePickedFile(`${MARKER_TEXT}.m4a`, 'compressed'), null),
+    resultQuery: `select id from transcripts where title = '${MARKER_TEXT}'`,
+  },
+  {
+    name: 'WAV import and transcription',
+    async runOperation({ speech: { transcripts } }) {
+      const clip = await readClip('word');
+      await transcripts.runTranscription(
+        await transcripts.importFile(writePickedWav(clip, createSilence(8), clip), null)
+      );
+    },
+    resultQuery:
+      "select id from transcripts where status = 'done' and id in (select transcript_id from transcript_segments)",
+  },
+];
+
+export async function runToEnd(operation: Operation, runtime: Runtime) {
+  await operation.runOperation(runtime);
+  await waitUntilIdle(runtime);
+}
+
+const ERROR_CODE_QUERIES = ['messages', 'creations', 'transcripts', 'vibe_projects'].map(
+  tableName => `select error_code from ${tableName} where error_code not null`
+);
+
+/** Returns `completed`, or the error code that the user is shown. */
+export async function getOutcome(operation: Operation, runtime: Runtime) {
+  try {
+    await runToEnd(operation, runtime);
+  } catch (error) {
+    return getErrorCode(error);
+  }
+  if ((await selectRows(runtime, [operation.resultQuery])).length > 0) return 'completed';
+  return (await selectRows(runtime, ERROR_CODE_QUERIES)).join();
+}
