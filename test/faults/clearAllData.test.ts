@@ -7,6 +7,9 @@ import { startFaultyRuntime } from './support/injectFault';
 import { copyInstall, createInstall, selectCallIndexes } from './support/installs';
 import { MARKER_TEXT, OPERATIONS, runToEnd } from './support/operations';
 
+// With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
+jest.setTimeout(180_000);
+
 /** Names each store and file that holds the marker text. */
 function findMarker({ rootDirectory, state }: TestPhone) {
   const { storedValues, secrets } = state.getState();

@@ -3,6 +3,9 @@ import { findInconsistencies, findInvalidRows } from './support/findInconsistenc
 import { listSavedRows } from './support/installs';
 import { getOutcome, OPERATIONS, waitUntilIdle } from './support/operations';
 
+// With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
+jest.setTimeout(180_000);
+
 /** When the write of a final status is what fails, only the next launch can repair that status. */
 const STATUS_WRITE_PATTERN =
   /set "load_state"|update "transcripts" set "status" = \?, "duration_sec"/;

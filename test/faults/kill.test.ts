@@ -1,7 +1,12 @@
+import { sql } from 'drizzle-orm';
+import { createTestPhone } from '../support/testPhone';
 import { findFaultProblems } from './support/findFaultProblems';
 import { findInconsistencies } from './support/findInconsistencies';
 import { listSavedRows } from './support/installs';
 import { OPERATIONS, runToEnd, waitUntilIdle } from './support/operations';
+
+// With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
+jest.setTimeout(180_000);
 
 it.each(OPERATIONS)(
   'relaunches with consistent data after a kill during $name',
@@ -23,3 +28,11 @@ it.each(OPERATIONS)(
     expect(problems).toEqual([]);
   }
 );
+
+it('relaunches after a kill that left a transaction open', async () => {
+  const phone = createTestPhone();
+  const { database } = await phone.startRuntime();
+  await database.run(sql`begin immediate`);
+
+  expect(await findInconsistencies(await phone.startRuntime())).toEqual([]);
+});

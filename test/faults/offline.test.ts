@@ -11,6 +11,9 @@ import { selectRows } from './support/findInconsistencies';
 import { createInstall } from './support/installs';
 import { getOutcome, OPERATIONS } from './support/operations';
 
+// With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
+jest.setTimeout(180_000);
+
 const TASK_OPTIONS = { signal: new AbortController().signal, onProgress: () => undefined };
 
 /** Replaces the app's network services and Node's own, so that nothing can be sent. */

@@ -10,11 +10,13 @@ import { buildSampleChatModel } from '../../../dev/fakes/sampleModels';
 import { importModelBytes } from '../../../dev/node/importModelBytes';
 import type { NodeServices } from '../../../dev/node/nodeServices';
 import { createImageSettings } from '../../../dev/scenarios/create';
+import { NEW_CHAT_DRAFT_KEY } from '../../../src/chat';
 import { AppError, getErrorCode } from '../../../src/common';
 import { listJobs, type CreationSettings } from '../../../src/creations';
 import type { Runtime } from '../../../src/runtime';
 import { buildPdf, createLeasePages } from '../../documents/buildPdf';
-import { completeTurn, CONVERSATION_ID } from '../../support/chat';
+import { askAgent, createCallReply, decideLastCall, listCalls } from '../../support/agent';
+import { completeTurn } from '../../support/chat';
 import { PHOTO_PATH } from '../../support/media';
 import { writePickedWav } from '../../support/speech';
 import { writePickedFile } from '../../support/testPhone';
@@ -84,9 +86,26 @@ export const OPERATIONS: Operation[] = [
     resultQuery: "select id from messages where text = 'A small bird.' and status = 'complete'",
   },
   {
+    name: 'agent run',
+    overrides: {
+      llm: createFakeLlm({
+        getReply: ({ messages }) =>
+          messages.at(-1).role === 'user'
+            ? createCallReply('write_file', { name: 'birds.txt', text: MARKER_TEXT })
+            : { text: 'Saved.', reasoning: '' },
+      }),
+    },
+    async runOperation(runtime) {
+      await askAgent(runtime);
+      if ((await listCalls(runtime)).length > 0) await decideLastCall(runtime, 'approved');
+    },
+    resultQuery:
+      "select id from tool_calls where status = 'done' and message_id in (select id from messages where status = 'complete')",
+  },
+  {
     name: 'document attachment',
     runOperation: ({ attachments }) =>
-      attachments.addAttachment(CONVERSATION_ID, {
+      attachments.addAttachment(NEW_CHAT_DRAFT_KEY, {
         type: 'file',
         file: writePickedFile(`${MARKER_TEXT}.pdf`, buildPdf(createLeasePages().slice(0, 3))),
       }),
@@ -95,7 +114,10 @@ export const OPERATIONS: Operation[] = [
   {
     name: 'photo attachment',
     runOperation: async ({ attachments }) =>
-      attachments.addAttachment('draft', { type: 'photo', file: await writePickedPhoto() }),
+      attachments.addAttachment(NEW_CHAT_DRAFT_KEY, {
+        type: 'photo',
+        file: await writePickedPhoto(),
+      }),
     resultQuery: "select id from attachments where kind = 'image'",
   },
   {
@@ -152,9 +174,13 @@ export async function runToEnd(operation: Operation, runtime: Runtime) {
   await waitUntilIdle(runtime);
 }
 
-const ERROR_CODE_QUERIES = ['messages', 'creations', 'transcripts', 'vibe_projects'].map(
-  tableName => `select error_code from ${tableName} where error_code not null`
-);
+const ERROR_CODE_QUERIES = [
+  'messages',
+  'tool_calls',
+  'creations',
+  'transcripts',
+  'vibe_projects',
+].map(tableName => `select error_code from ${tableName} where error_code not null`);
 
 /** Returns `completed`, or the error code that the user is shown. */
 export async function getOutcome(operation: Operation, runtime: Runtime) {
