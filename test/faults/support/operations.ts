@@ -190,5 +190,6 @@ export async function getOutcome(operation: Operation, runtime: Runtime) {
     return getErrorCode(error);
   }
   if ((await selectRows(runtime, [operation.resultQuery])).length > 0) return 'completed';
-  return (await selectRows(runtime, ERROR_CODE_QUERIES)).join();
+  const [errorCode] = (await selectRows(runtime, ERROR_CODE_QUERIES)).flat();
+  return errorCode;
 }
