@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { openRuntime } from '../../src/runtime';
 import { eraseStoredData } from '../../src/settings';
 import type { TestPhone } from '../support/testPhone';
+import { findFaultProblems } from './support/findFaultProblems';
 import { findInconsistencies, listFilePaths } from './support/findInconsistencies';
 import { startFaultyRuntime } from './support/injectFault';
 import { copyInstall, createInstall, selectCallIndexes } from './support/installs';
-import { MARKER_TEXT, OPERATIONS, runToEnd } from './support/operations';
+import { MARKER_TEXT, OPERATIONS } from './support/operations';
+import { runToEnd } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);
@@ -52,6 +55,26 @@ it('leaves no content of any feature', async () => {
   expect([...findMarker(phone), ...listContentPaths(phone)]).toEqual([]);
 });
 
+it.each(OPERATIONS)('leaves no content of a running $name', async operation => {
+  const problems = await findFaultProblems(
+    operation,
+    'none',
+    async ({ phone, runtime, faultReached }) => {
+      const ended = runToEnd(operation, runtime).catch(() => undefined);
+      await Promise.race([faultReached, ended]);
+
+      await clearAllData(runtime);
+      const reopened = await openRuntime(runtime.services);
+      await ended;
+      await reopened.close();
+
+      return [...findMarker(phone), ...listContentPaths(phone)];
+    }
+  );
+
+  expect(problems).toEqual([]);
+});
+
 it('finishes at the next launch after a kill', async () => {
   const original = await createUsedInstall(
     OPERATIONS.filter(({ name }) => /chat|audio/.test(name))
@@ -64,8 +87,8 @@ it('finishes at the next launch after a kill', async () => {
 
   for (const callIndex of selectCallIndexes(counted.callLabels.length)) {
     const phone = copyInstall(original);
-    const { runtime, killed } = await startFaultyRuntime(phone, { type: 'kill', callIndex });
-    await Promise.race([killed, clearAllData(runtime)]);
+    const { runtime, faultReached } = await startFaultyRuntime(phone, { type: 'kill', callIndex });
+    await Promise.race([faultReached, clearAllData(runtime)]);
 
     const relaunched = await phone.startRuntime();
 

@@ -1,7 +1,8 @@
 import { findFaultProblems } from './support/findFaultProblems';
 import { findInconsistencies, findInvalidRows } from './support/findInconsistencies';
 import { listSavedRows } from './support/installs';
-import { getOutcome, OPERATIONS, waitUntilIdle } from './support/operations';
+import { OPERATIONS } from './support/operations';
+import { getOutcome, waitUntilIdle } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);

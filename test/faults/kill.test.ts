@@ -3,7 +3,8 @@ import { createTestPhone } from '../support/testPhone';
 import { findFaultProblems } from './support/findFaultProblems';
 import { findInconsistencies } from './support/findInconsistencies';
 import { listSavedRows } from './support/installs';
-import { OPERATIONS, runToEnd, waitUntilIdle } from './support/operations';
+import { OPERATIONS } from './support/operations';
+import { runToEnd, waitUntilIdle } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);
@@ -14,8 +15,8 @@ it.each(OPERATIONS)(
     const problems = await findFaultProblems(
       operation,
       'kill',
-      async ({ phone, runtime, killed, savedRows }) => {
-        await Promise.race([killed, runToEnd(operation, runtime)]);
+      async ({ phone, runtime, faultReached, savedRows }) => {
+        await Promise.race([faultReached, runToEnd(operation, runtime)]);
 
         const relaunched = await phone.startRuntime(operation.overrides);
         await waitUntilIdle(relaunched);

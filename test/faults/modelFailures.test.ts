@@ -4,10 +4,11 @@ import { getTemporaryGraphPath } from '../../src/inference/onnx/temporaryGraphPa
 import { models } from '../../src/database/schema/models';
 import { findInconsistencies, selectRows } from './support/findInconsistencies';
 import { createInstall, listSavedRows } from './support/installs';
-import { getOutcome, OPERATIONS, waitUntilIdle } from './support/operations';
+import { OPERATIONS } from './support/operations';
+import { getOutcome, waitUntilIdle } from './support/runOperations';
 
 const MODEL_OPERATIONS = OPERATIONS.filter(({ name }) =>
-  /chat|Vibecode|image|video|music|transcription/.test(name)
+  /chat|Vibecode|image|video|music|transcription|indexing|sampling/.test(name)
 );
 
 /** What the Try again button of each feature calls. */

@@ -8,8 +8,9 @@ import { createRecordingLlm } from '../support/chat';
 import { writePickedWav } from '../support/speech';
 import { waitUntil } from '../support/waitUntil';
 import { selectRows } from './support/findInconsistencies';
-import { createInstall } from './support/installs';
-import { getOutcome, OPERATIONS } from './support/operations';
+import { applyOverrides, createInstall } from './support/installs';
+import { OPERATIONS } from './support/operations';
+import { getOutcome } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);
@@ -76,7 +77,10 @@ it.each([false, true])(
     const { sendRequest, blockServices } = blockRequests();
     const { phone } = await createInstall(OPERATIONS, { isOnline });
     function startRuntime(overrides) {
-      return phone.startRuntime(services => ({ ...blockServices(services), ...overrides }));
+      return phone.startRuntime(services => ({
+        ...applyOverrides(services, overrides),
+        ...blockServices(services),
+      }));
     }
 
     for (const operation of OPERATIONS) {

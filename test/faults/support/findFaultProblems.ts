@@ -1,6 +1,7 @@
 import { copyInstall, createInstall, selectCallIndexes } from './installs';
 import { startFaultyRuntime, type Fault } from './injectFault';
-import { runToEnd, type Operation } from './operations';
+import { type Operation } from './operations';
+import { runToEnd } from './runOperations';
 import type { TestPhone } from '../../support/testPhone';
 
 export type Trial = Awaited<ReturnType<typeof startFaultyRuntime>> & {

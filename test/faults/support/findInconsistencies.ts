@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { getKvStatePath } from '../../../src/chat/kvStates';
+import { getFramePath } from '../../../src/mediaSearch/videos/videoCache';
 import type { Runtime } from '../../../src/runtime';
 
 /** Each query selects the rows that must not exist while no work is running. */
@@ -19,6 +20,7 @@ const INVALID_ROW_QUERIES = [
   "select 'unfinished tool call', id from tool_calls where status in ('approved', 'running')",
   "select 'unindexed chunk', id from memory_chunks where id not in (select id from memory_search_docsize)",
   "select 'stale index entry', id from memory_search_docsize where id not in (select id from memory_chunks)",
+  "select 'photo without its vector', id from photos where (status = 'indexed') != (id in (select photo_id from photo_vectors))",
   // libsql's SQLite 3.45 calls an FTS5 index malformed after a secure delete. The phone's 3.55 does not.
   "select 'integrity_check', * from pragma_integrity_check where integrity_check != 'ok' and integrity_check not like '%FTS5%'",
   "select 'foreign_key_check', * from pragma_foreign_key_check",
@@ -60,6 +62,9 @@ export async function findInvalidFiles(runtime: Runtime) {
     ...(await selectRows(runtime, ['select conversation_id from kv_states']))
       .flat()
       .map(getKvStatePath),
+    ...(await selectRows(runtime, ['select video_id, time_sec from video_frames'])).map(
+      ([videoId, timeSec]) => getFramePath(videoId, Number(timeSec))
+    ),
   ];
   return [
     ...referencedPaths

@@ -1,9 +1,9 @@
 import { RELEASE_METHOD_NAMES } from '../../../dev/node/createKillableServices';
 import { interceptCalls, type ServiceCall } from '../../../dev/node/interceptCalls';
 import { createNodeMediaServices } from '../../../dev/node/nodeMediaServices';
-import type { NodeServices } from '../../../dev/node/nodeServices';
 import type { FileSystem, SqlConnection } from '../../../src/native';
-import type { TestPhone } from '../../support/testPhone';
+import type { ServiceOverrides, TestPhone } from '../../support/testPhone';
+import { applyOverrides } from './installs';
 
 const WRITE_SQL_PATTERN = /^\s*(insert|update|delete|commit)/i;
 const WRITE_METHOD_PATTERN = /^(append|copy|createDirectory|move|save|write)/;
@@ -44,7 +44,8 @@ async function deleteEntryByEntry(fileSystem: FileSystem, path: string, isDirect
 }
 
 export interface Fault {
-  type: 'kill' | 'fullDisk';
+  /** `none` only reports that the call was reached. */
+  type: 'kill' | 'fullDisk' | 'none';
   /** Counts the calls that `changesStorage` or `needsSpace` accepts. Infinity injects nothing. */
   callIndex: number;
 }
@@ -53,20 +54,20 @@ export interface Fault {
 export async function startFaultyRuntime(
   phone: TestPhone,
   fault: Fault,
-  overrides: Partial<NodeServices> = {}
+  overrides?: ServiceOverrides
 ) {
   const callLabels: string[] = [];
   const pendingCalls = new Set<Promise<unknown>>();
-  const isCounted = fault.type === 'kill' ? changesStorage : needsSpace;
+  const isCounted = fault.type === 'fullDisk' ? needsSpace : changesStorage;
   let hasLaunched = false;
   let isKilled = false;
-  let reportKill: () => void;
-  const killed = new Promise<void>(resolve => (reportKill = resolve));
+  let reportFault: () => void;
+  const faultReached = new Promise<void>(resolve => (reportFault = resolve));
 
   async function killAtCall(call: ServiceCall): Promise<never> {
     isKilled = true;
     await Promise.all([phone.killProcess(), writePartially(call)]);
-    reportKill();
+    reportFault();
     throw new Error('The process was killed');
   }
 
@@ -75,8 +76,11 @@ export async function startFaultyRuntime(
       throw new Error('The process was killed');
     if (hasLaunched && isCounted(call)) {
       callLabels.push(`${call.methodName} ${String(call.parameters[0]).slice(0, 70)}`);
-      if (callLabels.length - 1 === fault.callIndex)
-        return fault.type === 'kill' ? killAtCall(call) : failWithFullDisk(call);
+      if (callLabels.length - 1 === fault.callIndex) {
+        if (fault.type === 'kill') return killAtCall(call);
+        if (fault.type === 'fullDisk') return failWithFullDisk(call);
+        reportFault();
+      }
     }
     const pending = call.invoke();
     pendingCalls.add(pending);
@@ -84,7 +88,7 @@ export async function startFaultyRuntime(
   }
 
   const runtime = await phone.startRuntime(nodeServices => {
-    const services = interceptCalls({ ...nodeServices, ...overrides }, runCall);
+    const services = interceptCalls(applyOverrides(nodeServices, overrides), runCall);
     const { fileSystem } = services;
     return {
       ...services,
@@ -101,7 +105,7 @@ export async function startFaultyRuntime(
   return {
     runtime,
     callLabels,
-    /** Resolves after the kill, once no call of the dead process can still write. */
-    killed: killed.then(() => Promise.allSettled(pendingCalls)),
+    /** Resolves once the calls in progress have ended, so a dead process can no longer write. */
+    faultReached: faultReached.then(() => Promise.allSettled(pendingCalls)),
   };
 }

@@ -2,12 +2,13 @@ import { cpSync } from 'node:fs';
 import { PREMIUM_PHONE_STATE, type FakePhoneState } from '../../../dev/fakes/fakePhone';
 import { buildSampleEmbeddingModel } from '../../../dev/fakes/sampleModels';
 import { importModelBytes } from '../../../dev/node/importModelBytes';
+import type { NodeServices } from '../../../dev/node/nodeServices';
 import { seedConversation } from '../../../dev/scenarios/chat';
 import { importSampleChatModel } from '../../../dev/scenarios/common';
 import { importSampleSpeechModel } from '../../../dev/scenarios/speech';
 import type { Runtime } from '../../../src/runtime';
 import { createSeededRandom } from '../../models/seededRandom';
-import { createTestPhone, type TestPhone } from '../../support/testPhone';
+import { createTestPhone, type ServiceOverrides, type TestPhone } from '../../support/testPhone';
 import { selectRows } from './findInconsistencies';
 import type { Operation } from './operations';
 
@@ -33,6 +34,10 @@ export async function createInstall(operations: Operation[], state?: Partial<Fak
 /** What a failure in a later operation must not destroy. */
 export function listSavedRows(runtime: Runtime) {
   return selectRows(runtime, ['select id, text from messages', 'select id, status from models']);
+}
+
+export function applyOverrides(services: NodeServices, overrides?: ServiceOverrides): NodeServices {
+  return { ...services, ...(typeof overrides === 'function' ? overrides(services) : overrides) };
 }
 
 export function copyInstall(original: TestPhone) {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { createManualMicrophone, createSilence, readClip } from '../../../dev/fakes/fakeAudio';
 import { createFakeLlm } from '../../../dev/fakes/fakeLlm';
+import { createSamplePhotos } from '../../../dev/fakes/fakePhotoLibrary';
 import {
   buildSampleDepthFiles,
   buildSampleDiffusionFiles,
@@ -8,27 +9,26 @@ import {
 } from '../../../dev/fakes/sampleMediaModels';
 import { buildSampleChatModel } from '../../../dev/fakes/sampleModels';
 import { importModelBytes } from '../../../dev/node/importModelBytes';
-import type { NodeServices } from '../../../dev/node/nodeServices';
 import { createImageSettings } from '../../../dev/scenarios/create';
+import { importSampleClipModel } from '../../../dev/scenarios/mediaSearch';
 import { NEW_CHAT_DRAFT_KEY } from '../../../src/chat';
-import { AppError, getErrorCode } from '../../../src/common';
-import { listJobs, type CreationSettings } from '../../../src/creations';
+import { AppError } from '../../../src/common';
+import type { CreationSettings } from '../../../src/creations';
 import type { Runtime } from '../../../src/runtime';
 import { buildPdf, createLeasePages } from '../../documents/buildPdf';
 import { askAgent, createCallReply, decideLastCall, listCalls } from '../../support/agent';
 import { completeTurn } from '../../support/chat';
 import { PHOTO_PATH } from '../../support/media';
+import { createLibraryOverrides, writeVideo } from '../../support/mediaSearch';
 import { writePickedWav } from '../../support/speech';
-import { writePickedFile } from '../../support/testPhone';
-import { waitUntil } from '../../support/waitUntil';
-import { selectRows } from './findInconsistencies';
+import { writePickedFile, type ServiceOverrides } from '../../support/testPhone';
 
 /** Stands for the user's own words in every operation that takes text. */
 export const MARKER_TEXT = 'zebrafinch';
 
 export interface Operation {
   name: string;
-  overrides?: Partial<NodeServices>;
+  overrides?: ServiceOverrides;
   /** Adds to the chat, memory and speech models that every install has. */
   installModels?(runtime: Runtime): Promise<unknown>;
   runOperation(runtime: Runtime): Promise<unknown>;
@@ -46,9 +46,9 @@ async function writePickedPhoto() {
   return writePickedFile('photo.png', await sharp(PHOTO_PATH).resize(24).png().toBuffer());
 }
 
-export async function waitUntilIdle({ chat, database }: Runtime) {
-  await chat.waitUntilIdle();
-  await waitUntil(async () => (await listJobs(database, ['queued', 'running'])).length === 0);
+function assertNoErrorCode(store: { getState(): { errorCode: string | null } }) {
+  const { errorCode } = store.getState();
+  if (errorCode) throw new AppError(errorCode, `The store has errorCode "${errorCode}"`);
 }
 
 function describeCreation(settings: CreationSettings, buildModelFiles?): Operation {
@@ -145,8 +145,7 @@ export const OPERATIONS: Operation[] = [
       const { recorder } = transcripts.activeRecording.getState()!;
       input.playSamples(await readClip('question'));
       await transcripts.finishRecording();
-      const { errorCode } = recorder.state.getState();
-      if (errorCode) throw new AppError(errorCode, 'The recorder failed');
+      assertNoErrorCode(recorder.state);
     },
     resultQuery: 'select id from transcripts where duration_sec > 0',
   },
@@ -167,29 +166,24 @@ export const OPERATIONS: Operation[] = [
     resultQuery:
       "select id from transcripts where status = 'done' and id in (select transcript_id from transcript_segments)",
   },
+  {
+    name: 'photo indexing',
+    overrides: createLibraryOverrides(createSamplePhotos(3)),
+    installModels: importSampleClipModel,
+    async runOperation({ mediaSearch: { photoIndexer } }) {
+      await photoIndexer.enableIndexing();
+      await photoIndexer.refreshIndex();
+      assertNoErrorCode(photoIndexer.store);
+    },
+    resultQuery: 'select count(*) from photo_vectors having count(*) >= 3',
+  },
+  {
+    name: 'frame sampling',
+    installModels: importSampleClipModel,
+    async runOperation({ mediaSearch: { momentFinder } }) {
+      await momentFinder.sampleVideo(writeVideo([['beach', 6]]));
+      assertNoErrorCode(momentFinder.store);
+    },
+    resultQuery: 'select id from videos where sampled_count = 6',
+  },
 ];
-
-export async function runToEnd(operation: Operation, runtime: Runtime) {
-  await operation.runOperation(runtime);
-  await waitUntilIdle(runtime);
-}
-
-const ERROR_CODE_QUERIES = [
-  'messages',
-  'tool_calls',
-  'creations',
-  'transcripts',
-  'vibe_projects',
-].map(tableName => `select error_code from ${tableName} where error_code not null`);
-
-/** Returns `completed`, or the error code that the user is shown. */
-export async function getOutcome(operation: Operation, runtime: Runtime) {
-  try {
-    await runToEnd(operation, runtime);
-  } catch (error) {
-    return getErrorCode(error);
-  }
-  if ((await selectRows(runtime, [operation.resultQuery])).length > 0) return 'completed';
-  const [errorCode] = (await selectRows(runtime, ERROR_CODE_QUERIES)).flat();
-  return errorCode;
-}
