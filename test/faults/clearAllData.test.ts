@@ -85,7 +85,7 @@ it('finishes at the next launch after a kill', async () => {
   });
   await clearAllData(counted.runtime);
 
-  for (const callIndex of selectCallIndexes(counted.callLabels.length)) {
+  for (const callIndex of selectCallIndexes(counted.callLabels.length, 'kill')) {
     const phone = copyInstall(original);
     const { runtime, faultReached } = await startFaultyRuntime(phone, { type: 'kill', callIndex });
     await Promise.race([faultReached, clearAllData(runtime)]);

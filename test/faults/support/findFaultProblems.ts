@@ -33,7 +33,7 @@ export async function findFaultProblems(
   expect(callLabels.length).toBeGreaterThan(1);
 
   const problems: string[] = [];
-  for (const callIndex of selectCallIndexes(callLabels.length)) {
+  for (const callIndex of selectCallIndexes(callLabels.length, type)) {
     const trial = await startTrial(callIndex);
     const callLabel = callLabels[callIndex];
     const trialProblems = await runTrial({ ...trial, callLabel }).catch(error => [

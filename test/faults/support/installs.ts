@@ -10,10 +10,11 @@ import type { Runtime } from '../../../src/runtime';
 import { createSeededRandom } from '../../models/seededRandom';
 import { createTestPhone, type ServiceOverrides, type TestPhone } from '../../support/testPhone';
 import { selectRows } from './findInconsistencies';
+import type { Fault } from './injectFault';
 import type { Operation } from './operations';
 
-/** Raise it to try more points than CI has time for. */
-const FAULT_POINT_COUNT = Number(process.env.FAULT_POINT_COUNT ?? 3);
+/** What CI has time for in each operation. FAULT_POINT_COUNT=100 tries every point. */
+const POINT_COUNTS = { kill: 3, fullDisk: 2, none: 1 };
 const FAULT_SEED = Number(process.env.FAULT_SEED ?? 1);
 
 /** A closed install with an earlier conversation, and the models that `operations` need. */
@@ -47,10 +48,10 @@ export function copyInstall(original: TestPhone) {
 }
 
 /** Returns distinct seeded indexes below `callCount`. */
-export function selectCallIndexes(callCount: number) {
+export function selectCallIndexes(callCount: number, type: Fault['type']) {
   const getRandom = createSeededRandom(FAULT_SEED, 1);
   return Array.from({ length: callCount }, (_value, index) => ({ index, rank: getRandom() }))
     .sort((left, right) => left.rank - right.rank)
-    .slice(0, FAULT_POINT_COUNT)
+    .slice(0, Number(process.env.FAULT_POINT_COUNT ?? POINT_COUNTS[type]))
     .map(({ index }) => index);
 }

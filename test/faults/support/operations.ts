@@ -17,7 +17,6 @@ import type { CreationSettings } from '../../../src/creations';
 import type { Runtime } from '../../../src/runtime';
 import { buildPdf, createLeasePages } from '../../documents/buildPdf';
 import { askAgent, createCallReply, decideLastCall, listCalls } from '../../support/agent';
-import { completeTurn } from '../../support/chat';
 import { PHOTO_PATH } from '../../support/media';
 import { createLibraryOverrides, writeVideo } from '../../support/mediaSearch';
 import { writePickedWav } from '../../support/speech';
@@ -82,7 +81,14 @@ export const OPERATIONS: Operation[] = [
   {
     name: 'chat reply with memory indexing',
     overrides: replyWith('A small bird.'),
-    runOperation: runtime => completeTurn(runtime, `What is a ${MARKER_TEXT}?`),
+    async runOperation({ chat }) {
+      const turn = await chat.sendMessage({
+        conversationId: 'birds',
+        text: `What is a ${MARKER_TEXT}?`,
+        modelId: null,
+      });
+      await turn.finished;
+    },
     resultQuery: "select id from messages where text = 'A small bird.' and status = 'complete'",
   },
   {
