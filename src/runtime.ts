@@ -26,7 +26,7 @@ import { createNetwork, type Network } from './network';
 import { createOcrService, type OcrService } from './ocr';
 import { createPremiumService, type PremiumService } from './premium';
 import type { Services } from './services';
-import { loadSettings, type SettingsService } from './settings';
+import { loadSettings, resumeInterruptedErase, type SettingsService } from './settings';
 import { createSpeechService, type SpeechService } from './speech';
 import { createVibecodeService, type VibecodeService } from './vibecode';
 
@@ -66,6 +66,7 @@ interface FeatureLifecycle {
 }
 
 export async function openRuntime(services: Services): Promise<Runtime> {
+  await resumeInterruptedErase(services);
   await services.fileSystem.createDirectory('');
   const settings = await loadSettings(services.keyValueStore);
   const premium = createPremiumService(services);

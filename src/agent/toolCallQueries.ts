@@ -95,14 +95,19 @@ export async function denyPendingCall(
   }
 }
 
-/** A call that a kill interrupted may have had its effect, so it is never run again. */
-export async function markInterruptedCalls(database: Queryable): Promise<void> {
+/** Of one reply, or of all. An interrupted call may have had its effect, so it is never run again. */
+export async function markInterruptedCalls(database: Queryable, replyId?: string): Promise<void> {
   await database
     .update(toolCalls)
     .set({
       status: 'error',
       errorCode: 'interrupted',
-      resultJson: { text: 'The app closed before the call returned' },
+      resultJson: { text: 'The call was interrupted before it returned' },
     })
-    .where(inArray(toolCalls.status, ['approved', 'running']));
+    .where(
+      and(
+        inArray(toolCalls.status, ['approved', 'running']),
+        replyId === undefined ? undefined : eq(toolCalls.messageId, replyId)
+      )
+    );
 }

@@ -1,4 +1,4 @@
-import { runAgentLoop, type AgentEvent, type AgentOutcome } from '../agent';
+import { markInterruptedCalls, runAgentLoop, type AgentEvent, type AgentOutcome } from '../agent';
 import { getErrorCode } from '../common';
 import type { Completion, PartialReply } from '../inference';
 import type { Model } from '../models';
@@ -121,6 +121,7 @@ export async function generateReply(
     const errorCode = getErrorCode(error);
     const status = errorCode === 'aborted' ? 'stopped' : 'failed';
     await saveReply({ status, errorCode: status === 'failed' ? errorCode : null });
+    await markInterruptedCalls(database, reply.id);
     return status;
   }
 }

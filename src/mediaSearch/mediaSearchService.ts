@@ -12,6 +12,7 @@ import {
   type MomentFinder,
   type MomentFinderDependencies,
 } from './videos/momentFinder';
+import { deleteUnstoredFrames } from './videos/sampleFrames';
 import { pruneVideoCache } from './videos/videoCache';
 
 type MediaSearchDependencies = Omit<
@@ -46,6 +47,7 @@ export function createMediaSearchService(base: MediaSearchDependencies): MediaSe
     async reconcileState() {
       await deletePhotoFiles();
       await pruneVideoCache(base);
+      await deleteUnstoredFrames(base);
       photoIndexer.startWatching();
     },
     async stopWork() {

@@ -81,3 +81,14 @@ export async function sampleFrames(
     });
   }
 }
+
+/** Deletes the frames of each video's next batch, which an interruption leaves without rows. */
+export async function deleteUnstoredFrames({
+  database,
+  fileSystem,
+}: VideoCacheDependencies): Promise<void> {
+  for (const { id, durationSec, sampledCount } of await database.select().from(videos)) {
+    const batch = listSampleTimesSec(durationSec).slice(sampledCount, sampledCount + BATCH_SIZE);
+    for (const timeSec of batch) await fileSystem.deletePath(getFramePath(id, timeSec));
+  }
+}
