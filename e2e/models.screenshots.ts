@@ -131,3 +131,10 @@ test('settings rows and Get model', async ({ page }) => {
   await pressControl(page, /^Speech to text/);
   await captureScreen(page, 'get-model-own', 'Bring your own model');
 });
+
+test('a model that crashed the app', async ({ page }) => {
+  await openApp(page, 'models/crashedModel');
+  await openTab(page, 'Models');
+  await pressControl(page, /Switched off/);
+  await captureScreen(page, 'models-crashed', 'Switch on');
+});

@@ -146,3 +146,10 @@ export const unreachableHub: Scenario = {
     },
   }),
 };
+
+export const crashedModel: Scenario = {
+  async seedData(runtime) {
+    await importSampleChatModel(runtime);
+    await runtime.database.update(models).set({ loadState: 'loading' });
+  },
+};

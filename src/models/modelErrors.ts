@@ -34,7 +34,8 @@ export const MODEL_ERROR_TEXTS: ErrorTexts<ModelErrorCode | LlmErrorCode> = {
   insufficient_storage: 'There isn’t enough free space for this model.',
   model_missing: 'This needs a model. Get one in Models.',
   model_file_missing: 'This model’s file is missing. Delete it in Models and add it again.',
-  model_crashed: 'Atoll closed while loading this model. It may be too large for this device.',
+  model_crashed:
+    'Atoll closed while loading this model. It may be too large for this device. You can switch it back on in Models.',
   insufficient_memory: 'This needs more memory than this device has.',
   model_load_failed: 'The model couldn’t be loaded. Close other apps or choose a smaller model.',
   generation_failed: 'The model couldn’t finish this answer.',

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleRepositories } from '../../dev/fakes/sampleRepositories';
-import { library } from '../../dev/scenarios/models';
+import { crashedModel, library } from '../../dev/scenarios/models';
 import { FAKE_HUB_TOKEN } from '../../test/hub/fakeHub';
 import { startTestHub } from '../../test/support/downloads';
 import {
@@ -10,6 +10,7 @@ import {
   pressControl,
   restartApp,
   typeText,
+  waitUntilGone,
 } from '../../test/support/launchApp';
 import { createTestPhone } from '../../test/support/testPhone';
 import { findTaskModel } from '../models';
@@ -103,4 +104,15 @@ it('does not show first run again once it is skipped', async () => {
   await restartApp(phone);
 
   expect(await screen.findByText('On this phone')).toBeVisible();
+});
+
+it('switches a model that crashed the app back on', async () => {
+  await launchScenario(crashedModel);
+  await openTab('Models');
+  await pressControl(/Switched off/);
+
+  await pressControl('Switch on');
+
+  await waitUntilGone('Switched off');
+  expect(screen.queryByText(/closed while loading/)).toBeNull();
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes, formatCount } from '../../common';
-import { Button, Card, Chip, Section, Sheet, spacing, Text } from '../../design';
+import { Button, Card, Chip, Notice, Section, Sheet, spacing, Text } from '../../design';
 import {
+  clearCrashMarker,
   MODEL_KIND_LABELS,
   MODEL_TASK_NAMES,
   MODEL_TASKS,
@@ -44,6 +45,16 @@ export function ModelDetailSheet({
     <Sheet title={model.name} onClose={onClose}>
       {closeSheet => (
         <>
+          {model.loadState === 'crashed' && (
+            <Notice
+              tone="warning"
+              text="Atoll closed while loading this model, so it is switched off."
+              action={{
+                label: 'Switch on',
+                onPress: () => runAction(() => clearCrashMarker(database, model.id)),
+              }}
+            />
+          )}
           <Card>
             {listFacts(model)
               .filter(([, value]) => value)

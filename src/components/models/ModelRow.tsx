@@ -62,6 +62,11 @@ export function ModelRow({ model, task }: { model: Model; task?: ModelTask }): R
         onPress={() => setIsOpen(true)}
       >
         {exceedsDeviceMemory(model.sizeBytes, totalMemoryBytes) && <FitWarning />}
+        {model.loadState === 'crashed' && (
+          <View style={styles.badge}>
+            <Badge label="Switched off" tone="warning" />
+          </View>
+        )}
         {!isBadgeInline && badge && <View style={styles.badge}>{badge}</View>}
       </ListRow>
       {isOpen && <ModelDetailSheet model={model} onClose={() => setIsOpen(false)} />}
