@@ -30,6 +30,7 @@ function mockNativeLayers() {
     },
   };
   const membersByModule = {
+    CreateThumbnail: {},
     NativeStoreBilling: { isProductOwned: async () => false },
     OPSQLite: {},
     RNAsyncStorage: { legacy_multiGet: async keys => keys.map(key => [key, null]) },

@@ -40,7 +40,7 @@ export interface ModelDownloads {
 interface RunningDownload {
   completion: Promise<void>;
   /** `cause` is null when the user paused. */
-  stopDownload(cause: AppError | null): void;
+  abortTransfer(cause: AppError | null): void;
 }
 
 export function createModelDownloads(
@@ -71,13 +71,13 @@ export function createModelDownloads(
   function launchDownload(modelId: string, options: DownloadOptions): void {
     const controller = new AbortController();
     let stopCause: AppError | null = null;
-    function stopDownload(cause: AppError | null): void {
+    function abortTransfer(cause: AppError | null): void {
       if (!controller.signal.aborted) stopCause = cause;
       controller.abort();
     }
     function checkConnection(): void {
       const error = findConnectionError(options);
-      if (error) stopDownload(error);
+      if (error) abortTransfer(error);
     }
 
     const releaseScreen = keepAwake.keepScreenAwake();
@@ -99,7 +99,7 @@ export function createModelDownloads(
         runningDownloads.delete(modelId);
         progress.setState({ [modelId]: undefined });
       });
-    runningDownloads.set(modelId, { completion, stopDownload });
+    runningDownloads.set(modelId, { completion, abortTransfer });
   }
 
   async function resumeModel(model: Model, options: DownloadOptions): Promise<void> {
@@ -117,7 +117,7 @@ export function createModelDownloads(
 
   async function stopDownload(modelId: string, cause: AppError | null): Promise<void> {
     const download = runningDownloads.get(modelId);
-    download?.stopDownload(cause);
+    download?.abortTransfer(cause);
     await download?.completion;
   }
 
