@@ -32,16 +32,14 @@ async function seedConversation(
     ...reply,
   });
   for (const [stepIndex, { toolArguments, ...call }] of calls.entries()) {
-    await database
-      .insert(toolCalls)
-      .values({
-        messageId,
-        stepIndex,
-        server: BUILT_IN_SERVER,
-        functionName: call.tool,
-        argsJson: JSON.stringify(toolArguments),
-        ...call,
-      });
+    await database.insert(toolCalls).values({
+      messageId,
+      stepIndex,
+      server: BUILT_IN_SERVER,
+      functionName: call.tool,
+      argsJson: JSON.stringify(toolArguments),
+      ...call,
+    });
   }
 }
 
