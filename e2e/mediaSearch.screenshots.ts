@@ -67,6 +67,16 @@ test('media search with some or no access', async ({ page }) => {
   await captureScreen(page, 'media-search-photo-preview', /Only a small preview/);
 });
 
+test('a photo that has left the phone', async ({ page }) => {
+  await startIndexing(page, 'offloadedPhotos');
+  await findText(page, /3 photos searchable/).waitFor();
+  await page
+    .getByRole('button', { name: /^Photo from/ })
+    .first()
+    .click();
+  await captureScreen(page, 'media-search-photo-unavailable', 'Photo unavailable');
+});
+
 test('media search with a failing model', async ({ page }) => {
   await startIndexing(page, 'failingModel');
   await captureScreen(page, 'media-search-indexing-failed', /Indexing stopped/);

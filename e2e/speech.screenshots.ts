@@ -75,6 +75,7 @@ for (const [scenario, expectedText] of [
   ['speaking', 'Egg fried rice'],
   ['denied', 'Open Settings'],
   ['busyMicrophone', 'isn’t available'],
+  ['starting', 'Getting ready'],
 ]) {
   test(`voice ${scenario}`, async ({ page }) => {
     await openVoice(page, scenario);

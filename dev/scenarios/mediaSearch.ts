@@ -1,6 +1,7 @@
 import { setTimeout as waitMs } from 'node:timers/promises';
 import { AppError } from '../../src/common';
 import type { Model } from '../../src/models';
+import type { PhotoSize } from '../../src/native';
 import type { Runtime } from '../../src/runtime';
 import { buildSampleClipFiles } from '../fakes/fakeImageEmbedder';
 import { createFakePhotoLibrary, createSamplePhotos } from '../fakes/fakePhotoLibrary';
@@ -74,4 +75,20 @@ export const failingModel: Scenario = {
       loadModel: () => Promise.reject(new AppError('model_load_failed', 'createSession failed')),
     },
   }),
+};
+
+/** The photos are indexed, and then leave the phone before any is shown. */
+export const offloadedPhotos: Scenario = {
+  ...ready,
+  overrideServices({ fileSystem }) {
+    const library = createFakePhotoLibrary(fileSystem, createSamplePhotos(3));
+    const indexedIds = new Set<string>();
+    async function writePhotoCopy(assetId: string, size: PhotoSize, path: string): Promise<void> {
+      if (indexedIds.has(assetId))
+        throw new AppError('image_unreadable', `Asset ${assetId} has no local copy`);
+      indexedIds.add(assetId);
+      await library.writePhotoCopy(assetId, size, path);
+    }
+    return { photoLibrary: { ...library, writePhotoCopy } };
+  },
 };

@@ -147,3 +147,8 @@ export const speaking: Scenario = {
     tts: createFakeTts({ stallAfterWordCount: 5 }),
   }),
 };
+
+export const starting: Scenario = {
+  ...ready,
+  overrideServices: () => ({ microphone: { startCapture: () => new Promise(() => undefined) } }),
+};
