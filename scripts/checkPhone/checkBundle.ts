@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
 import { readProjectFile, runCommand } from './projectFiles';
 
@@ -18,6 +19,8 @@ export function checkBundle(platform: 'ios' | 'android', outputDirectory: string
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    // Metro's default is one worker on a two-core machine.
+    `--max-workers=${availableParallelism()}`,
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
