@@ -1,3 +1,5 @@
+import { foldText } from '../common';
+
 export interface Language {
   /** ISO 639-1. */
   code: string;
@@ -79,13 +81,6 @@ export function findLanguage(code: string | null | undefined): Language | undefi
 
 export function getTextDirection({ code }: Language): 'ltr' | 'rtl' {
   return RIGHT_TO_LEFT_CODES.includes(code) ? 'rtl' : 'ltr';
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** Matches either name, ignoring case and accents. */

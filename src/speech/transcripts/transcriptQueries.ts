@@ -1,4 +1,5 @@
 import { and, asc, desc, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import { foldText } from '../../common';
 import type { Queryable } from '../../database';
 import { transcripts, transcriptSegments } from '../../database/schema/speech';
 import type { Recognition } from '../../inference';
@@ -10,13 +11,6 @@ type NewTranscript = Omit<typeof transcripts.$inferInsert, 'searchText'>;
 export interface TranscriptSummary extends Transcript {
   /** The first segment that matches the search. */
   excerpt: string | null;
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 export async function insertTranscript(
