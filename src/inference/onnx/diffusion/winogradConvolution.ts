@@ -2,104 +2,100 @@
 // ONNX Runtime has no such kernel, so it is composed from Gather and MatMul.
 
 import type { CheckpointGraph } from '../checkpointGraph';
-import { INFERRED_SIZE } from '../graphBuilder';
-import type { FeatureMap } from './featureMap';
+import { INFERRED_SIZE, type GraphBuilder } from '../graphBuilder';
+import { addRowSlices, listBandRows, type FeatureMap, type RowRange } from './featureMap';
 import type { WinogradScheme } from './winogradSchemes';
 
-/** The image is processed in bands of rows, so that intermediate tensors stay in the CPU's cache. */
-const TILES_PER_BAND = 512;
+const FUSED_MATMUL = 'com.microsoft:FusedMatMul';
 
-/** What all bands of one convolution share. */
-interface Convolution {
-  input: FeatureMap;
-  scheme: WinogradScheme;
-  outputCount: number;
-  /** [height, width, inputCount] */
-  pixels: string;
-  /** [pointCount², outputCount, inputCount] */
-  kernels: string;
-  bias: string;
-  inputTransform: string;
-  outputTransform: string;
+function addMatrix(graph: GraphBuilder, rows: number[][]): string {
+  return graph.addFloats(rows.flat(), [1, rows.length, rows[0].length]);
 }
 
-/** The Kronecker square of `matrix` applies it to the rows and the columns of a flattened tile. */
-function addTileTransform(graph: CheckpointGraph, matrix: number[][]): string {
-  const rows = matrix.flatMap(outer =>
-    matrix.map(inner => outer.flatMap(left => inner.map(right => left * right)))
+/** Returns the transformed kernels, as [x and y, outputCount, inputCount]. */
+function addKernels(
+  graph: CheckpointGraph,
+  prefix: string,
+  input: FeatureMap,
+  { kernelTransform }: WinogradScheme
+): string {
+  const [outputCount, inputCount] = graph.getWeightShape(`${prefix}.weight`);
+  const weight = graph.addWeight(`${prefix}.weight`, input.bands[0], [outputCount * inputCount, 9]);
+  // This Kronecker square transforms the rows and the columns of a flattened kernel at once.
+  const transform = kernelTransform.flatMap(horizontal =>
+    kernelTransform.map(vertical => vertical.flatMap(left => horizontal.map(right => left * right)))
   );
-  return graph.addFloats(rows.flat(), [rows.length, rows[0].length]);
+  const kernels = graph.addNode(FUSED_MATMUL, [addMatrix(graph, transform), weight], { transB: 1 });
+  return graph.addReshape(kernels, [INFERRED_SIZE, outputCount, inputCount]);
 }
 
-function listMultiples(count: number, stride: number): number[] {
-  return Array.from({ length: count }, (_value, index) => index * stride);
+/** Returns the coordinate of each pixel of each tile along one axis, as [pixel, tile]. */
+function listTileCoordinates(start: number, end: number, stride: number): number[] {
+  return Array.from({ length: stride + 2 }, (_pixel, pixelIndex) =>
+    Array.from(
+      { length: (end - start) / stride },
+      (_tile, tileIndex) => start + tileIndex * stride + pixelIndex - 1
+    )
+  ).flat();
 }
 
-/** Returns the index in a padded band of each pixel of each tile, as [y, x, tileRow, tileColumn]. */
-function addTileIndices(
-  graph: CheckpointGraph,
-  stride: number,
-  rowCount: number,
-  width: number
-): string {
-  const tileSize = stride + 2;
-  const paddedWidth = width + 2;
-  return [
-    graph.addIntegers(listMultiples(tileSize, paddedWidth), [tileSize, 1, 1, 1]),
-    graph.addIntegers(listMultiples(tileSize, 1), [tileSize, 1, 1]),
-    graph.addIntegers(listMultiples(rowCount / stride, stride * paddedWidth), [
-      rowCount / stride,
-      1,
-    ]),
-    graph.addIntegers(listMultiples(width / stride, stride)),
-  ].reduce((sum, offsets) => graph.addNode('Add', [sum, offsets]));
+/** Returns the overlapping tiles that cover `rows`, as [x, y, tileRow, tileColumn, channel]. */
+function addTiles(graph: GraphBuilder, input: FeatureMap, rows: RowRange, stride: number): string {
+  const { width, height, channelCount } = input;
+  const startRow = Math.max(0, rows.startRow - 1);
+  const endRow = Math.min(height, rows.endRow + 1);
+  const zeroPixel = graph.addNode('ConstantOfShape', [graph.addIntegers([1, channelCount])]);
+  const slices = addRowSlices(graph, input, { startRow, endRow });
+  const pixels = graph.addNode('Concat', [...slices, zeroPixel], { axis: 0 });
+
+  // Each pixel outside the image reads the zero pixel, which saves a padded copy.
+  const zeroIndex = (endRow - startRow) * width;
+  const rowOffsets = listTileCoordinates(rows.startRow, rows.endRow, stride).map(y =>
+    y < 0 || y >= height ? zeroIndex : (y - startRow) * width
+  );
+  const columnOffsets = listTileCoordinates(0, width, stride).map(x =>
+    x < 0 || x >= width ? zeroIndex : x
+  );
+  const indices = graph.addNode('Add', [
+    graph.addIntegers(columnOffsets, [stride + 2, 1, width / stride]),
+    graph.addIntegers(rowOffsets, [rowOffsets.length, 1]),
+  ]);
+  return graph.addNode('Gather', [
+    pixels,
+    graph.addNode('Min', [indices, graph.addIntegers([zeroIndex])]),
+  ]);
 }
 
+/** Convolves `rows` of `input`, and returns [pixelCount, outputCount] without the bias. */
 function addBand(
-  graph: CheckpointGraph,
-  convolution: Convolution,
-  startRow: number,
-  endRow: number,
-  tileIndices: string
+  graph: GraphBuilder,
+  input: FeatureMap,
+  rows: RowRange,
+  scheme: WinogradScheme,
+  kernels: string
 ): string {
-  const { input, scheme, outputCount, pixels, kernels, bias, inputTransform, outputTransform } =
-    convolution;
-  const pointCount = scheme.inputTransform.length ** 2;
-  const outputTileSize = scheme.outputTransform.length;
+  const { stride } = scheme;
+  const pointCount = scheme.inputTransform.length;
+  const inputTransform = addMatrix(graph, scheme.inputTransform);
+  const outputTransform = addMatrix(graph, scheme.outputTransform);
 
-  // Negative padding crops, so this selects the band with a border of one pixel.
-  const pads = graph.addIntegers([1 - startRow, 1, 0, endRow + 1 - input.height, 1, 0]);
-  const band = graph.addReshape(graph.addNode('Pad', [pixels, pads]), [
-    INFERRED_SIZE,
-    input.channelCount,
-  ]);
-  const tiles = graph.addReshape(graph.addNode('Gather', [band, tileIndices]), [
-    (scheme.stride + 2) ** 2,
-    INFERRED_SIZE,
-  ]);
+  let points = graph.addReshape(addTiles(graph, input, rows, stride), [stride + 2, INFERRED_SIZE]);
+  points = graph.addNode('MatMul', [inputTransform, points]);
+  points = graph.addReshape(points, [pointCount, stride + 2, INFERRED_SIZE]);
+  points = graph.addNode('MatMul', [inputTransform, points]);
+  points = graph.addReshape(points, [pointCount ** 2, INFERRED_SIZE, input.channelCount]);
 
-  const points = graph.addReshape(graph.addNode('MatMul', [inputTransform, tiles]), [
-    pointCount,
-    INFERRED_SIZE,
-    input.channelCount,
-  ]);
-  const products = graph.addNode('com.microsoft:FusedMatMul', [points, kernels], { transB: 1 });
-  const outputTiles = graph.addNode('MatMul', [
-    outputTransform,
-    graph.addReshape(products, [pointCount, INFERRED_SIZE]),
-  ]);
+  const products = graph.addNode(FUSED_MATMUL, [points, kernels], { transB: 1 });
 
-  const tileShape = [
-    outputTileSize,
-    outputTileSize,
-    INFERRED_SIZE,
-    input.width / scheme.stride,
-    outputCount,
-  ];
-  const rows = graph.addNode('Transpose', [graph.addReshape(outputTiles, tileShape)], {
-    perm: [2, 0, 3, 1, 4],
-  });
-  return graph.addNode('Add', [graph.addReshape(rows, [INFERRED_SIZE, outputCount]), bias]);
+  // transBatchB multiplies along the first axis and writes it after the second. That moves x behind
+  // tileColumn, then y behind tileRow, so the pixels end in row order with no Transpose.
+  const tileRowCount = (rows.endRow - rows.startRow) / stride;
+  const tileCount = (tileRowCount * input.width) / stride;
+  let pixels = graph.addReshape(products, [pointCount, pointCount * tileCount, INFERRED_SIZE]);
+  pixels = graph.addNode(FUSED_MATMUL, [outputTransform, pixels], { transBatchB: 1 });
+  pixels = graph.addReshape(pixels, [pointCount, tileRowCount, INFERRED_SIZE]);
+  pixels = graph.addNode(FUSED_MATMUL, [outputTransform, pixels], { transBatchB: 1 });
+  return graph.addReshape(pixels, [tileCount * scheme.outputTransform.length ** 2, INFERRED_SIZE]);
 }
 
 /** The height and the width of `input` must be multiples of the scheme's stride. */
@@ -109,39 +105,15 @@ export function addWinogradConvolution(
   input: FeatureMap,
   scheme: WinogradScheme
 ): FeatureMap {
-  const { name, height, width, channelCount } = input;
-  const { stride } = scheme;
-  const [outputCount] = graph.getWeightShape(`${prefix}.weight`);
-  const weight = graph.addWeight(`${prefix}.weight`, name, [outputCount * channelCount, 9]);
-  const kernels = graph.addNode('Gemm', [addTileTransform(graph, scheme.kernelTransform), weight], {
-    transB: 1,
-  });
-  const convolution = {
-    input,
-    scheme,
-    outputCount,
-    pixels: graph.addReshape(name, [height, width, channelCount]),
-    kernels: graph.addReshape(kernels, [INFERRED_SIZE, outputCount, channelCount]),
-    bias: graph.addWeight(`${prefix}.bias`, name),
-    inputTransform: addTileTransform(graph, scheme.inputTransform),
-    outputTransform: addTileTransform(graph, scheme.outputTransform),
-  };
+  const [channelCount] = graph.getWeightShape(`${prefix}.weight`);
+  const scale = scheme.outputTransform.length / scheme.stride;
+  const size = { width: input.width * scale, height: input.height * scale };
+  const kernels = addKernels(graph, prefix, input, scheme);
+  const bias = graph.addVector(`${prefix}.bias`);
 
-  const bandHeight = stride * Math.ceil((TILES_PER_BAND * stride) / width);
-  const fullBandIndices = addTileIndices(graph, stride, bandHeight, width);
-  const bands = listMultiples(Math.ceil(height / bandHeight), bandHeight).map(startRow => {
-    const rowCount = Math.min(bandHeight, height - startRow);
-    const tileIndices =
-      rowCount === bandHeight
-        ? fullBandIndices
-        : graph.addSlice(fullBandIndices, 2, 0, rowCount / stride);
-    return addBand(graph, convolution, startRow, startRow + rowCount, tileIndices);
+  const bands = listBandRows(size).map(({ startRow, endRow }) => {
+    const inputRows = { startRow: startRow / scale, endRow: endRow / scale };
+    return graph.addNode('Add', [addBand(graph, input, inputRows, scheme, kernels), bias]);
   });
-  const scale = scheme.outputTransform.length / stride;
-  return {
-    name: graph.addNode('Concat', bands, { axis: 0 }),
-    channelCount: outputCount,
-    height: height * scale,
-    width: width * scale,
-  };
+  return { bands, channelCount, ...size };
 }
