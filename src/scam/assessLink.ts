@@ -8,6 +8,7 @@ import {
   THROWAWAY_SUFFIXES,
 } from './domainLists';
 import type { Link } from './findLinks';
+import { isNamedInProse } from './linkOwner';
 import type { Finding, SignalName } from './signals';
 
 const RESTRICTED_SUFFIX_PATTERN = /^(gov|mil|edu|bank)$|(^|\.)(gov|nhs|gouv|gob|bank)\.\w\w$/;
@@ -18,7 +19,10 @@ const RANDOM_NAME_PATTERN =
 const NOVELTY_SUFFIX_PATTERN = /^[a-z]{5,}$/;
 /** Shorter labels, such as "ups" and "chase", also occur inside ordinary words. */
 const MIN_EMBEDDED_LABEL_LENGTH = 6;
-const MIN_NAMED_LENGTH = 4;
+const PAYEE_PREFIX_PATTERN = /\d\S* (\w+ )?(for|at|to|from|on) $/;
+/** A code with no readable word, directly after a host that is too long to be a shortener's. */
+const OPAQUE_ADDRESS_PATTERN =
+  /[a-z]{6}\.(com|net|org|info|co|us|me)\/\w*([a-z\d][A-Z]|[A-Za-z]\d+[A-Za-z])/;
 
 /** Undoes the substitutions that make a name look like another. */
 function normalizeGlyphs(name: string): string {
@@ -31,32 +35,26 @@ function normalizeGlyphs(name: string): string {
     .replace(/5/g, 's');
 }
 
-function isImitating({ hostname }: Link, { label, namePattern }: Brand, prose: string): boolean {
-  const words = hostname.split(/[.-]/).map(normalizeGlyphs);
+function isImitating(link: Link, { label, namePattern }: Brand, prose: string): boolean {
+  const words = link.hostname.split(/[.-]/).map(normalizeGlyphs);
   const name = normalizeGlyphs(label);
-  if (label.length >= MIN_EMBEDDED_LABEL_LENGTH || namePattern.test(prose))
-    return words.join('').includes(name);
+  if (namePattern.test(prose)) return words.join('').includes(name);
+  if (label.length >= MIN_EMBEDDED_LABEL_LENGTH) {
+    // The sender's own name can hold a brand by chance, as mintmobile.com holds "tmobile".
+    return isNamedInProse(link, prose)
+      ? words.some(word => word.startsWith(name))
+      : words.join('').includes(name);
+  }
   return (
     label.length > 2 &&
     (words.includes(name) || (label.length === 4 && words.some(word => word.startsWith(name))))
   );
 }
 
-/** Whether the message introduces the link's owner, as "Maple Dental" does for mapledental.com. */
-function isNamedInProse({ domain }: Link, prose: string): boolean {
-  const name = domain.split('.')[0].replaceAll('-', '');
-  const capitalizedWords = prose.match(/\b[A-Z][A-Za-z]+/g) ?? [];
-  return capitalizedWords.some(word => {
-    const lowercaseWord = word.toLowerCase();
-    return (
-      name === lowercaseWord ||
-      // Branded short links often drop the vowels.
-      (name.length >= MIN_NAMED_LENGTH && name === lowercaseWord.replace(/[aeiou]/g, '')) ||
-      (word.length >= MIN_NAMED_LENGTH &&
-        name.includes(lowercaseWord) &&
-        !BAIT_WORD_PATTERN.test(lowercaseWord))
-    );
-  });
+/** Whether the message only mentions `brand` as the other party of a payment. */
+function isPayee({ namePattern }: Brand, prose: string): boolean {
+  const before = prose.slice(0, prose.search(namePattern));
+  return PAYEE_PREFIX_PATTERN.test(before);
 }
 
 export function isOfficialLink({ hostname, domain, suffix }: Link, brands: Brand[]): boolean {
@@ -84,7 +82,7 @@ export function assessLink(link: Link, prose: string, brands: Brand[]): Finding[
   const findings: Finding[] = [];
   const isNamed = isNamedInProse(link, prose);
   const imitatedBrand = brands.find(brand => isImitating(link, brand, prose));
-  const namedBrand = brands.find(brand => brand.namePattern.test(prose));
+  const namedBrand = brands.find(brand => brand.namePattern.test(prose) && !isPayee(brand, prose));
   // A shop may name its carrier and still link to its own site.
   if (imitatedBrand) findings.push(createFinding('look_alike_link', imitatedBrand));
   else if (namedBrand && !isNamed) findings.push(createFinding('brand_mismatch', namedBrand));
@@ -96,8 +94,12 @@ export function assessLink(link: Link, prose: string, brands: Brand[]): Finding[
     FREE_HOST_DOMAINS.has(domain) ||
     (!isNamed && (RANDOM_NAME_PATTERN.test(name) || NOVELTY_SUFFIX_PATTERN.test(suffix)));
   if (isThrowaway) findings.push(createFinding('throwaway_link'));
-  if (BAIT_WORD_PATTERN.test(name) && (name.includes('-') || !isNamed))
+  const hyphenCount = name.split('-').length - 1;
+  if (hyphenCount >= 2 || (BAIT_WORD_PATTERN.test(name) && (hyphenCount === 1 || !isNamed)))
     findings.push(createFinding('bait_link'));
-  if (findings.length === 0 && !isNamed) findings.push(createFinding('unknown_link'));
+  if (findings.length === 0 && !isNamed) {
+    const isOpaque = OPAQUE_ADDRESS_PATTERN.test(domain + link.path);
+    findings.push(createFinding(isOpaque ? 'opaque_link' : 'unknown_link'));
+  }
   return findings;
 }

@@ -29,10 +29,19 @@ it.each([
   ['punycode', 'See https://xn--pple-43d.com', 'disguised_link'],
   ['a name before "@"', 'See https://chase.com@host.example/a', 'disguised_link'],
   ['a brand with another site', 'Netflix: see https://watching.com/a', 'brand_mismatch'],
+  ['a random code on an unnamed site', 'See marblefern.com/Q7xT2a', 'opaque_link'],
   ['a shortener', 'See bit.ly/abc', 'shortened_link'],
   ['a country ending that resembles an academic one', 'See https://parcels.ac/a', 'bait_link'],
 ])('recognizes %s', (_description, text, expectedSignal) => {
   expect(listSignals(text)).toContain(expectedSignal);
+});
+
+it.each([
+  ['an abbreviation', 'Meridian: see https://mrdn.in/a'],
+  ['a subdomain of an app link service', 'Corner Slice: see https://cornerslice.app.link/a'],
+  ['a name that holds a brand by chance', 'Mint: see https://mintmobile.com/a'],
+])('accepts %s as the address of the sender', (_description, text) => {
+  expect(listSignals(text)).toEqual([]);
 });
 
 it('does not take a warning for a request', () => {

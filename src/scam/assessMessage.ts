@@ -1,13 +1,9 @@
 import { assessLink, isOfficialLink } from './assessLink';
 import { listBrands } from './brands';
 import { findLinks, type Link } from './findLinks';
+import { ROUTINE_NOTICE_PATTERN, SENDER_PATTERN } from './noticePatterns';
 import { SIGNALS, type Finding, type SignalName } from './signals';
-import {
-  listWordingPatterns,
-  NEGATION_PATTERN,
-  ROUTINE_NOTICE_PATTERN,
-  SENDER_PATTERN,
-} from './wordingPatterns';
+import { listWordingPatterns, NEGATION_PATTERN } from './wordingPatterns';
 
 const PHONE_OR_EMAIL_PATTERN = /\d(?:[ ().-]{0,2}\d){8}|\w@\w+\.\w/;
 /** A path in readable words, as in an article that a friend shares. */
@@ -15,6 +11,13 @@ const ARTICLE_PATH_PATTERN = /[a-z]{3,}[-_/][a-z]{3,}[-_/][a-z]{3,}/;
 const NEGATABLE_SIGNALS: SignalName[] = ['code_request', 'untraceable_payment', 'credentials'];
 /** Loyalty schemes give rewards too, so a prize that leads only to an official site is a pretext. */
 const PRETEXTS_WITH_OFFICIAL_LINK: SignalName[] = ['prize', 'easy_money'];
+/** A routine notice often has these, and nothing else that a scam would need. */
+const ROUTINE_SIGNALS: SignalName[] = [
+  'unknown_link',
+  'opaque_link',
+  'surprise_charge',
+  'sensitive_subject',
+];
 
 /** How much a pretext counts, by the way that the message offers to respond. */
 const PRETEXT_FACTORS = {
@@ -63,9 +66,12 @@ export function assessMessage(text: string): Assessment {
   const links = findLinks(text);
   const prose = blankLinks(text, links);
   const isRoutine = ROUTINE_NOTICE_PATTERN.test(prose);
-  const linkFindings = links
-    .flatMap(link => assessLink(link, prose, brands))
-    .filter(({ signal }) => !(isRoutine && signal === 'unknown_link'));
+  const [linkFindings, wordingFindings] = [
+    links.flatMap(link => assessLink(link, prose, brands)),
+    findWording(prose),
+  ].map(found => found.filter(({ signal }) => !(isRoutine && ROUTINE_SIGNALS.includes(signal))));
+  // Nearly every message with a link asks to open it, so that counts only beside a reason to.
+  const hasLure = wordingFindings.some(({ signal }) => signal !== 'call_to_action');
   const isAnonymous =
     !isRoutine &&
     !SENDER_PATTERN.test(prose) &&
@@ -92,7 +98,7 @@ export function assessMessage(text: string): Assessment {
   }
 
   const findingBySignal = new Map(
-    [...linkFindings, ...findWording(prose)].map(finding => [finding.signal, finding])
+    [...linkFindings, ...(hasLure ? wordingFindings : [])].map(finding => [finding.signal, finding])
   );
   const findings = [...findingBySignal.values()].sort(
     (left, right) => getPoints(right) - getPoints(left)

@@ -21,6 +21,9 @@ export const FREE_HOST_DOMAINS = splitWords(
   'weebly.com wixsite.com 000webhostapp.com godaddysites.com ngrok.io glitch.me'
 );
 
+/** Services that open an app, and give each company a subdomain. */
+export const APP_LINK_DOMAINS = splitWords('app.link onelink.me smart.link attn.tv');
+
 /** Endings that make a bare word such as "example.com" a link. With others it is more often a typo. */
 export const COMMON_SUFFIXES = splitWords(
   'com net org gov edu biz io co uk ca au de fr nl ly app shop store link example'
@@ -30,7 +33,10 @@ export const COMMON_SUFFIXES = splitWords(
 export const SERVICE_DOMAINS = splitWords(`
   youtube.com youtu.be wikipedia.org zoom.us calendly.com opentable.com resy.com narvar.com aftership.com
   shop.app doordash.com lyft.com instacart.com ticketmaster.com eventbrite.com zocdoc.com mychart.com
-  squareup.com stripe.com toasttab.com yelp.com reddit.com x.com tiktok.com linkedin.com github.com`);
+  squareup.com stripe.com toasttab.com yelp.com reddit.com x.com tiktok.com linkedin.com github.com
+  bbc.com bbc.co.uk cnn.com nytimes.com theguardian.com reuters.com apnews.com npr.org espn.com imdb.com
+  weather.com target.com etsy.com ikea.com booking.com expedia.com tripadvisor.com discover.com
+  grubhub.com deliveroo.co.uk swiggy.com zomato.com flipkart.com jio.com airtel.in snapchat.com`);
 
 export const BAIT_WORD_PATTERN =
   /secur|verif|log-?[io]n|sign-?in|auth|account|acct|update|confirm|unlock|restor|recover|redeliver|re-?schedul|parcel|package|refund|rebate|claim|reward|prize|bonus|toll|billing|payee|alert|helpdesk|suspend|kyc|wallet|gov/;

@@ -25,6 +25,12 @@ it('sees through invisible characters', async () => {
   expect((await checkMessage(database, 'Send me the co\u200Bde')).verdict).toBe('suspicious');
 });
 
+it('sees through extra spaces', async () => {
+  const { database } = await createTestPhone().startRuntime();
+
+  expect((await checkMessage(database, 'Send   me   the   code')).verdict).toBe('suspicious');
+});
+
 it('marks the wording of another language as unchecked', async () => {
   const { database } = await createTestPhone().startRuntime();
 

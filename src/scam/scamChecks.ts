@@ -55,10 +55,11 @@ export async function checkMessage(database: Queryable, text: string): Promise<S
       `text.length is ${text.length}, expected at most ${MAX_MESSAGE_LENGTH}`
     );
   }
-  // Invisible and full-width characters are a common way to slip words past a filter.
+  // Invisible and full-width characters and extra spaces are common ways to slip words past a filter.
   const inputText = text
     .normalize('NFKC')
     .replace(/[\0\u00AD\u200B\u2060\uFEFF]/g, '')
+    .replace(/[ \t]+/g, ' ')
     .trim();
   const isWordingChecked = (await detectLanguage(inputText)) === 'en';
   return database

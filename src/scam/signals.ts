@@ -43,6 +43,11 @@ const DEFINITIONS = {
     title: 'The link is shortened',
     explanation: 'You can’t see where it leads.',
   },
+  opaque_link: {
+    weight: 30,
+    title: 'The link gives nothing away',
+    explanation: 'It’s a random code on a site that the message doesn’t name.',
+  },
   unknown_link: {
     weight: 22,
     title: 'The link is unfamiliar',
@@ -105,6 +110,11 @@ const DEFINITIONS = {
     title: 'It promises easy money',
     explanation: 'Sure profits and instant loans are bait.',
   },
+  miracle_cure: {
+    weight: 30,
+    title: 'It sells a miracle cure',
+    explanation: 'These offers hide a subscription or take your card.',
+  },
   premium_number: {
     weight: 35,
     title: 'Replying may cost you',
@@ -150,6 +160,12 @@ const DEFINITIONS = {
     isPretext: true,
     title: 'It threatens you',
     explanation: 'Officials send letters, not threats by text.',
+  },
+  sensitive_subject: {
+    weight: 10,
+    isPretext: true,
+    title: 'It’s about your account, money or mail',
+    explanation: 'Open the company’s own app or site instead.',
   },
   call_to_action: {
     weight: 12,
