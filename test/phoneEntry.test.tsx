@@ -1,22 +1,27 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { mockNativeLayers } from './support/mockNativeLayers';
 
 const HEAVY_MODULES = [
   '@huggingface/tokenizers',
+  '@mhpdev/react-native-speech',
   '@modelcontextprotocol/sdk/client/index.js',
   'eld/medium',
   'llama.rn',
+  'lowlight',
   'mathjs/number',
   'onnx-proto',
   'onnxruntime-react-native',
+  'react-native-audio-api',
+  'react-native-nitro-image',
   'unpdf',
+  'unpdf/pdfjs',
   'whisper.rn/index',
 ];
 
 const loadedModules = [];
 for (const name of HEAVY_MODULES) {
-  jest.doMock(name, () => loadedModules.push(name), { virtual: true });
+  jest.doMock(name, () => loadedModules.push(name));
 }
 mockNativeLayers();
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -28,7 +33,8 @@ it('reaches Home from the phone entry point without loading a heavy module', asy
   const PhoneApp = getPhoneApp();
 
   render(<PhoneApp />);
+  await userEvent.press(await screen.findByText('Look around first', {}, { timeout: 20_000 }));
 
-  expect(await screen.findByText('Picked for this phone', {}, { timeout: 20_000 })).toBeVisible();
+  expect(await screen.findByText('Scam Check')).toBeVisible();
   expect(loadedModules).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Video, { ViewType, type VideoRef } from 'react-native-video';
+import Video, { type VideoRef } from 'react-native-video';
 import type { PlayerViewProps } from '../native';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -30,8 +30,6 @@ export function PhonePlayerView({
       repeat={isLooping}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
-      // Android's default SurfaceView ignores the rounded corners of its parent.
-      viewType={ViewType.TEXTURE}
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoad={({ duration }) => {
         setIsLoaded(true);

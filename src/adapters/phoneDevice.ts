@@ -1,9 +1,8 @@
-import SystemClipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
 import { getTotalMemory } from 'react-native-device-info';
 import RNFS from 'react-native-fs';
 import { trigger } from 'react-native-haptic-feedback';
-import type { Clipboard, Device } from '../native';
+import type { Device } from '../native';
 
 const HAPTIC_TYPES = {
   selection: 'selection',
@@ -24,12 +23,5 @@ export function createPhoneDevice(): Device {
       }
     },
     playHaptic: effect => trigger(HAPTIC_TYPES[effect]),
-  };
-}
-
-export function createPhoneClipboard(): Clipboard {
-  return {
-    readText: () => SystemClipboard.getString(),
-    writeText: text => SystemClipboard.setString(text),
   };
 }

@@ -7,7 +7,7 @@ import {
   type HttpHeaders,
   type HttpResponseHead,
 } from '../native';
-import { resolvePath } from './phoneFileSystem';
+import { resolvePath } from './phonePaths';
 
 const NATIVE_TIMEOUT_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 250;

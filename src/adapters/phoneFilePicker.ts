@@ -5,16 +5,20 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { createId } from '../common';
 import type { FilePicker, FilePickerOptions, PickedFile } from '../native';
-import { resolvePath } from './phoneFileSystem';
+import { convertUriToPath, resolvePath } from './phonePaths';
 
 const PROGRESS_INTERVAL_MS = 500;
 
+/** On Android a Markdown or source file has a MIME type of its own, which text/plain excludes. */
+const TEXT_TYPE = Platform.OS === 'android' ? 'text/*' : types.plainText;
+
 const PICKER_TYPES = {
   any: [types.allFiles],
-  document: [types.pdf, types.plainText, types.json, types.csv].flat(),
+  document: [types.pdf, TEXT_TYPE, types.json, types.csv].flat(),
   audio: [types.audio],
   video: [types.video],
 };
@@ -62,7 +66,7 @@ async function copyPickedFile(
       destination: 'cachesDirectory',
     });
     if (result.status === 'error') throw new Error(`keepLocalCopy failed: ${result.copyError}`);
-    await RNFS.moveFile(decodeURIComponent(result.localUri), resolvePath(destinationPath));
+    await RNFS.moveFile(convertUriToPath(result.localUri), resolvePath(destinationPath));
   } finally {
     clearInterval(timer);
     const partialCopy = await findCachedCopy(fileName);

@@ -1,13 +1,12 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../native';
+import { resolvePath, ROOT_DIRECTORY } from './phonePaths';
 
 const APPEND_CHUNK_BYTES = 4 * 2 ** 20;
 
-export const ROOT_DIRECTORY = `${RNFS.DocumentDirectoryPath}/atoll`;
-
-export function resolvePath(path: string): string {
-  return `${ROOT_DIRECTORY}/${path}`;
+export async function deleteIfExists(absolutePath: string): Promise<void> {
+  if (await RNFS.exists(absolutePath)) await RNFS.unlink(absolutePath);
 }
 
 export function createPhoneFileSystem(): FileSystem {
@@ -52,9 +51,7 @@ export function createPhoneFileSystem(): FileSystem {
       RNFS.moveFile(resolvePath(sourcePath), resolvePath(destinationPath)),
     copyFile: (sourcePath, destinationPath) =>
       RNFS.copyFile(resolvePath(sourcePath), resolvePath(destinationPath)),
-    async deletePath(path) {
-      if (await RNFS.exists(resolvePath(path))) await RNFS.unlink(resolvePath(path));
-    },
+    deletePath: path => deleteIfExists(resolvePath(path)),
     async getStorageInfo() {
       const { freeSpace, totalSpace } = await RNFS.getFSInfo();
       return { freeBytes: freeSpace, totalBytes: totalSpace };

@@ -2,7 +2,7 @@ import { AppError } from '../common';
 import type { OnnxBinding } from '../inference/onnx/onnxBinding';
 import { runModelOnce } from '../inference/onnx/onnxSession';
 import type { ImageCodec, RgbaImage } from '../native';
-import { resolvePath } from './phoneFileSystem';
+import { resolvePath } from './phonePaths';
 
 const JPEG_QUALITY = 92;
 

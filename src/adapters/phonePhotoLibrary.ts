@@ -3,10 +3,13 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { openPhotoPicker } from 'react-native-permissions';
 import { AppError } from '../common';
-import { PHOTO_SIZE_PIXELS, type PhotoLibrary } from '../native';
-import { resolvePath } from './phoneFileSystem';
-import { createPhoneImageResizer } from './phoneImages';
-import { createPhonePermissions } from './phonePermissions';
+import {
+  PHOTO_SIZE_PIXELS,
+  type ImageResizer,
+  type Permissions,
+  type PhotoLibrary,
+} from '../native';
+import { resolvePath } from './phonePaths';
 
 /** iOS finds a cursor by walking from the first photo, so pages are large. */
 const PAGE_SIZE = 2000;
@@ -29,7 +32,10 @@ async function writeSystemThumbnail(
 }
 
 /** An `assetId` is a ph:// URI on iOS and a content:// URI on Android. */
-export function createPhonePhotoLibrary(): PhotoLibrary {
+export function createPhonePhotoLibrary(
+  imageResizer: ImageResizer,
+  permissions: Permissions
+): PhotoLibrary {
   return {
     async listPhotos(cursor) {
       const { edges, page_info: pageInfo } = await CameraRoll.getPhotos({
@@ -54,7 +60,7 @@ export function createPhonePhotoLibrary(): PhotoLibrary {
         Platform.OS === 'android' &&
         (size === 'full' || Platform.Version < LOAD_THUMBNAIL_API_LEVEL)
       ) {
-        await createPhoneImageResizer().writeUprightCopy(assetId, destinationPath, {
+        await imageResizer.writeUprightCopy(assetId, destinationPath, {
           maxWidth: sidePixels,
           maxHeight: sidePixels,
           format: 'jpeg',
@@ -65,9 +71,7 @@ export function createPhonePhotoLibrary(): PhotoLibrary {
     },
     async chooseMorePhotos() {
       // Android shows its selection sheet when the permission is requested again.
-      await (Platform.OS === 'ios'
-        ? openPhotoPicker()
-        : createPhonePermissions().requestPermission('photos'));
+      await (Platform.OS === 'ios' ? openPhotoPicker() : permissions.requestPermission('photos'));
     },
   };
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getAllGenericPasswordServices,
@@ -6,15 +5,10 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type { KeyValueStore, SecretStore } from '../native';
+import type { SecretStore } from '../native';
 
 /** The keychain needs a user name beside each secret. */
 const ACCOUNT_NAME = 'atoll';
-
-/** The default instance, unlike a named one, excludes itself from iCloud backup. */
-export function createPhoneKeyValueStore(): KeyValueStore {
-  return AsyncStorage;
-}
 
 export function createPhoneSecretStore(): SecretStore {
   async function deleteSecret(name: string): Promise<void> {

@@ -1,7 +1,8 @@
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
-import type { FileUris, Sharing } from '../native';
-import { resolvePath } from './phoneFileSystem';
+import type { Sharing } from '../native';
+import { deleteIfExists } from './phoneFileSystem';
+import { convertPathToUri, resolvePath } from './phonePaths';
 
 /** On Android, react-native-share can only expose files in the cache. */
 const SHARE_DIRECTORY = `${RNFS.CachesDirectoryPath}/share`;
@@ -11,11 +12,11 @@ async function shareCachedFile(
   fileName: string,
   writeFile: (absolutePath: string) => Promise<void>
 ): Promise<void> {
-  if (await RNFS.exists(SHARE_DIRECTORY)) await RNFS.unlink(SHARE_DIRECTORY);
+  await deleteIfExists(SHARE_DIRECTORY);
   await RNFS.mkdir(SHARE_DIRECTORY);
   const absolutePath = `${SHARE_DIRECTORY}/${fileName}`;
   await writeFile(absolutePath);
-  await Share.open({ url: `file://${encodeURI(absolutePath)}`, failOnCancel: false });
+  await Share.open({ url: convertPathToUri(absolutePath), failOnCancel: false });
 }
 
 export function createPhoneSharing(): Sharing {
@@ -28,8 +29,4 @@ export function createPhoneSharing(): Sharing {
     shareTextFile: (text, fileName) =>
       shareCachedFile(fileName, absolutePath => RNFS.writeFile(absolutePath, text, 'utf8')),
   };
-}
-
-export function createPhoneFileUris(): FileUris {
-  return { getFileUri: path => `file://${encodeURI(resolvePath(path))}` };
 }

@@ -1,6 +1,6 @@
 import { open, type Scalar } from '@op-engineering/op-sqlite';
 import type { SqlDriver, SqlValue } from '../native';
-import { ROOT_DIRECTORY } from './phoneFileSystem';
+import { ROOT_DIRECTORY } from './phonePaths';
 
 export function createPhoneSqlDriver(): SqlDriver {
   return {

@@ -6,7 +6,10 @@ import type { Tts, UtteranceRequest, Voice } from '../inference';
 /** Apple's sound effects and retro synthesizers, which are listed among the real voices. */
 const NOVELTY_VOICE_PATTERN = /^com\.apple\.(speech\.synthesis|eloquence)\./;
 
-/** Our patch adds `isAvailableOffline` on Android. Without the patch, no voice is offered there. */
+/** The library's default of 0.5 is normal speed on iOS, and half speed on Android. */
+const NORMAL_RATE = Platform.OS === 'android' ? 1 : 0.5;
+
+/** The patch adds `isAvailableOffline` on Android. Without the patch, no voice is offered there. */
 function isOfflineVoice(voice: VoiceProps): boolean {
   if (Platform.OS === 'ios') return !NOVELTY_VOICE_PATTERN.test(voice.identifier);
   return 'isAvailableOffline' in voice && voice.isAvailableOffline === true;
@@ -18,12 +21,12 @@ async function listVoices(): Promise<Voice[]> {
   voices.sort((left, right) => left.identifier.localeCompare(right.identifier));
   const countByLanguage = new Map<string, number>();
   return voices.map(({ identifier, name, language, quality }) => {
-    const number = (countByLanguage.get(language) ?? 0) + 1;
-    countByLanguage.set(language, number);
+    const voiceNumber = (countByLanguage.get(language) ?? 0) + 1;
+    countByLanguage.set(language, voiceNumber);
     return {
       id: identifier,
       // Android's names are identifiers such as en-us-x-iob-local.
-      name: name === identifier ? `Voice ${number}` : name,
+      name: name === identifier ? `Voice ${voiceNumber}` : name,
       languageTag: language,
       isEnhanced: quality === 'Enhanced',
     };
@@ -38,7 +41,7 @@ async function speakText(
   if (signal?.aborted) return;
   // `obey` leaves the iOS audio session as it is. Changing it would end a running capture.
   const silentMode = isCapturing ? 'obey' : 'ignore';
-  const utteranceId = Speech.speak(text, { voice: voiceId, silentMode });
+  const utteranceId = Speech.speak(text, { voice: voiceId, rate: NORMAL_RATE, silentMode });
   const subscriptions: { remove(): void }[] = [];
 
   /** An event can arrive before `speak` has resolved with the id. */
