@@ -1,6 +1,5 @@
 import assert from 'node:assert';
-import { readdirSync } from 'node:fs';
-import { dependencies } from '../../package.json';
+import { listNativePackages } from './nativePackages';
 import { runCommand } from './projectFiles';
 
 interface LinkingConfig {
@@ -9,12 +8,7 @@ interface LinkingConfig {
 
 export function checkAutolinking(): void {
   const config: LinkingConfig = JSON.parse(runCommand('npx', ['react-native', 'config']));
-  const nativePackageNames = Object.keys(dependencies).filter(
-    name =>
-      readdirSync(`node_modules/${name}`).some(fileName => fileName.endsWith('.podspec')) &&
-      name !== 'react-native'
-  );
-  for (const name of nativePackageNames) {
+  for (const name of listNativePackages()) {
     for (const platform of ['ios', 'android']) {
       assert(
         config.dependencies[name]?.platforms[platform],

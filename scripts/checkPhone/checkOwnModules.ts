@@ -1,14 +1,14 @@
 import assert from 'node:assert';
 import { basename } from 'node:path';
 import { codegenConfig } from '../../package.json';
-import { assertFileMatches, listFiles } from './projectFiles';
+import { assertFileMatches, listFiles, PBXPROJ_PATH } from './projectFiles';
 
 const ANDROID_SOURCE_DIRECTORY = 'android/app/src/main/java/app/atoll/mobile';
 
 /** An unregistered source or module builds without an error, and fails when the app starts. */
 export function checkOwnModules(): void {
   for (const path of listFiles('ios/Atoll', /\.(swift|mm?)$/)) {
-    assertFileMatches('ios/Atoll.xcodeproj/project.pbxproj', `/* ${basename(path)} in Sources */,`);
+    assertFileMatches(PBXPROJ_PATH, `/* ${basename(path)} in Sources */,`);
   }
   assertFileMatches(`${ANDROID_SOURCE_DIRECTORY}/MainApplication.kt`, 'add(AtollPackage())');
   const iosClassNames: Record<string, string | undefined> = codegenConfig.ios.modulesProvider;

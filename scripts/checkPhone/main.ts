@@ -1,43 +1,52 @@
 // Checks everything about the phone builds that needs no phone SDK.
+// Usage: npm run check:phone -- [text that the name of a check contains]
 
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { checkBundle } from './checkBundle';
+import { checkBundledFiles } from './checkBundledFiles';
+import { checkGlobalSymbols, checkSharedLibraries } from './checkDuplicates';
+import { checkEntitlements, checkPrivacyManifest } from './checkIosDeclarations';
+import { checkKeepRules } from './checkKeepRules';
 import { checkAutolinking, checkCodegen } from './checkLinking';
-import {
-  checkBundledFonts,
-  checkLlamaSourceBuild,
-  checkNativeClassesKept,
-  checkSupportedDevices,
-} from './checkNativeProjects';
+import { checkLlamaSourceBuild } from './checkLlamaSourceBuild';
 import { checkNativeSyntax } from './checkNativeSyntax';
 import { checkOwnModules } from './checkOwnModules';
-import {
-  checkAndroidPermissions,
-  checkIosDeclarations,
-  checkIosPermissions,
-} from './checkPermissions';
+import { checkAndroidPermissions, checkIosPermissions } from './checkPermissions';
+import { checkPodspecs } from './checkPodspecs';
+import { checkAndroidProcessors, checkIosVersions } from './checkSupportedDevices';
 
+const [nameFilter = ''] = process.argv.slice(2);
 const outputDirectory = mkdtempSync(join(tmpdir(), 'atoll-check-'));
 
 const CHECKS: Record<string, () => void> = {
   'patched llama.rn builds from source': checkLlamaSourceBuild,
-  'fonts are bundled': checkBundledFonts,
+  'fonts and models are in both projects': checkBundledFiles,
   'iOS permission handlers and usage strings match the adapter': checkIosPermissions,
-  'iOS privacy manifest and entitlements': checkIosDeclarations,
-  'the merged Android manifest has no unused permission': checkAndroidPermissions,
-  'R8 keeps the classes that C++ looks up': checkNativeClassesKept,
-  'minimum iOS version and ABIs': checkSupportedDevices,
+  'iOS privacy manifest covers the APIs of every pod': checkPrivacyManifest,
+  'iOS entitlements': checkEntitlements,
+  'iOS minimum version and scene delegate': checkIosVersions,
+  'iOS podspecs use only available pods and frameworks': checkPodspecs,
+  'iOS pods define no global symbol twice': checkGlobalSymbols,
+  'Android manifest has no unused permission after merging': checkAndroidPermissions,
+  'Android R8 keeps the classes that C++ looks up': checkKeepRules,
+  'Android packages each shared library once': checkSharedLibraries,
+  'Android ABIs and 16 KB pages': checkAndroidProcessors,
   'own native modules are registered': checkOwnModules,
   'Swift and Kotlin parse': checkNativeSyntax,
   'native libraries autolink': checkAutolinking,
   'codegen runs': () => checkCodegen(outputDirectory),
-  'iOS release bundle': () => checkBundle('ios', outputDirectory),
-  'Android release bundle': () => checkBundle('android', outputDirectory),
+  'release bundle for iOS': () => checkBundle('ios', outputDirectory),
+  'release bundle for Android': () => checkBundle('android', outputDirectory),
 };
 
-for (const [name, runCheck] of Object.entries(CHECKS)) {
+const selectedChecks = Object.entries(CHECKS).filter(([name]) => name.includes(nameFilter));
+if (selectedChecks.length === 0) {
+  console.error(`No check's name contains "${nameFilter}"`);
+  process.exitCode = 1;
+}
+for (const [name, runCheck] of selectedChecks) {
   try {
     runCheck();
     console.log(`ok      ${name}`);

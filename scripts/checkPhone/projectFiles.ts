@@ -3,6 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+export const APP_GRADLE_PATH = 'android/app/build.gradle';
+export const INFO_PLIST_PATH = 'ios/Atoll/Info.plist';
+export const PBXPROJ_PATH = 'ios/Atoll.xcodeproj/project.pbxproj';
+
 export function runCommand(command: string, parameters: string[]): string {
   return execFileSync(command, parameters, {
     encoding: 'utf8',
