@@ -1,4 +1,4 @@
-import { listAllPackageFiles } from './nativePackages';
+import { listNativePackages, listPackageFiles } from './nativePackages';
 import { assertFileMatches, PBXPROJ_PATH, readProjectFile } from './projectFiles';
 
 /** The App Store rejects a binary that uses one of these APIs without a declared reason. */
@@ -12,7 +12,9 @@ const API_PATTERN_BY_CATEGORY = {
 
 export function checkPrivacyManifest(): void {
   assertFileMatches(PBXPROJ_PATH, 'PrivacyInfo.xcprivacy in Resources */,');
-  const sources = listAllPackageFiles(/\.(c|cpp|m|mm|swift)$/).map(readProjectFile);
+  const sources = ['react-native', ...listNativePackages()]
+    .flatMap(name => listPackageFiles(name, /\.(c|cpp|m|mm|swift)$/))
+    .map(readProjectFile);
   for (const [category, pattern] of Object.entries(API_PATTERN_BY_CATEGORY)) {
     if (sources.some(source => pattern.test(source)))
       assertFileMatches('ios/Atoll/PrivacyInfo.xcprivacy', `APICategory${category}<`);
