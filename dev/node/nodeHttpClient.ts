@@ -1,25 +1,6 @@
-import { open } from 'node:fs/promises';
-import { join } from 'node:path';
 import { subscribeToAbort } from '../../src/common';
-import {
-  HttpError,
-  type Downloader,
-  type HttpClient,
-  type HttpResponseHead,
-  type StreamRequest,
-} from '../../src/native';
-
-const PROGRESS_INTERVAL_MS = 250;
-
-function getResponseHead({ status, url, headers }: Response): HttpResponseHead {
-  return { status, url, headers: Object.fromEntries(headers) };
-}
-
-async function* readChunks({ body }: Response): AsyncGenerator<Uint8Array> {
-  if (!body) return;
-  const reader = body.getReader();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) yield chunk.value;
-}
+import { HttpError, type HttpClient, type StreamRequest } from '../../src/native';
+import { getResponseHead, readChunks } from './fetchResponses';
 
 async function streamRequest({
   url,
@@ -89,33 +70,6 @@ export function createNodeHttpClient(): HttpClient {
         clearTimeout(timer);
         unsubscribe();
       }
-    },
-  };
-}
-
-export function createNodeDownloader(rootDirectory: string): Downloader {
-  return {
-    async downloadToFile({ url, headers, destinationPath, signal, onProgress }) {
-      const response = await fetch(url, { headers, signal });
-      if (!response.ok) {
-        await response.body?.cancel();
-        return getResponseHead(response);
-      }
-      const file = await open(join(rootDirectory, destinationPath), 'w');
-      let receivedBytes = 0;
-      let reportedAt = 0;
-      try {
-        for await (const chunk of readChunks(response)) {
-          await file.writeFile(chunk);
-          receivedBytes += chunk.length;
-          if (Date.now() - reportedAt < PROGRESS_INTERVAL_MS) continue;
-          reportedAt = Date.now();
-          onProgress(receivedBytes);
-        }
-      } finally {
-        await file.close();
-      }
-      return getResponseHead(response);
     },
   };
 }

@@ -4,10 +4,11 @@ import type { Services } from '../../src/services';
 import type { SpeechServices } from '../../src/speech';
 import { routeSampleEmbedders } from '../fakes/fakeEmbedder';
 import { createFakeLlm, routeSampleModels } from '../fakes/fakeLlm';
+import { createNodeDownloader } from './nodeDownloader';
 import { createPickedFileCopier } from './nodeFilePicker';
 import { createNodeFileSystem } from './nodeFileSystem';
+import { createNodeHttpClient } from './nodeHttpClient';
 import { createNodeImageResizer } from './nodeImageResizer';
-import { createNodeDownloader, createNodeHttpClient } from './nodeHttpClient';
 import { createNodeLlamaBinding } from './nodeLlamaBinding';
 import {
   createNodeMediaSearchServices,
