@@ -13,6 +13,7 @@ import { checkAutolinking, checkCodegen } from './checkLinking';
 import { checkLlamaSourceBuild } from './checkLlamaSourceBuild';
 import { checkNativeSyntax } from './checkNativeSyntax';
 import { checkOwnModules } from './checkOwnModules';
+import { checkPatches } from './checkPatches';
 import { checkAndroidPermissions, checkIosPermissions } from './checkPermissions';
 import { checkPodspecs } from './checkPodspecs';
 import { checkAndroidProcessors, checkIosVersions } from './checkSupportedDevices';
@@ -21,6 +22,7 @@ const [nameFilter = ''] = process.argv.slice(2);
 const outputDirectory = mkdtempSync(join(tmpdir(), 'atoll-check-'));
 
 const CHECKS: Record<string, () => void> = {
+  'each patch applies exactly once': checkPatches,
   'patched llama.rn builds from source': checkLlamaSourceBuild,
   'fonts and models are in both projects': checkBundledFiles,
   'iOS permission handlers and usage strings match the adapter': checkIosPermissions,
