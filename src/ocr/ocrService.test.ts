@@ -31,6 +31,12 @@ it.each(['chat-light', 'chat-dark'])('reads %s with its link exact', async name 
   expect(await readImage(sharp(`${FIXTURE_DIRECTORY}/${name}.png`))).toBe(CHAT_TEXT);
 });
 
+it('reads an underlined link exactly', async () => {
+  expect(await readImage(sharp(`${FIXTURE_DIRECTORY}/underlined-link.png`))).toBe(
+    'Sign in at https://update-dental.net/my_account/TGAnF today'
+  );
+});
+
 it('reads text that is skewed by 12 degrees', async () => {
   expect(
     await readImage(

@@ -1,14 +1,16 @@
+import { correctLinks } from './correctLinks';
 import type { TextBox } from './textBoxes';
 
 /** The distances below are in line heights. */
 const MAX_WORD_GAP = 1.2;
-const MAX_LINE_GAP = 0.55;
+const MAX_LINE_PITCH = 1.9;
 /** A line at least this share of its block's width was wrapped, not ended. */
 const WRAPPED_WIDTH_RATIO = 0.7;
 const FULL_WIDTH_RATIO = 0.94;
 const MIN_COLUMN_LINE_COUNT = 3;
 const LINK_END_PATTERN = /(?:https?:\/\/|www\.|\w\.\w+\/)\S*$/;
-const TOP_LEVEL_DOMAIN_PATTERN = /(\w[a-z]\.)([a-z][a-z0]{1,4}|0[a-z]{2,4})(?=\/|\s|$)/g;
+/** A first word that is no ordinary word: it has a link's characters, or no vowel. */
+const LINK_REST_PATTERN = /^(\S*([\d/=&?_.-]\w|[a-z][A-Z])|[b-df-hj-np-tv-xz]+(\s|$))/;
 const UNSPACED_SCRIPT_PATTERN = /[\u0E00-\u0E7F\u3000-\u30FF\u4E00-\u9FFF\uFF00-\uFFEF]$/;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u06FF]/;
 
@@ -73,13 +75,21 @@ function joinRowNeighbors(parts: Line[]): Line[] {
   return lines;
 }
 
+/** Compares the middles, because a line without tall letters has a box that is too low. */
+function isNextLine(upper: Line, lower: Line): boolean {
+  const pitch = (lower.top + lower.bottom - upper.top - upper.bottom) / 2;
+  const meanHeight = (upper.bottom - upper.top + lower.bottom - lower.top) / 2;
+  return pitch < MAX_LINE_PITCH * meanHeight;
+}
+
 function groupIntoBlocks(lines: Line[]): Block[] {
   const blocks: Block[] = [];
   for (const line of [...lines].sort((first, second) => first.top - second.top)) {
-    const maxGap = MAX_LINE_GAP * (line.bottom - line.top);
     const block = blocks.findLast(
-      ({ left, right, bottom }) =>
-        line.top - bottom < maxGap && line.left < right && left < line.right
+      ({ left, right, lines: blockLines }) =>
+        isNextLine(blockLines[blockLines.length - 1], line) &&
+        line.left < right &&
+        left < line.right
     );
     if (block) Object.assign(block, mergeBounds(block, line), { lines: [...block.lines, line] });
     else blocks.push({ ...line, lines: [line] });
@@ -119,16 +129,20 @@ function orderBlocks(blocks: Block[]): Block[] {
   return [...row, ...orderBlocks(blocks.filter(block => !row.includes(block)))];
 }
 
+/** A link wraps at its punctuation, or anywhere when it is longer than a line. */
+function isLinkCut(text: string, nextText: string, widthRatio: number): boolean {
+  if (/[-/?=&_]$/.test(text) || /^[/=&_]\w/.test(nextText)) return true;
+  const isAloneOnFullLine = !text.includes(' ') && widthRatio > FULL_WIDTH_RATIO;
+  const isHostUnfinished = /\/\/[\w-]+\.$/.test(text);
+  return (isAloneOnFullLine || isHostUnfinished) && LINK_REST_PATTERN.test(nextText);
+}
+
 function getSeparator(textSoFar: string, line: Line, nextLine: Line, block: Block): string {
   const widthRatio = (line.right - line.left) / (block.right - block.left);
-  // A link wraps after its punctuation, or anywhere when it is longer than a line.
-  const isLinkCut =
-    /[-/?=&_]$/.test(line.text) ||
-    (!line.text.includes(' ') &&
-      widthRatio > FULL_WIDTH_RATIO &&
-      /^\S*([\d/=&?_.-]\w|[a-z][A-Z])/.test(nextLine.text));
-  if (LINK_END_PATTERN.test(textSoFar) && isLinkCut) return '';
-  if (/\w-$/.test(line.text)) return '';
+  const isWordCut =
+    /\w-$/.test(line.text) ||
+    (LINK_END_PATTERN.test(textSoFar) && isLinkCut(line.text, nextLine.text, widthRatio));
+  if (isWordCut && !/^https?:/.test(nextLine.text)) return '';
   if (widthRatio < WRAPPED_WIDTH_RATIO) return '\n';
   return UNSPACED_SCRIPT_PATTERN.test(line.text) ? '' : ' ';
 }
@@ -142,18 +156,10 @@ function joinLines(block: Block): string {
     );
 }
 
-/** A top-level domain has no digits, so a 0 in one is a misread o. */
-function correctTopLevelDomains(text: string): string {
-  return text.replace(
-    TOP_LEVEL_DOMAIN_PATTERN,
-    (_match, prefix: string, domain: string) => prefix + domain.replaceAll('0', 'o')
-  );
-}
-
 export function arrangeText(boxes: (TextBox & { text: string })[]): string {
   if (boxes.length === 0) return '';
   return orderBlocks(groupIntoBlocks(joinRowNeighbors(levelBoxes(boxes))))
     .map(joinLines)
-    .map(correctTopLevelDomains)
+    .map(correctLinks)
     .join('\n\n');
 }

@@ -10,6 +10,7 @@ import {
   buildScalingModel,
   buildThresholdModel,
 } from './ocrGraphs';
+import { readLineByVote } from './readLineByVote';
 import { cropTextBox, readCrop } from './readTextBox';
 import { readLinesInAnyScript } from './selectRecognizer';
 
@@ -49,6 +50,8 @@ export function openOcrSession(
         thresholder: await getSession(models.threshold),
       };
       const boxes = await detectTextBoxes(detection, image, signal);
+      const cropper = await getSession(models.crop);
+      const classSelector = await getSession(models.classSelection);
       const readings = await readLinesInAnyScript({
         recognizerCount: recognizers.length,
         aspectRatios: boxes.map(box => box.width / box.height),
@@ -56,11 +59,13 @@ export function openOcrSession(
           assertNotAborted(signal);
           if (recognizerIndex === 0) onProgress?.(lineIndex / boxes.length);
           const { absolutePath, characters } = recognizers[recognizerIndex];
-          const crop = await cropTextBox(await getSession(models.crop), image, boxes[lineIndex]);
-          return readCrop(
-            { session: await getSession(absolutePath), characters },
-            await getSession(models.classSelection),
-            crop
+          const recognizer = { session: await getSession(absolutePath), characters };
+          return readLineByVote(async widthScale =>
+            readCrop(
+              recognizer,
+              classSelector,
+              await cropTextBox(cropper, image, boxes[lineIndex], widthScale)
+            )
           );
         },
       });

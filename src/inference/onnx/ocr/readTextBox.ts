@@ -8,8 +8,8 @@ import { listCorners, type TextBox } from './textBoxes';
 
 const LINE_HEIGHT = 48;
 const MAX_LINE_WIDTH = 3200;
-/** Recognizers drop the spaces of wide Latin type, so lines are narrowed a little. */
-const WIDTH_SCALE = 0.9;
+/** In line heights. A detected box often cuts off underscores and the ends of descenders. */
+const CROP_MARGIN = 0.2;
 const BLANK_CLASS = 0;
 /** Recognizers trained mostly on Chinese rate a real space below the blank. */
 const SPACE_THRESHOLD = 0.2;
@@ -28,8 +28,15 @@ export interface Recognizer {
 export async function cropTextBox(
   cropper: OnnxSession,
   image: RgbaImage,
-  box: TextBox
+  detectedBox: TextBox,
+  widthScale: number
 ): Promise<OnnxTensor> {
+  const margin = CROP_MARGIN * detectedBox.height;
+  const box = {
+    ...detectedBox,
+    width: detectedBox.width + 2 * margin,
+    height: detectedBox.height + margin,
+  };
   const corners = listCorners(box);
   const rowIndexes = corners.map(([, y]) => Math.min(image.height - 1, Math.max(0, Math.round(y))));
   const top = Math.min(...rowIndexes);
@@ -40,7 +47,7 @@ export async function cropTextBox(
   ]);
   const width = Math.min(
     MAX_LINE_WIDTH,
-    Math.max(LINE_HEIGHT / 2, Math.round((WIDTH_SCALE * LINE_HEIGHT * box.width) / box.height))
+    Math.max(LINE_HEIGHT / 2, Math.round((widthScale * LINE_HEIGHT * box.width) / box.height))
   );
   const [crop] = await cropper.run([
     convertImageToTensor(rows),

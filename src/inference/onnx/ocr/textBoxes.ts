@@ -3,6 +3,8 @@ const MIN_BOX_SCORE = 0.5;
 const MIN_SIDE_LENGTH = 3;
 /** A rounder region, such as one character, has no reliable direction. */
 const MIN_ELONGATION = 2.5;
+/** Tall and low letters alone tilt a level line by up to this many radians. */
+const MIN_ANGLE = 0.012;
 
 /** A rotated rectangle. `angle` is the direction of the text, in radians. */
 export interface TextBox {
@@ -80,7 +82,8 @@ function measureAngle(runs: Run[]): number {
   const covariance = getMean((x, y) => (x - meanX) * (y - meanY));
   const spread = Math.hypot(varianceX - varianceY, 2 * covariance);
   const elongation = Math.sqrt((varianceX + varianceY + spread) / (varianceX + varianceY - spread));
-  return elongation < MIN_ELONGATION ? 0 : Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  return elongation < MIN_ELONGATION || Math.abs(angle) < MIN_ANGLE ? 0 : angle;
 }
 
 function fitBox(runs: Run[]): TextBox {
