@@ -33,7 +33,8 @@ function convertRtlRun(visualText: string): string {
 
 /** Converts a line from the left-to-right order of its glyphs to the order in which it is read. */
 export function convertToReadingOrder(visualLine: string): string {
-  const isRtlLine =
-    countRtlLetters(visualLine) >= (visualLine.match(LTR_LETTER_PATTERN)?.length ?? 0);
+  const ltrLetterCount = visualLine.match(LTR_LETTER_PATTERN)?.length ?? 0;
+  // A line without letters, such as a phone number, is left to right.
+  const isRtlLine = countRtlLetters(visualLine) >= Math.max(1, ltrLetterCount);
   return isRtlLine ? convertRtlRun(visualLine) : visualLine.replace(RTL_RUN_PATTERN, convertRtlRun);
 }
