@@ -1,5 +1,6 @@
 import { assertNotAborted } from '../../../common';
-import type { OcrModelFiles, OcrSession } from '../../textRecognizer';
+import type { RgbaImage } from '../../../native';
+import type { OcrModelFiles, OcrSession, RecognizerFile } from '../../textRecognizer';
 import type { OnnxBinding } from '../onnxBinding';
 import { openOnnxSession, type OnnxSession } from '../onnxSession';
 import { arrangeText } from './arrangeText';
@@ -10,9 +11,11 @@ import {
   buildScalingModel,
   buildThresholdModel,
 } from './ocrGraphs';
-import { readLineByVote } from './readLineByVote';
-import { cropTextBox, readCrop } from './readTextBox';
+import { readLineWithLinks } from './readLineWithLinks';
+import { cropTextBox, readCrop, type Reading } from './readTextBox';
 import { readLinesInAnyScript } from './selectRecognizer';
+import type { TextBox } from './textBoxes';
+import { buildUnderlineRemovalModel } from './underlineRemoval';
 
 /** Icons and textures that the detector took for text read below this. */
 const MIN_CONFIDENCE = 0.6;
@@ -27,6 +30,7 @@ export function openOcrSession(
     scaling: buildScalingModel(),
     threshold: buildThresholdModel(),
     crop: buildCropModel(),
+    underlineRemoval: buildUnderlineRemovalModel(),
     classSelection: buildClassSelectionModel(),
   };
 
@@ -42,6 +46,19 @@ export function openOcrSession(
     return session;
   }
 
+  function readTextBox(
+    image: RgbaImage,
+    box: TextBox,
+    { absolutePath, characters }: RecognizerFile
+  ): Promise<Reading> {
+    return readLineWithLinks(async ({ widthScale, erasesUnderline }) => {
+      let crop = await cropTextBox(await getSession(models.crop), image, box, widthScale);
+      if (erasesUnderline) [crop] = await (await getSession(models.underlineRemoval)).run([crop]);
+      const recognizer = { session: await getSession(absolutePath), characters };
+      return readCrop(recognizer, await getSession(models.classSelection), crop);
+    });
+  }
+
   return {
     async recognizeText(image, { signal, onProgress }) {
       const detection = {
@@ -50,23 +67,13 @@ export function openOcrSession(
         thresholder: await getSession(models.threshold),
       };
       const boxes = await detectTextBoxes(detection, image, signal);
-      const cropper = await getSession(models.crop);
-      const classSelector = await getSession(models.classSelection);
       const readings = await readLinesInAnyScript({
         recognizerCount: recognizers.length,
         aspectRatios: boxes.map(box => box.width / box.height),
         async readLine(recognizerIndex, lineIndex) {
           assertNotAborted(signal);
           if (recognizerIndex === 0) onProgress?.(lineIndex / boxes.length);
-          const { absolutePath, characters } = recognizers[recognizerIndex];
-          const recognizer = { session: await getSession(absolutePath), characters };
-          return readLineByVote(async widthScale =>
-            readCrop(
-              recognizer,
-              classSelector,
-              await cropTextBox(cropper, image, boxes[lineIndex], widthScale)
-            )
-          );
+          return readTextBox(image, boxes[lineIndex], recognizers[recognizerIndex]);
         },
       });
       return arrangeText(
