@@ -4,11 +4,7 @@ import { onnx } from 'onnx-proto';
 import type { ModelFilePaths } from '../../src/inference';
 import type { FileSystem } from '../../src/native';
 import { buildDiffusionFiles } from '../../test/models/diffusionModel';
-import {
-  buildDepthModel,
-  buildMusicFiles,
-  buildUpscalerModel,
-} from '../../test/models/mediaModels';
+import { buildDepthModel, buildMusicFiles } from '../../test/models/mediaModels';
 
 export const SAMPLE_MARKER = 'atoll.sample';
 
@@ -30,10 +26,6 @@ export function buildSampleDiffusionFiles(): ModelBytes {
 
 export function buildSampleDepthFiles(): ModelBytes {
   return { 'Sample depth model.onnx': markOnnxModel(buildDepthModel()) };
-}
-
-export function buildSampleUpscalerFiles(): ModelBytes {
-  return { 'Sample upscaler.onnx': markOnnxModel(buildUpscalerModel(4)) };
 }
 
 export function buildSampleMusicFiles(): ModelBytes {

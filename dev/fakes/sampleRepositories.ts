@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { CATALOG, type CatalogEntry } from '../../src/models';
 import { createFakeFile, type FakeFile } from '../../test/hub/fakeFile';
 import type { FakeRepository } from '../../test/hub/fakeHub';
 import { buildProjector } from '../../test/models/projectorModel';
 import { buildRandomBertModel } from '../../test/models/randomBertModel';
+import { OCR_MODEL_PATHS } from '../node/importOcrModel';
 import { buildSampleClipFiles } from './fakeImageEmbedder';
 import { buildSampleChatModel } from './sampleModels';
 
@@ -11,7 +13,16 @@ const COMMUNITY_NAMES = ['Storyteller', 'Tutor', 'Summarizer', 'Polyglot', 'Reci
 const PARAMETER_COUNTS = ['0.5B', '1B', '3B', '7B'];
 const SIZE_BYTES_BY_QUANT = { Q2_K: 6e6, Q4_K_M: 10e6, Q8_0: 18e6 };
 
-/** Every model here is a generated sample, whatever its repository is called. */
+/** Serves PP-OCRv4's detector, recognizer and dictionary under the catalog's names. */
+function createOcrFiles({ fileNames }: CatalogEntry): FakeFile[] {
+  const [detector, recognizer, dictionary] = OCR_MODEL_PATHS.map(path => readFileSync(path));
+  return fileNames.map(path => {
+    if (path.endsWith('.txt')) return createFakeFile(path, dictionary);
+    return createFakeFile(path, path.includes('/det/') ? detector : recognizer);
+  });
+}
+
+/** Every model here is a sample, whatever its repository is called. */
 export function createSampleRepositories(): FakeRepository[] {
   const chatModel = buildSampleChatModel('Sample model');
 
@@ -54,6 +65,11 @@ export function createSampleRepositories(): FakeRepository[] {
       files: Object.entries({ ...buildSampleClipFiles(), 'preprocessor_config.json': '{}' }).map(
         ([path, content]) => createFakeFile(path, Buffer.from(content))
       ),
+    })),
+    ...CATALOG.filter(entry => entry.kind === 'ocr').map(entry => ({
+      id: entry.repoId,
+      license: entry.license,
+      files: createOcrFiles(entry),
     })),
     ...COMMUNITY_NAMES.flatMap(name =>
       PARAMETER_COUNTS.map(size => ({

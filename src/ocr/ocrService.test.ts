@@ -1,12 +1,16 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { createSampleRepositories } from '../../dev/fakes/sampleRepositories';
 import { importModelBytes } from '../../dev/node/importModelBytes';
 import { importOcrModel, OCR_MODEL_PATHS } from '../../dev/node/importOcrModel';
 import { listDraftAttachments } from '../chat';
+import { CATALOG, createCatalogRequest, findTaskModel } from '../models';
 import { buildChatModel } from '../../test/models/chatModel';
 import { buildProjector } from '../../test/models/projectorModel';
 import { createRecordingLlm } from '../../test/support/chat';
+import { startTestHub } from '../../test/support/downloads';
 import { createTestPhone, writePickedFile } from '../../test/support/testPhone';
+import { waitUntil } from '../../test/support/waitUntil';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/ocr';
 const CHAT_TEXT =
@@ -61,6 +65,21 @@ it('reads two columns one after the other', async () => {
       /Menu|Soup|Salad|Pasta|Cake/g
     )
   ).toEqual(['Menu', 'Soup', 'Salad', 'Pasta', 'Cake']);
+});
+
+it('reads with the files of the catalog entry, once downloaded', async () => {
+  const hub = await startTestHub(createSampleRepositories());
+  const { database, modelDownloads, ocr } = await createTestPhone().startRuntime({
+    hubUrl: hub.url,
+  });
+  await modelDownloads.startDownload(
+    createCatalogRequest(CATALOG.find(({ kind }) => kind === 'ocr'))
+  );
+  await waitUntil(() => findTaskModel(database, 'ocr'));
+
+  expect(
+    await ocr.readPhotoText(`${process.cwd()}/${FIXTURE_DIRECTORY}/chat-light.png`, {})
+  ).toContain('Who is this?');
 });
 
 it('reports an image without text', async () => {
