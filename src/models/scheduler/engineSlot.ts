@@ -42,6 +42,8 @@ export function sumMemoryBytes(slots: EngineSlot[]): number {
 export async function evictModels(slots: EngineSlot[], maxMemoryBytes: number): Promise<void> {
   for (const slot of [...slots].sort((left, right) => left.lastUsedAt - right.lastUsedAt)) {
     if (sumMemoryBytes(slots) <= maxMemoryBytes) return;
+    // A slot that is loading, such as the caller's, has nothing to release and would never unlock.
+    if (!slot.loaded) continue;
     if (slot.running?.isBackground) {
       slot.running.controller.abort();
       await slot.mutex.waitForUnlock();

@@ -94,3 +94,12 @@ it('starts background work after interactive work ends', async () => {
 
   expect(events).toEqual(['load a', 'run a', 'load b']);
 });
+
+it('releases an idle model for background work when both do not fit', async () => {
+  const { events, runOnFirst, runOnSecond } = await startScheduler();
+  await runOnFirst('a', 3e9);
+
+  await runOnSecond('b', 4e9, 'background');
+
+  expect(events).toEqual(['load a', 'release a', 'load b']);
+});
