@@ -1,7 +1,6 @@
 import './installPdfPolyfills';
 import { getDocument } from 'unpdf/pdfjs';
 import { z } from 'zod';
-import type { RgbaImage } from '../native';
 import { DocumentError, MAX_PDF_PAGE_COUNT } from './documentErrors';
 import { joinTextItems } from './joinTextItems';
 import type { PageSource } from './pageSource';
@@ -46,23 +45,12 @@ export async function openPdf(bytes: Uint8Array): Promise<PageSource> {
       return [joinTextItems(items.filter(item => 'str' in item)), ...fieldValues].join('\n');
     }
 
-    async function readPageImage(pageNumber: number): Promise<RgbaImage | null> {
-      const { definePDFJSModule, extractImages } = await import('unpdf');
-      await definePDFJSModule(() => import('unpdf/pdfjs'));
-      const images = await extractImages(pdf, pageNumber).catch(() => []);
-      const [largest] = images.sort(
-        (left, right) => right.width * right.height - left.width * left.height
-      );
-      return largest
-        ? { pixels: new Uint8Array(largest.data), width: largest.width, height: largest.height }
-        : null;
-    }
-
     return {
-      readPageImage,
       kind: 'pdf',
       pageCount: pdf.numPages,
       readPage: pageNumber => readTextLayer(pageNumber).catch(throwDocumentError),
+      readPageImage: async pageNumber =>
+        (await import('./readPageImage')).readPageImage(pdf, pageNumber),
       close: () => loadingTask.destroy(),
     };
   } catch (error) {

@@ -32,13 +32,34 @@ export function buildPdf(
       createPageObjects(text, pageObjectNumbers[index], fieldValue)
     ),
   ];
+  return encodePdf(objects, isLocked ? ENCRYPTION_ENTRIES : '');
+}
+
+/** One page that is a picture. `rows` has its gray values, and `matrix` is how the page draws it. */
+export function buildScannedPdf(
+  rows: number[][],
+  { rotationDegrees = 0, matrix = '90 0 0 90 0 0' } = {}
+): Buffer {
+  const hexPixels = `${Buffer.from(rows.flat()).toString('hex')}>`;
+  // The first transform is undone, so it must not affect the picture.
+  const content = `q 0 1 -1 0 0 0 cm 0 0 9 9 re f Q q ${matrix} cm /Scan Do Q`;
+  return encodePdf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Count 1 /Kids [3 0 R] >>',
+    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 90 90] /Rotate ${rotationDegrees} /Resources << /XObject << /Scan 5 0 R >> >> /Contents 4 0 R >>`,
+    `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    `<< /Subtype /Image /Width ${rows[0].length} /Height ${rows.length} /ColorSpace /DeviceGray /BitsPerComponent 8 /Filter /ASCIIHexDecode /Length ${hexPixels.length} >>\nstream\n${hexPixels}\nendstream`,
+  ]);
+}
+
+function encodePdf(objects: string[], trailerEntries: string = ''): Buffer {
   let body = '%PDF-1.4\n';
   let table = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
   objects.forEach((object, index) => {
     table += `${String(body.length).padStart(10, '0')} 00000 n \n`;
     body += `${index + 1} 0 obj\n${object}\nendobj\n`;
   });
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${isLocked ? ENCRYPTION_ENTRIES : ''} >>`;
+  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R ${trailerEntries} >>`;
   return Buffer.from(`${body}${table}${trailer}\nstartxref\n${body.length}\n%%EOF`);
 }
 
