@@ -19,6 +19,9 @@ it.each([
   ['a heading with code style', '### `main.js`\n```\nrun();\n```', 'main.js'],
   ['a numbered name', '2. main.js:\n```\nrun();\n```', 'main.js'],
   ['a name in the fence', '```js title=main.js\nrun();\n```', 'main.js'],
+  ['a name in place of the language', '```main.js\nrun();\n```', 'main.js'],
+  ['a header and a language with a dot', 'FILE: main.js\n```node.js\nrun();\n```', 'main.js'],
+  ['a relative name in the fence', '```js ./main.js\nrun();\n```', 'main.js'],
   ['only a language', '```js\r\nrun();\r\n```', 'app.js'],
 ])('reads a file with %s', (_description, output, expectedPath) => {
   expect(applyModelOutput({}, output)).toEqual({ [expectedPath]: 'run();\n' });
@@ -39,8 +42,16 @@ it('keeps a dollar sign in a replacement literal', () => {
   );
 });
 
-it('deletes a file', () => {
-  expect(applyModelOutput({ ...FILES, 'old.css': '' }, 'DELETE: old.css')).toEqual(FILES);
+it.each(['old.css', './old.css'])('deletes the file %s', path => {
+  expect(applyModelOutput({ ...FILES, 'old.css': '' }, `DELETE: ${path}`)).toEqual(FILES);
+});
+
+it('appends on a new line to a file that has no final line break', () => {
+  expect(
+    applyModelOutput({ 'app.js': '// Note' }, formatEditBlock('app.js', '', 'run();'))
+  ).toEqual({
+    'app.js': '// Note\nrun();\n',
+  });
 });
 
 it.each([

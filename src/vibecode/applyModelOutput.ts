@@ -70,7 +70,10 @@ function applyEdit(
   content: string,
   { path, search, replacement }: Extract<FileOperation, { type: 'edit' }>
 ): string {
-  if (search.trim() === '') return `${content}${replacement}\n`;
+  if (search.trim() === '') {
+    const separator = content === '' || content.endsWith('\n') ? '' : '\n';
+    return `${content}${separator}${replacement}\n`;
+  }
 
   // Models often get indentation wrong, so lines are compared without it.
   const lines = content.split('\n');

@@ -45,10 +45,10 @@ export async function buildCodePrompt(
   files: ProjectFiles,
   request: string
 ): Promise<CodePrompt> {
-  const budget = Math.floor(session.contextLength * PROMPT_CONTEXT_RATIO);
+  const budgetTokenCount = Math.floor(session.contextLength * PROMPT_CONTEXT_RATIO);
   const isNewProject = Object.keys(files).length === 0;
 
-  let maxLength = budget * MAX_CHARACTERS_PER_TOKEN - request.length;
+  let maxLength = budgetTokenCount * MAX_CHARACTERS_PER_TOKEN - request.length;
   for (; maxLength >= MIN_CODE_LENGTH; maxLength *= SHRINK_RATIO) {
     const { text, partialPaths } = selectExcerpts(files, request, maxLength);
     const prompt: Prompt = {
@@ -58,11 +58,11 @@ export async function buildCodePrompt(
       ],
     };
     const tokenCount = await session.countPromptTokens(prompt);
-    if (tokenCount <= budget)
+    if (tokenCount <= budgetTokenCount)
       return { prompt, partialPaths, maxTokenCount: session.contextLength - tokenCount - 1 };
   }
   throw new VibecodeError(
     'request_too_long',
-    `request.length is ${request.length} for a budget of ${budget} tokens`
+    `request.length is ${request.length} for a budget of ${budgetTokenCount} tokens`
   );
 }

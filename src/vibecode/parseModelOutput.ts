@@ -20,7 +20,7 @@ export interface ParsedOutput {
   isComplete: boolean;
 }
 
-const FENCE_PATTERN = /^\s*(`{3,})\s*(\w*)(?:.*?[\s=:"]([\w./-]+\.\w+))?/;
+const FENCE_PATTERN = /^\s*(`{3,})\s*([\w./-]*)(?:.*?[\s=:"]([\w./-]+\.\w+))?/;
 const HEADER_PATTERN =
   /^(?:\d+\.\s)?[\s#*`]*(?:(file|edit|delete):?[\s*`]+)?([\w./-]+\.[a-z]{2,4})[\s*`:]*$/i;
 const SEARCH_PATTERN = /^\s*<{5,}\s*SEARCH\s*$/;
@@ -35,39 +35,48 @@ const PATH_BY_LANGUAGE = new Map([
   ['javascript', 'app.js'],
 ]);
 
+/** Some models write the file's name in place of its language. */
+function inferPath(language: string): string | undefined {
+  return /\.\w+$/.test(language) ? language : PATH_BY_LANGUAGE.get(language.toLowerCase());
+}
+
+function normalizePath(path: string): string {
+  return path.replace(/^\.\//, '');
+}
+
 export function parseModelOutput(text: string): ParsedOutput {
   const output: ParsedOutput = { blocks: [], deletedPaths: [], isComplete: true };
   let headerPath: string | undefined;
-  let open: { lines: string[]; fence: string | null } | null = null;
+  let openBlock: { lines: string[]; fence: string | null } | null = null;
 
   for (const line of text.split(/\r?\n/)) {
-    if (open) {
-      const isFence = line.trim() === open.fence;
-      if (!isFence) open.lines.push(line);
-      if (isFence || (open.fence === null && REPLACE_PATTERN.test(line))) open = null;
+    if (openBlock) {
+      const isFence = line.trim() === openBlock.fence;
+      if (!isFence) openBlock.lines.push(line);
+      if (isFence || (openBlock.fence === null && REPLACE_PATTERN.test(line))) openBlock = null;
       continue;
     }
 
     const [, fence, language, fencePath] = FENCE_PATTERN.exec(line) ?? [];
     const [, verb, namedPath] = HEADER_PATTERN.exec(line) ?? [];
     if (fence) {
-      open = { lines: [], fence };
-      const path = fencePath ?? headerPath ?? PATH_BY_LANGUAGE.get(language.toLowerCase());
-      if (path) output.blocks.push({ path, lines: open.lines });
+      openBlock = { lines: [], fence };
+      const path = fencePath ?? headerPath ?? inferPath(language);
+      if (path) output.blocks.push({ path: normalizePath(path), lines: openBlock.lines });
       headerPath = undefined;
     } else if (SEARCH_PATTERN.test(line)) {
-      open = { lines: [line], fence: null };
+      openBlock = { lines: [line], fence: null };
       output.blocks.push({
         path: headerPath ?? output.blocks.at(-1)?.path ?? ENTRY_PATH,
-        lines: open.lines,
+        lines: openBlock.lines,
       });
     } else if (verb?.toLowerCase() === 'delete') {
-      output.deletedPaths.push(namedPath);
+      output.deletedPaths.push(normalizePath(namedPath));
     } else if (namedPath) {
-      headerPath = namedPath.replace(/^\.\//, '');
+      headerPath = normalizePath(namedPath);
     }
   }
-  return { ...output, isComplete: open === null };
+  return { ...output, isComplete: openBlock === null };
 }
 
 /** Returns null when the block's markers are not in SEARCH, divider, REPLACE order. */

@@ -1,7 +1,7 @@
 import type { ProjectFiles } from './projectFiles';
 
 const EXCERPT_LINE_COUNT = 12;
-const WORD_PATTERN = /[\p{Lu}]?[\p{Ll}\p{Lo}]{2,}|\d+/gu;
+const WORD_PATTERN = /\p{Lu}?[\p{Ll}\p{Lo}]{2,}|\p{Lu}{2,}(?!\p{Ll})|\d+/gu;
 const STEM_LENGTH = 5;
 
 interface Excerpt {
@@ -16,7 +16,7 @@ export interface CodeSelection {
   partialPaths: string[];
 }
 
-/** Splits camelCase, and cuts words short so that "buttons" matches "button". */
+/** Splits camelCase and UPPER_CASE, and cuts words short so that "buttons" matches "button". */
 function listStems(text: string): Set<string> {
   return new Set(text.match(WORD_PATTERN)?.map(word => word.toLowerCase().slice(0, STEM_LENGTH)));
 }
