@@ -1,6 +1,6 @@
 import type { Embedder } from '../embedder';
 import type { LlamaBinding, LlamaContext } from './llamaBinding';
-import { openLlamaContext } from './openLlamaContext';
+import { enableParallelApi, openLlamaContext } from './openLlamaContext';
 
 /** Room for the tokens that the engine puts around the text. */
 const RESERVED_TOKEN_COUNT = 8;
@@ -33,7 +33,7 @@ export function createLlamaEmbedder(binding: LlamaBinding): Embedder {
         use_mlock: false,
       });
       // `context.embedding()` returns wrong vectors after its first call. The parallel API does not.
-      await context.parallel.enable({ n_parallel: 1, n_batch: contextLength });
+      await enableParallelApi(context, contextLength);
       return {
         async embedText(text) {
           const truncatedText = await truncateText(
