@@ -1,5 +1,5 @@
 import { AppError, type ErrorTexts } from '../common';
-import { DOCUMENT_ERROR_TEXTS } from '../documents';
+import { DOCUMENT_ERROR_TEXTS, type DocumentErrorCode } from '../documents';
 import { MCP_ERROR_TEXTS } from '../mcp';
 import type { HttpErrorCode } from '../native';
 
@@ -41,9 +41,13 @@ export type ToolErrorCode =
 
 export class ToolError extends AppError<ToolErrorCode> {}
 
-export const TOOL_ERROR_TEXTS: ErrorTexts<ToolErrorCode | HttpErrorCode | 'interrupted'> = {
+export const TOOL_ERROR_TEXTS: ErrorTexts<
+  ToolErrorCode | DocumentErrorCode | HttpErrorCode | 'interrupted'
+> = {
   ...DOCUMENT_ERROR_TEXTS,
   ...MCP_ERROR_TEXTS,
+  // The file tools do not recognize text, so the documents' advice to get a model would not help.
+  document_scanned: 'This PDF has no text to read. If it’s a scan, attach it to a message instead.',
   tool_unavailable: 'This tool isn’t available now, so nothing ran.',
   arguments_invalid: 'The model’s request didn’t fit this tool.',
   expression_invalid: 'This can’t be calculated.',

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildPdf } from '../../../test/documents/buildPdf';
 import { createFakeHttpClient } from '../../../test/support/agent';
 import { createTestPhone, writePickedFile } from '../../../test/support/testPhone';
+import { getErrorText } from '../../common';
 import { listNetworkActivity } from '../../network';
+import { TOOL_ERROR_TEXTS } from '../agentErrors';
 import { CALCULATOR_TOOL } from './calculator';
 import { formatDateTime } from './dateTime';
 
@@ -67,6 +70,15 @@ describe('files', () => {
     );
 
     expect(await runTool('read_file', { name: 'a.pdf' })).toMatch(/\p{Script=Han}/u);
+  });
+
+  it('advises attaching a PDF that has no text layer', async () => {
+    const { runtime, runTool } = await startTools();
+    await runtime.workspace.addFile(writePickedFile('scan.pdf', buildPdf([''])));
+
+    const error = await runTool('read_file', { name: 'scan.pdf' }).catch(cause => cause);
+
+    expect(getErrorText(error, TOOL_ERROR_TEXTS)).toContain('attach it to a message');
   });
 
   it('numbers an added file whose name is taken', async () => {
@@ -135,6 +147,24 @@ describe('web fetch, on a fake client', () => {
     });
 
     expect(await runTool('web_fetch', { url })).toBe('café');
+  });
+
+  it.each(['<meta charset="windows-1252">', '<meta content="text/html; charset=ISO-8859-1">'])(
+    'decodes the charset of %s when the header names none',
+    async tag => {
+      const { runTool } = await startTools({
+        headers: { 'content-type': 'text/html' },
+        body: Buffer.from(`${tag}café`, 'latin1'),
+      });
+
+      expect(await runTool('web_fetch', { url })).toBe('café');
+    }
+  );
+
+  it('keeps text that ends like the start of an entity', async () => {
+    const { runTool } = await startTools({ body: Buffer.from('<p>Shares of AT&T') });
+
+    expect(await runTool('web_fetch', { url })).toBe('Shares of AT&T');
   });
 
   it.each([

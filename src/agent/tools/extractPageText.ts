@@ -1,4 +1,5 @@
 import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { Parser } from 'htmlparser2';
 import type { HttpResponse } from '../../native';
 import { waitForDelay } from '../../network';
@@ -7,6 +8,8 @@ import { MAX_RESULT_LENGTH } from '../agentTool';
 
 /** Hermes decodes and parses in JavaScript, so a page is read in blocks, and only as far as needed. */
 const BLOCK_BYTES = 32 * 1024;
+/** HTML requires a `<meta>` that names the encoding to be within this many bytes. */
+const META_SCAN_BYTES = 1024;
 const TEXT_TYPE_PATTERN = /^text\/|^application\/([\w.-]+\+)?(json|xml)\b/;
 const SKIPPED_TAGS = new Set(
   'script style noscript template svg nav footer select iframe'.split(' ')
@@ -35,6 +38,21 @@ function createHtmlParser(appendText: (text: string) => void): Parser {
   });
 }
 
+function detectEncoding(body: Uint8Array, contentType: string): string {
+  const pageStart = contentType.includes('html')
+    ? latin1toString(body.subarray(0, META_SCAN_BYTES))
+    : '';
+  const headerCharset = /charset="?([\w-]+)/.exec(contentType)?.[1] ?? '';
+  const metaCharset = /<meta[^>]+charset=["']?([\w-]+)/i.exec(pageStart)?.[1] ?? '';
+  return (
+    getBOMEncoding(body) ??
+    normalizeEncoding(headerCharset) ??
+    // A `<meta>` that reads as ASCII is not in UTF-16, whatever it says.
+    normalizeEncoding(metaCharset)?.replace(/^utf-16.*/, 'utf-8') ??
+    'utf-8'
+  );
+}
+
 export async function extractPageText(
   { headers, body }: HttpResponse,
   signal: AbortSignal
@@ -43,8 +61,7 @@ export async function extractPageText(
   if (!TEXT_TYPE_PATTERN.test(contentType))
     throw new ToolError('page_unreadable', `The content type is "${contentType}", not text`);
 
-  const charset = /charset="?([\w-]+)/.exec(contentType)?.[1] ?? '';
-  const decoder = new TextDecoder(getBOMEncoding(body) ?? normalizeEncoding(charset) ?? 'utf-8');
+  const decoder = new TextDecoder(detectEncoding(body, contentType));
   let text = '';
   const parser = contentType.includes('html')
     ? createHtmlParser(newText => (text += newText))
@@ -63,6 +80,7 @@ export async function extractPageText(
       text += block;
     }
   }
+  parser?.end();
   if (text.trim() === '') throw new ToolError('page_unreadable', 'The page has no text');
   return text.trim();
 }
