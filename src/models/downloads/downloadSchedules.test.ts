@@ -1,9 +1,10 @@
 import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { createSeededRandom } from '../../../test/models/seededRandom';
 import { createDownloadTest, MODEL_BYTES, SEGMENT_BYTES } from '../../../test/support/downloads';
 import { waitUntil } from '../../../test/support/waitUntil';
-import { DOWNLOAD_ERROR_TEXTS, listModels } from '..';
+import { DOWNLOAD_ERROR_TEXTS } from '..';
 
 const SEEDS = Array.from({ length: 200 }, (_, index) => index + 1);
 const INTERRUPTIONS = ['none', 'pause', 'offline', 'kill', 'kill_in_write'];
@@ -38,6 +39,16 @@ function createSchedule(seed) {
   }));
 }
 
+/** `hasStopped` reads no table, so that polling it does not slow the download. */
+async function startAttempt({ downloads, runtime }, request) {
+  // A kill ends the process and not the system, so a commit needs no fsync to survive it.
+  await runtime.database.run(sql`PRAGMA synchronous = OFF`);
+  let isRunning = true;
+  downloads.progress.subscribe(progress => (isRunning = Object.values(progress).some(Boolean)));
+  const { id, status } = await downloads.startDownload(request);
+  return { id, hasStopped: () => status === 'ready' || !isRunning };
+}
+
 it.each(SEEDS)('ends with an identical file or a clear status for seed %i', async seed => {
   let killOffset = null;
   let hasDied = false;
@@ -59,15 +70,6 @@ it.each(SEEDS)('ends with an identical file or a clear status for seed %i', asyn
   const { hub, phone, request } = test;
   let app = test;
 
-  async function isInterruptionDue() {
-    const [{ status }] = await listModels(app.runtime.database);
-    return (
-      hasDied ||
-      status !== 'downloading' ||
-      (killOffset === null && hub.downloadFaults.length === 0)
-    );
-  }
-
   for (const { faults, interruption, byteOffset } of createSchedule(seed)) {
     const isHeldOpen = ['pause', 'offline', 'kill'].includes(interruption);
     hub.downloadFaults = isHeldOpen
@@ -75,12 +77,15 @@ it.each(SEEDS)('ends with an identical file or a clear status for seed %i', asyn
       : faults;
     killOffset = interruption === 'kill_in_write' ? byteOffset : null;
     hasDied = false;
-    const { id } = await app.downloads.startDownload(request);
-    await waitUntil(isInterruptionDue);
+    const { id, hasStopped } = await startAttempt(app, request);
+    await waitUntil(
+      () => hasDied || hasStopped() || (killOffset === null && hub.downloadFaults.length === 0)
+    );
 
     if (interruption === 'pause') await app.downloads.pauseDownload(id);
     if (interruption === 'offline') phone.state.setState({ isOnline: false });
     if (interruption.startsWith('kill')) app = await test.startProcess();
+    else await waitUntil(hasStopped);
     const model = await app.waitUntilStopped();
     phone.state.setState({ isOnline: true });
 
@@ -93,8 +98,8 @@ it.each(SEEDS)('ends with an identical file or a clear status for seed %i', asyn
   hub.downloadFaults = [];
   killOffset = null;
   for (let attemptCount = 0; attemptCount < 2; attemptCount++) {
-    await app.downloads.startDownload(request);
-    await app.waitUntilStopped();
+    const { hasStopped } = await startAttempt(app, request);
+    await waitUntil(hasStopped);
   }
   const model = await app.waitUntilStopped();
   expect(model.status).toBe('ready');
