@@ -84,6 +84,24 @@ it('adds no model when the import is canceled', async () => {
   expect(await listModels(database)).toEqual([]);
 });
 
+it('keeps the order of running imports when one reports progress', async () => {
+  const progressListeners = {};
+  const { modelLibrary } = await createTestPhone().startRuntime({
+    copyPickedFile: ({ name }, _path, onProgress) =>
+      new Promise(() => (progressListeners[name] = onProgress)),
+  });
+  modelLibrary.importFiles([writePickedFile('first.gguf', modelBytes)]);
+  modelLibrary.importFiles([writePickedFile('second.gguf', modelBytes)]);
+  await waitUntil(() => progressListeners['first.gguf']);
+
+  progressListeners['first.gguf'](7);
+
+  expect(modelLibrary.activeImports.getState()).toMatchObject([
+    { name: 'first.gguf', copiedBytes: 7 },
+    { name: 'second.gguf', copiedBytes: 0 },
+  ]);
+});
+
 it('deletes the partial copy of a killed import at the next launch', async () => {
   const phone = createTestPhone();
   const { modelLibrary, services } = await phone.startRuntime({

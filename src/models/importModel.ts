@@ -1,13 +1,12 @@
 import { assertNotAborted, createId } from '../common';
 import type { Queryable } from '../database';
-import { modelFiles, models } from '../database/schema/models';
+import { models } from '../database/schema/models';
 import type { FilePicker, FileSystem, PickedFile } from '../native';
 import type { LocalFile, ModelFormat } from './formats/modelFormat';
 import { inspectModelFiles } from './inspectModelFiles';
 import { ModelError } from './modelErrors';
-import type { Model } from './modelQueries';
-
-export const MODELS_DIRECTORY = 'models';
+import { insertModelFiles, type Model } from './modelQueries';
+import { getModelDirectory, getModelFilePath, sumSizeBytes } from './modelStorage';
 
 export interface ImportDependencies {
   database: Queryable;
@@ -19,10 +18,6 @@ export interface ImportDependencies {
 export interface ImportOptions {
   signal?: AbortSignal;
   onProgress?: (copiedBytes: number) => void;
-}
-
-export function sumSizeBytes(files: { sizeBytes: number | null }[]): number {
-  return files.reduce((total, file) => total + (file.sizeBytes ?? 0), 0);
 }
 
 /** Copies `pickedFiles` in as one model. Files that cannot run give an `incompatible` row. */
@@ -42,28 +37,26 @@ export async function importModel(
   }
 
   const modelId = createId();
-  const directory = `${MODELS_DIRECTORY}/${modelId}`;
   let model: Model | undefined;
   try {
-    const files = await copyFiles(dependencies, pickedFiles, directory, options);
-    model = await registerModel(dependencies, modelId, directory, files);
+    const files = await copyFiles(dependencies, pickedFiles, modelId, options);
+    model = await registerModel(dependencies, modelId, files);
     return model;
   } finally {
-    if (model?.status !== 'ready') await fileSystem.deletePath(directory);
+    if (model?.status !== 'ready') await fileSystem.deletePath(getModelDirectory(modelId));
   }
 }
 
 async function copyFiles(
   { filePicker, fileSystem }: ImportDependencies,
   pickedFiles: PickedFile[],
-  directory: string,
+  modelId: string,
   { signal, onProgress }: ImportOptions
 ): Promise<LocalFile[]> {
-  await fileSystem.createDirectory(directory);
+  await fileSystem.createDirectory(getModelDirectory(modelId));
   const files: LocalFile[] = [];
   for (const pickedFile of pickedFiles) {
-    // A picked name is untrusted, so it never becomes part of a path.
-    const localPath = `${directory}/file-${files.length}`;
+    const localPath = getModelFilePath(modelId, files.length);
     const previousBytes = sumSizeBytes(files);
     await filePicker.copyPickedFile(pickedFile, localPath, copiedBytes =>
       onProgress?.(previousBytes + copiedBytes)
@@ -81,7 +74,6 @@ async function copyFiles(
 async function registerModel(
   { database, fileSystem, formats }: ImportDependencies,
   id: string,
-  directory: string,
   files: LocalFile[]
 ): Promise<Model> {
   const fileName = files[0].name;
@@ -101,18 +93,11 @@ async function registerModel(
           ...inspection,
           name: name ?? fileName.replace(/\.\w+$/, ''),
           status: 'ready',
-          localPath: directory,
+          localPath: getModelDirectory(id),
           downloadedBytes: sizeBytes,
         })
         .returning();
-      await transaction.insert(modelFiles).values(
-        Object.entries(filesByRole).map(([role, file]) => ({
-          modelId: id,
-          role,
-          localPath: file.localPath,
-          sizeBytes: file.sizeBytes,
-        }))
-      );
+      await insertModelFiles(transaction, id, filesByRole);
       return model;
     });
   } catch (error) {

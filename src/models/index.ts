@@ -1,12 +1,12 @@
 export * from './deviceFit';
 export * from './formats/ggufFormat';
 export * from './formats/modelFormat';
-export { sumSizeBytes } from './importModel';
 export * from './languageModels';
 export { allowLoadOnRetry, clearCrashMarker } from './loadMarker';
 export * from './modelErrors';
 export * from './modelLibrary';
 export * from './modelQueries';
+export { sumSizeBytes } from './modelStorage';
 export * from './modelTasks';
 export * from './scheduler/modelScheduler';
 export * from './catalog/catalogEntries';
@@ -22,3 +22,4 @@ export {
 export * from './downloads/downloadTypes';
 export * from './downloads/modelDownloads';
 export * from './formats/inspection';
+export * from './formats/onnxFiles';

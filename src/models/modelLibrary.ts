@@ -5,14 +5,10 @@ import { getTemporaryGraphPath } from '../inference/onnx/temporaryGraphPath';
 import { deleteOrphanEntries, type PickedFile } from '../native';
 import type { ModelDownloads } from './downloads/modelDownloads';
 import type { ModelFormat } from './formats/modelFormat';
-import {
-  importModel,
-  MODELS_DIRECTORY,
-  sumSizeBytes,
-  type ImportDependencies,
-} from './importModel';
+import { importModel, type ImportDependencies } from './importModel';
 import { markCrashedModels } from './loadMarker';
 import { listModels, type Model } from './modelQueries';
+import { getModelDirectory, MODELS_DIRECTORY, sumSizeBytes } from './modelStorage';
 import type { ModelScheduler } from './scheduler/modelScheduler';
 
 export interface ActiveImport {
@@ -41,31 +37,36 @@ export function createModelLibrary(
 
   async function importFiles(pickedFiles: PickedFile[]): Promise<Model> {
     const controller = new AbortController();
-    function listOtherImports(): ActiveImport[] {
-      return activeImports.getState().filter(entry => entry.controller !== controller);
-    }
+    const newImport = {
+      name: pickedFiles[0].name,
+      copiedBytes: 0,
+      totalBytes: sumSizeBytes(pickedFiles),
+      controller,
+    };
     function showProgress(copiedBytes: number): void {
-      if (controller.signal.aborted) return;
-      const entry = {
-        name: pickedFiles[0].name,
-        copiedBytes,
-        totalBytes: sumSizeBytes(pickedFiles),
-        controller,
-      };
-      activeImports.setState([...listOtherImports(), entry], true);
+      activeImports.setState(
+        entries =>
+          entries.map(entry =>
+            entry.controller === controller ? { ...entry, copiedBytes } : entry
+          ),
+        true
+      );
     }
 
+    activeImports.setState(entries => [...entries, newImport], true);
     controller.signal.addEventListener('abort', () =>
-      activeImports.setState(listOtherImports(), true)
+      activeImports.setState(
+        entries => entries.filter(entry => entry.controller !== controller),
+        true
+      )
     );
-    showProgress(0);
     try {
       return await importModel(dependencies, pickedFiles, {
         signal: controller.signal,
         onProgress: showProgress,
       });
     } finally {
-      // Removes the entry, and ignores progress that arrives late.
+      // Removes the entry.
       controller.abort();
     }
   }
@@ -78,7 +79,7 @@ export function createModelLibrary(
       await modelDownloads.pauseDownload(modelId);
       await database.delete(models).where(eq(models.id, modelId));
       await scheduler.releaseModels(modelId);
-      await fileSystem.deletePath(`${MODELS_DIRECTORY}/${modelId}`);
+      await fileSystem.deletePath(getModelDirectory(modelId));
     },
     async stopWork() {
       activeImports.getState().forEach(({ controller }) => controller.abort());

@@ -12,6 +12,10 @@ export function listModels(database: Queryable): Promise<Model[]> {
   return database.select().from(models).orderBy(asc(models.addedAt));
 }
 
+export async function findModel(database: Queryable, modelId: string): Promise<Model | null> {
+  return (await database.select().from(models).where(eq(models.id, modelId)).get()) ?? null;
+}
+
 export async function updateModel(
   database: Queryable,
   modelId: string,
@@ -70,6 +74,21 @@ export async function setTaskDefault(
     .insert(taskDefaults)
     .values({ task, modelId })
     .onConflictDoUpdate({ target: taskDefaults.task, set: { modelId } });
+}
+
+export async function insertModelFiles(
+  database: Queryable,
+  modelId: string,
+  filesByRole: Record<string, { localPath: string; sizeBytes: number }>
+): Promise<void> {
+  await database.insert(modelFiles).values(
+    Object.entries(filesByRole).map(([role, { localPath, sizeBytes }]) => ({
+      modelId,
+      role,
+      localPath,
+      sizeBytes,
+    }))
+  );
 }
 
 /** Returns the local path of each of a model's files by role, and throws if one is not on disk. */

@@ -1,15 +1,13 @@
 import type { HubFile, HubRepository } from '../../hub';
-import { estimateMemoryBytes } from '../deviceFit';
+import { estimateMemoryBytes, getMemoryBudgetBytes } from '../deviceFit';
 import type { HubModelRequest } from '../downloads/downloadTypes';
 import { hasProjectorName } from '../formats/ggufFormat';
 import type { ModelFormat } from '../formats/modelFormat';
-import { sumSizeBytes } from '../importModel';
+import { sumSizeBytes } from '../modelStorage';
 
 const QUANT_PATTERN = /(?:^|[-_./])(I?Q\d(?:_[A-Z0-9]{1,3})*|BF16|FP?16|FP?32)(?=[-.]|$)/i;
 /** The best trade of quality against size on a phone comes first. */
 const PREFERRED_QUANTS = ['Q4_K_M', 'Q4_K_S', 'Q4_0', 'IQ4_XS', 'Q5_K_M', 'Q6_K', 'Q8_0', 'Q3_K_M'];
-/** The share of a phone's memory that an app can count on. */
-const USABLE_MEMORY_RATIO = 0.6;
 
 /** One runnable model in a repository. */
 export interface HubOffer extends HubModelRequest {
@@ -45,7 +43,7 @@ export function listHubOffers(
     )
     .sort((left, right) => left.sizeBytes - right.sizeBytes);
   const [recommended] = offers
-    .filter(offer => estimateMemoryBytes(offer.sizeBytes) <= totalMemoryBytes * USABLE_MEMORY_RATIO)
+    .filter(offer => estimateMemoryBytes(offer.sizeBytes) <= getMemoryBudgetBytes(totalMemoryBytes))
     .sort((left, right) => getQuantRank(left) - getQuantRank(right));
   if (!recommended) return offers;
   return [

@@ -1,8 +1,9 @@
 import { assertNotAborted, getErrorCode } from '../../common';
 import { waitForDelay } from '../../network';
+import { getModelFilePath } from '../modelStorage';
 import { DownloadError } from './downloadErrors';
 import { downloadSegment, type FileTarget } from './downloadSegment';
-import { getFilePath, getPartialPath } from './downloadStorage';
+import { getPartialPath } from './downloadStorage';
 import type { DownloadContext } from './downloadTypes';
 
 /** An interruption loses the segment in flight, so a segment should take about this long. */
@@ -81,7 +82,7 @@ export async function downloadFile(
   listener: FileListener
 ): Promise<void> {
   const { fileSystem } = context;
-  const filePath = getFilePath(target.modelId, target.fileIndex);
+  const filePath = getModelFilePath(target.modelId, target.fileIndex);
   const partialPath = getPartialPath(target.modelId, target.fileIndex);
   if ((await fileSystem.getFileSize(filePath)) !== null) return;
 

@@ -1,17 +1,14 @@
-import { eq } from 'drizzle-orm';
 import { getErrorCode } from '../../common';
-import { modelFiles, models, taskDefaults, type DownloadPlan } from '../../database/schema/models';
+import { taskDefaults, type DownloadPlan } from '../../database/schema/models';
 import { HubError, type HubFile, type ModelHub, type RepositoryReference } from '../../hub';
-import { sumSizeBytes } from '../importModel';
 import { inspectModelFiles } from '../inspectModelFiles';
-import { updateModel, type Model } from '../modelQueries';
+import { findModel, insertModelFiles, updateModel, type Model } from '../modelQueries';
+import { getModelDirectory, getModelFilePath, sumSizeBytes } from '../modelStorage';
 import { createSpeedMeter } from './createSpeedMeter';
 import { downloadFile } from './downloadFile';
 import {
   assertSpaceAvailable,
   deleteSegments,
-  getFilePath,
-  getModelDirectory,
   getPartialPath,
   measureDownloadedBytes,
 } from './downloadStorage';
@@ -102,7 +99,7 @@ async function refreshPlan(
 
   for (const [index, file] of files.entries()) {
     if (file.sha256 === plan.files[index].sha256) continue;
-    await fileSystem.deletePath(getFilePath(model.id, index));
+    await fileSystem.deletePath(getModelFilePath(model.id, index));
     await fileSystem.deletePath(getPartialPath(model.id, index));
   }
   const changes = {
@@ -123,7 +120,7 @@ async function markReady(
   const files = plan.files.map(({ name, sizeBytes }, index) => ({
     name,
     sizeBytes,
-    localPath: getFilePath(model.id, index),
+    localPath: getModelFilePath(model.id, index),
   }));
   const { filesByRole, format, kind, quant, contextLength, license } = await inspectModelFiles(
     formats,
@@ -140,14 +137,7 @@ async function markReady(
       license: model.license ?? license,
       downloadedBytes: sumSizeBytes(files),
     });
-    await transaction.insert(modelFiles).values(
-      Object.entries(filesByRole).map(([role, { localPath, sizeBytes }]) => ({
-        modelId: model.id,
-        role,
-        localPath,
-        sizeBytes,
-      }))
-    );
+    await insertModelFiles(transaction, model.id, filesByRole);
     if (plan.task)
       await transaction
         .insert(taskDefaults)
@@ -162,7 +152,7 @@ export async function downloadModel(
   modelId: string,
   onProgress: Download['onProgress']
 ): Promise<void> {
-  const model = await context.database.select().from(models).where(eq(models.id, modelId)).get();
+  const model = await findModel(context.database, modelId);
   if (!model?.downloadPlan || !model.repoId)
     throw new Error(`Model ${modelId} has no downloadPlan`);
   const repository = {

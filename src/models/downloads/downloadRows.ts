@@ -3,15 +3,10 @@ import { createId, getErrorCode } from '../../common';
 import { models } from '../../database/schema/models';
 import type { HubFile } from '../../hub';
 import type { CatalogEntry } from '../catalog/catalogEntries';
-import { sumSizeBytes } from '../importModel';
 import { ModelError } from '../modelErrors';
 import { updateModel, type Model } from '../modelQueries';
-import {
-  assertSpaceAvailable,
-  deleteSegments,
-  getModelDirectory,
-  measureDownloadedBytes,
-} from './downloadStorage';
+import { getModelDirectory, sumSizeBytes } from '../modelStorage';
+import { assertSpaceAvailable, deleteSegments, measureDownloadedBytes } from './downloadStorage';
 import type { DownloadDependencies, HubModelRequest } from './downloadTypes';
 
 const UNFINISHED_STATUSES: Model['status'][] = ['downloading', 'paused', 'failed'];

@@ -1,25 +1,17 @@
 import { and, inArray, ne } from 'drizzle-orm';
 import { models } from '../../database/schema/models';
 import type { FileSystem } from '../../native';
-import { MODELS_DIRECTORY, sumSizeBytes } from '../importModel';
 import type { Model } from '../modelQueries';
+import { getModelDirectory, getModelFilePath, sumSizeBytes } from '../modelStorage';
 import { DownloadError } from './downloadErrors';
 import type { DownloadDependencies } from './downloadTypes';
 
 const RESERVED_BYTES = 500e6;
 const SEGMENT_PREFIX = 'segment-';
 
-export function getModelDirectory(modelId: string): string {
-  return `${MODELS_DIRECTORY}/${modelId}`;
-}
-
-/** A file has this path only once it is verified. Hub paths are untrusted, so files are numbered. */
-export function getFilePath(modelId: string, fileIndex: number): string {
-  return `${getModelDirectory(modelId)}/file-${fileIndex}`;
-}
-
+/** A file has this path until it is verified. */
 export function getPartialPath(modelId: string, fileIndex: number): string {
-  return `${getFilePath(modelId, fileIndex)}.partial`;
+  return `${getModelFilePath(modelId, fileIndex)}.partial`;
 }
 
 export function getSegmentPath(modelId: string, segmentId: string): string {

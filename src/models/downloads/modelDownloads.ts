@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError, assertNotAborted } from '../../common';
-import { listModels, updateModel, type Model } from '../modelQueries';
+import { findModel, listModels, updateModel, type Model } from '../modelQueries';
 import { DownloadError } from './downloadErrors';
 import { downloadModel, resolveHubFiles } from './downloadModel';
 import {
@@ -140,7 +140,7 @@ export function createModelDownloads(
     },
     resumeDownload: (modelId, options = {}) =>
       startMutex.runExclusive(async () => {
-        const model = (await listModels(database)).find(({ id }) => id === modelId);
+        const model = await findModel(database, modelId);
         if (model) await resumeModel(model, options);
       }),
     async pauseDownload(modelId) {

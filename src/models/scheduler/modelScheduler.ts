@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { assertNotAborted, subscribeToAbort } from '../../common';
 import type { Queryable } from '../../database';
+import { getMemoryBudgetBytes } from '../deviceFit';
 import { loadWithCrashMarker } from '../loadMarker';
 import { ModelError } from '../modelErrors';
 import {
@@ -13,9 +14,6 @@ import {
   type Releasable,
 } from './engineSlot';
 import { createPriorityGate } from './priorityGate';
-
-/** The share of device memory that loaded models may use before the system kills the app. */
-const MEMORY_BUDGET_RATIO = 0.6;
 
 export interface RunOptions {
   /**
@@ -64,7 +62,7 @@ export function createModelScheduler(
   database: Queryable,
   totalMemoryBytes: number
 ): ModelScheduler {
-  const budgetBytes = totalMemoryBytes * MEMORY_BUDGET_RATIO;
+  const budgetBytes = getMemoryBudgetBytes(totalMemoryBytes);
   const slots: EngineSlot[] = [];
   const priorityGate = createPriorityGate();
   const exclusiveMutex = new Mutex();
