@@ -1,15 +1,10 @@
 import type { PromptMessage } from '../inference';
 import type { ToolCall } from './toolCallQueries';
+import { truncateText } from './truncateText';
 
 export const DENIAL_TEXT = 'User denied';
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 /** Mistral's template requires ids of exactly this length. */
 const CALL_ID_LENGTH = 9;
-
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '')}\n[truncated]`;
-}
 
 function getResultText({ status, resultJson }: ToolCall): string {
   if (status === 'denied') return DENIAL_TEXT;

@@ -3,9 +3,9 @@ import type { Queryable } from '../database';
 import { runWithTimeout } from '../network';
 import { AgentError, ToolError } from './agentErrors';
 import { MAX_RESULT_LENGTH } from './agentTool';
-import { truncateText } from './createStepMessages';
 import type { Toolbox } from './toolbox';
 import { transitionToolCall, type ToolCall } from './toolCallQueries';
+import { truncateText } from './truncateText';
 
 export const TOOL_TIMEOUT_MS = 30_000;
 

@@ -6,4 +6,5 @@ export * from './readWorkspaceText';
 export * from './runAgentLoop';
 export * from './toolbox';
 export * from './toolCallQueries';
+export * from './truncateText';
 export * from './workspace';

@@ -30,10 +30,10 @@ export function createConnectionPool(network: Network, secretStore: SecretStore)
     entries.delete(serverId);
   }
 
-  // A tool call is never retried, so a kept session is checked before it is used.
+  // A tool call is never retried, so a pooled session is checked before it is used.
   async function getEntry(server: McpServer, signal: AbortSignal): Promise<PoolEntry> {
-    const keptEntry = entries.get(server.id);
-    if (keptEntry && (await keptEntry.connection.checkIsAlive())) return keptEntry;
+    const pooledEntry = entries.get(server.id);
+    if (pooledEntry && (await pooledEntry.connection.checkIsAlive())) return pooledEntry;
     closeConnection(server.id);
 
     const { openConnection } = await import('./client/openConnection');

@@ -2,7 +2,7 @@ import { AppError, assertNotAborted, splitText, type ErrorTexts } from '../commo
 import type { LlmSession, Prompt, SamplingSettings } from '../inference';
 import { MODEL_ERROR_TEXTS } from '../models';
 
-export const MAX_TASK_TEXT_LENGTH = 100_000;
+const MAX_TASK_TEXT_LENGTH = 100_000;
 const MIN_SPLIT_LENGTH = 120;
 const SPLIT_RATIO = 0.6;
 

@@ -1,8 +1,4 @@
 import type { CallToolResult, ContentBlock } from '@modelcontextprotocol/sdk/types.js';
-import type { ServerHeader } from '../serverForm';
-
-/** A shorter word, such as "Bearer" or a version, is no secret and occurs in ordinary text. */
-const MIN_SECRET_LENGTH = 10;
 
 function formatBlock(block: ContentBlock): string {
   switch (block.type) {
@@ -24,12 +20,4 @@ function formatBlock(block: ContentBlock): string {
 export function formatToolResult({ content, structuredContent }: CallToolResult): string {
   if (content.length === 0 && structuredContent) return JSON.stringify(structuredContent);
   return content.map(formatBlock).join('\n');
-}
-
-/** Results are stored, and a server may quote a key in one, as in "Invalid key …". */
-export function redactHeaderValues(text: string, headers: ServerHeader[]): string {
-  return headers
-    .flatMap(({ value }) => value.split(' '))
-    .filter(word => word.length >= MIN_SECRET_LENGTH)
-    .reduce((redactedText, secret) => redactedText.replaceAll(secret, '[redacted]'), text);
 }

@@ -9,7 +9,8 @@ import type { Network } from '../../network';
 import { McpServerError } from '../mcpErrors';
 import type { ServerHeader } from '../serverForm';
 import type { ListedTool, McpServer } from '../serverQueries';
-import { formatToolResult, redactHeaderValues } from './formatToolResult';
+import { formatToolResult } from './formatToolResult';
+import { redactHeaderValues } from './redactHeaderValues';
 import { createServerFetch } from './serverFetch';
 import { createStreamingFetch, type Fetch } from './streamingFetch';
 
