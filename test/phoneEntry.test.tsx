@@ -3,7 +3,6 @@ import { AppRegistry } from 'react-native';
 import { mockNativeLayers } from './support/mockNativeLayers';
 
 const HEAVY_MODULES = [
-  '@huggingface/tokenizers',
   '@mhpdev/react-native-speech',
   '@modelcontextprotocol/sdk/client/index.js',
   'eld/medium',
