@@ -75,7 +75,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   const scheduler = createModelScheduler(database, totalMemoryBytes);
   const network = createNetwork({ ...services, database });
   const hub = createModelScopeHub({ ...services, network });
-  const base = {
+  const dependencies = {
     ...services,
     database,
     hub,
@@ -86,33 +86,34 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     formats: MODEL_FORMATS,
   };
 
-  const languageModels = createLanguageModels(base);
-  const modelDownloads = createModelDownloads(base);
-  const memory = createMemoryService(base);
-  const ocr = createOcrService({ ...base, languageModels });
-  const attachments = createAttachmentService({ ...base, ocr });
-  const mcp = createMcpService(base);
-  const workspace = createWorkspace(base);
-  const toolbox = createToolbox({ ...base, mcp, workspace });
-  const chat = createChatService({ ...base, attachments, languageModels, memory, toolbox });
+  const languageModels = createLanguageModels(dependencies);
+  const modelDownloads = createModelDownloads(dependencies);
+  const memory = createMemoryService(dependencies);
+  const ocr = createOcrService({ ...dependencies, languageModels });
+  const attachments = createAttachmentService({ ...dependencies, ocr });
+  const mcp = createMcpService(dependencies);
+  const workspace = createWorkspace(dependencies);
+  const toolbox = createToolbox({ ...dependencies, mcp, workspace });
+  const chat = createChatService({ ...dependencies, attachments, languageModels, memory, toolbox });
   const features = {
     premium,
     modelDownloads,
-    modelLibrary: createModelLibrary({ ...base, modelDownloads }),
-    vibecode: createVibecodeService({ ...base, languageModels }),
+    modelLibrary: createModelLibrary({ ...dependencies, modelDownloads }),
+    vibecode: createVibecodeService({ ...dependencies, languageModels }),
     ocr,
     attachments,
     chat,
-    speech: createSpeechService({ ...base, chat }),
+    speech: createSpeechService({ ...dependencies, chat }),
     mcp,
     workspace,
-    creations: createCreationService(base),
-    mediaSearch: createMediaSearchService(base),
+    creations: createCreationService(dependencies),
+    mediaSearch: createMediaSearchService(dependencies),
   };
   const lifecycles: FeatureLifecycle[] = Object.values(features);
 
   async function closeRuntime(): Promise<void> {
-    await Promise.all(lifecycles.map(feature => feature.stopWork?.()));
+    // A full disk can refuse a feature's last write, which the next launch makes up for.
+    await Promise.allSettled(lifecycles.map(feature => feature.stopWork?.()));
     await scheduler.releaseModels();
     await database.close();
   }

@@ -1,5 +1,6 @@
 import { markInterruptedCalls, runAgentLoop, type AgentEvent, type AgentOutcome } from '../agent';
 import { getErrorCode } from '../common';
+import type { Queryable } from '../database';
 import type { Completion, PartialReply } from '../inference';
 import type { Model } from '../models';
 import type { ChatDependencies } from './chatDependencies';
@@ -49,9 +50,9 @@ export async function generateReply(
   let firstTokenAt: number | undefined;
   let savedAt = 0;
 
-  function saveReply(changes: Partial<Message> = {}): Promise<void> {
+  function saveReply(queryable: Queryable, changes: Partial<Message> = {}): Promise<void> {
     const { text, reasoning, reasoningMs } = progress;
-    return updateMessage(database, reply.id, { text, reasoning, reasoningMs, ...changes });
+    return updateMessage(queryable, reply.id, { text, reasoning, reasoningMs, ...changes });
   }
 
   function handleUpdate({ text, reasoning }: PartialReply): void {
@@ -64,7 +65,7 @@ export async function generateReply(
     if (now - savedAt >= SAVE_INTERVAL_MS) {
       savedAt = now;
       // A failed checkpoint is superseded by the final save, which does report its error.
-      saveReply().catch(() => undefined);
+      saveReply(database).catch(() => undefined);
     }
   }
 
@@ -109,7 +110,7 @@ export async function generateReply(
       );
     }
     const status = STATUS_BY_STOP_REASON[completion.stopReason];
-    await saveReply({
+    await saveReply(database, {
       text: completion.text || progress.text,
       reasoning: completion.reasoning || progress.reasoning,
       status,
@@ -120,8 +121,10 @@ export async function generateReply(
   } catch (error) {
     const errorCode = getErrorCode(error);
     const status = errorCode === 'aborted' ? 'stopped' : 'failed';
-    await saveReply({ status, errorCode: status === 'failed' ? errorCode : null });
-    await markInterruptedCalls(database, reply.id);
+    await database.writeFinalStatus(async transaction => {
+      await saveReply(transaction, { status, errorCode: status === 'failed' ? errorCode : null });
+      await markInterruptedCalls(transaction, reply.id);
+    });
     return status;
   }
 }

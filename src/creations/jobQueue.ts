@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '../common';
-import type { Queryable } from '../database';
+import type { Database } from '../database';
 import type { MediaProgress } from '../inference';
 import type { AppLifecycle, FileSystem, KeepAwake } from '../native';
 import { discardJobOutput } from './creationFiles';
@@ -16,7 +16,7 @@ export interface JobProgress extends MediaProgress {
 
 export interface JobQueueDependencies {
   appLifecycle: AppLifecycle;
-  database: Queryable;
+  database: Database;
   fileSystem: FileSystem;
   keepAwake: KeepAwake;
 }
@@ -62,10 +62,10 @@ export function createJobQueue(
     try {
       return await updateJob(database, job.id, ['queued'], { status: 'running' });
     } catch (error) {
-      await updateJob(database, job.id, ['queued'], {
-        status: 'failed',
-        errorCode: getErrorCode(error),
-      });
+      const outcome: Partial<Creation> = { status: 'failed', errorCode: getErrorCode(error) };
+      await database.writeFinalStatus(transaction =>
+        updateJob(transaction, job.id, ['queued'], outcome)
+      );
       return false;
     }
   }
@@ -85,7 +85,9 @@ export function createJobQueue(
         errorCode === 'aborted'
           ? { status: 'canceled', errorCode: signal.aborted ? 'interrupted' : null }
           : { status: 'failed', errorCode };
-      await updateJob(database, job.id, ['running'], outcome);
+      await database.writeFinalStatus(transaction =>
+        updateJob(transaction, job.id, ['running'], outcome)
+      );
     } finally {
       allowSleep();
       progress.setState(null, true);
@@ -120,7 +122,7 @@ export function createJobQueue(
     progress,
     abortJob,
     processJobs() {
-      // Only a failing database or disk rejects here. `reconcileState` repairs that row at launch.
+      // Only a failing database or disk rejects here. A deferred write or a launch repairs that row.
       mutex.runExclusive(executeQueuedJobs).catch(() => undefined);
     },
     async stopQueue() {

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type RemoteCallback, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import type { StoreApi } from 'zustand/vanilla';
 import { AppError } from '../common';
 import type { SqlConnection, SqlDriver } from '../native';
+import { createDeferredWrites } from './deferredWrites';
 import { migrateDatabase, type DatabaseErrorCode } from './migrateDatabase';
 import migrations from './migrations/statements.json';
 
@@ -17,6 +19,13 @@ export type Queryable = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 export interface Database extends Queryable {
   /** Reports each table that a finished write named. Cascaded deletes are not reported. */
   subscribeToWrites(listener: (tableName: string) => void): () => void;
+  /**
+   * Runs the transaction that ends a status such as `running`. If a full disk refuses it, it rejects,
+   * and is repeated before each later query until it succeeds, so that the status is not stuck.
+   */
+  writeFinalStatus(write: (transaction: Queryable) => Promise<unknown>): Promise<void>;
+  /** True while a final status waits for free space. */
+  hasDeferredWrites: StoreApi<boolean>;
   close(): Promise<void>;
 }
 
@@ -52,6 +61,7 @@ function wrapConnection(connection: SqlConnection): Database {
   const mutex = new Mutex();
   const listeners = new Set<(tableName: string) => void>();
   const writtenTableNames = new Set<string>();
+  const { hasDeferredWrites, runOrDeferWrite, retryWrites } = createDeferredWrites();
 
   const executeQuery: RemoteCallback = async (sql, parameters, method) => {
     const rows = await connection.executeSql(sql, parameters).catch(error => {
@@ -64,13 +74,18 @@ function wrapConnection(connection: SqlConnection): Database {
     return { rows: method === 'get' ? rows[0] : rows };
   };
 
+  async function runAndReportWrites<Result>(operation: () => Promise<Result>): Promise<Result> {
+    writtenTableNames.clear();
+    const result = await operation();
+    writtenTableNames.forEach(tableName => listeners.forEach(listener => listener(tableName)));
+    return result;
+  }
+
   // There is one connection, so a query that ran during a transaction would become part of it.
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
-      writtenTableNames.clear();
-      const result = await operation();
-      writtenTableNames.forEach(tableName => listeners.forEach(listener => listener(tableName)));
-      return result;
+      if (hasDeferredWrites.getState()) await retryWrites();
+      return runAndReportWrites(operation);
     });
   }
 
@@ -80,6 +95,11 @@ function wrapConnection(connection: SqlConnection): Database {
     runExclusively(() => unlocked.transaction(operation, config));
 
   return Object.assign(locked, {
+    hasDeferredWrites,
+    writeFinalStatus: (write: (transaction: Queryable) => Promise<unknown>) =>
+      mutex.runExclusive(() =>
+        runOrDeferWrite(() => runAndReportWrites(() => unlocked.transaction(write)))
+      ),
     subscribeToWrites(listener: (tableName: string) => void): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);

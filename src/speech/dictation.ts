@@ -1,4 +1,4 @@
-import { assertNotAborted, createId, subscribeToAbort } from '../common';
+import { AppError, assertNotAborted, createId, subscribeToAbort } from '../common';
 import type { SpeechSegment } from '../inference';
 import type { PickedFile } from '../native';
 import type { AudioInput } from './audio/audioInput';
@@ -7,7 +7,6 @@ import { startRecorder, type Recorder } from './audio/recorder';
 import { joinSegmentTexts, type Recognizer } from './recognition/recognizer';
 import { createRunningTasks } from './runningTasks';
 import type { SpeechDependencies } from './speechDependencies';
-import { SpeechError } from './speechErrors';
 
 const DICTATION_DIRECTORY = 'dictation';
 
@@ -43,17 +42,19 @@ export function createDictation(
   const { fileSystem } = dependencies;
   const tasks = createRunningTasks();
 
+  /** `writeAudio` returns the code of the error that cut the audio short, or null. */
   function recognizeAudio(
     request: DictationRequest,
-    writeAudio: (wavPath: string, signal: AbortSignal) => Promise<unknown>
+    writeAudio: (wavPath: string, signal: AbortSignal) => Promise<string | null>
   ): Promise<RecognizedText> {
     const wavPath = `${DICTATION_DIRECTORY}/${createId()}.wav`;
     const result = tasks.runTask(wavPath, async signal => {
       const segments: SpeechSegment[] = [];
       let language: string | undefined;
+      let errorCode: string | null;
       try {
         await fileSystem.createDirectory(DICTATION_DIRECTORY);
-        await writeAudio(wavPath, signal);
+        errorCode = await writeAudio(wavPath, signal);
         assertNotAborted(signal);
         await recognizer.recognizeFile({
           ...request,
@@ -68,7 +69,7 @@ export function createDictation(
       } finally {
         await fileSystem.deletePath(wavPath);
       }
-      if (!language) throw new SpeechError('no_speech', `${wavPath} holds no speech`);
+      if (!language) throw new AppError(errorCode ?? 'no_speech', `${wavPath} holds no speech`);
       return { text: joinSegmentTexts(segments), language };
     });
     return result.finally(subscribeToAbort(request.signal, () => tasks.stopTask(wavPath)));
@@ -85,11 +86,13 @@ export function createDictation(
           onStart(recorder, finishRecording);
         });
         await recorder.pauseRecording();
+        return recorder.state.getState().errorCode;
       }),
     recognizePickedFile: (request, file) =>
-      recognizeAudio(request, (wavPath, signal) =>
-        importAudio(dependencies, file, wavPath, signal)
-      ),
+      recognizeAudio(request, async (wavPath, signal) => {
+        await importAudio(dependencies, file, wavPath, signal);
+        return null;
+      }),
     reconcileState: () => fileSystem.deletePath(DICTATION_DIRECTORY),
     stopWork: tasks.stopAllTasks,
   };

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { freshInstall } from '../../dev/scenarios/common';
 import { buildChatModel } from '../models/chatModel';
 import { launchScenario, openTab, pressControl, restartApp, typeText } from '../support/launchApp';
 import { writePickedFile } from '../support/testPhone';
 
 test('check 4, offline chat: llama.cpp answers, and both messages survive a restart', async () => {
-  const phone = await launchScenario(freshInstall);
+  const phone = await launchScenario({ phoneState: { isOnline: false } });
   phone.state.setState({ nextPickedFiles: [writePickedFile('model.gguf', buildChatModel())] });
   await pressControl('Agent, Get model');
   await pressControl('Import a model file');

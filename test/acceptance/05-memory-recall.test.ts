@@ -2,7 +2,7 @@ import { importModelBytes } from '../../dev/node/importModelBytes';
 import { buildSampleEmbeddingModel } from '../../dev/fakes/sampleModels';
 import { seedConversation } from '../../dev/scenarios/chat';
 import { findConversation, listRecentMessages } from '../../src/chat';
-import * as recall from '../../src/memory/recallMessages';
+import { setMessageForgotten } from '../../src/memory';
 import { buildChatModel } from '../models/chatModel';
 import { startChatRuntime } from '../support/chat';
 
@@ -12,7 +12,7 @@ const LATER_MESSAGES = Array.from(
 );
 
 /** llama.cpp runs a model that answers "Your dog is Rex." only when its prompt has that name. */
-async function askAfterFortyMessages() {
+async function askAfterFortyMessages({ forgetsName = false } = {}) {
   const { runtime } = await startChatRuntime({}, buildChatModel({ contextLength: 1024 }));
   const { chat, database } = runtime;
   await importModelBytes(runtime, { 'memory.gguf': buildSampleEmbeddingModel('Memory') });
@@ -22,6 +22,8 @@ async function askAfterFortyMessages() {
     ...LATER_MESSAGES,
   ]);
   await runtime.memory.updateIndex();
+  const [nameMessage] = await listRecentMessages(database, conversationId, 1, 2);
+  if (forgetsName) await setMessageForgotten(database, nameMessage.id, true);
 
   await (
     await chat.sendMessage({ conversationId, text: 'What is my dog’s name?', modelId: null })
@@ -31,8 +33,6 @@ async function askAfterFortyMessages() {
   return { reply, conversation: await findConversation(database, conversationId) };
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('check 5, memory recall: the answer has a name from a message that left the prompt', async () => {
   const { reply, conversation } = await askAfterFortyMessages();
 
@@ -40,10 +40,8 @@ test('check 5, memory recall: the answer has a name from a message that left the
   expect(reply.text).toContain('Rex');
 });
 
-test('check 5 fails with retrieval off', async () => {
-  jest.spyOn(recall, 'recallMessages').mockResolvedValue([]);
-
-  const { reply } = await askAfterFortyMessages();
+test('check 5 fails when that message cannot be recalled', async () => {
+  const { reply } = await askAfterFortyMessages({ forgetsName: true });
 
   expect(reply.text).toBe('I do not know.');
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { denied } from '../../dev/scenarios/speech';
 import { launchScenario, pressControl } from '../support/launchApp';
 
-it('explains a denied microphone in Transcribe, and offers Open Settings', async () => {
+test('check 11, permission denied: Record explains the denied microphone, and offers Open Settings', async () => {
   await launchScenario(denied);
   await pressControl(/^Transcribe, Audio to text/);
   await pressControl('Record');

@@ -1,14 +1,18 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openRuntime } from '../../src/runtime';
 import { eraseStoredData } from '../../src/settings';
 import type { TestPhone } from '../support/testPhone';
 import { findFaultProblems } from './support/findFaultProblems';
-import { findInconsistencies, listFilePaths } from './support/findInconsistencies';
+import {
+  findInconsistencies,
+  listContentPaths,
+  listFilePaths,
+} from './support/findInconsistencies';
 import { startFaultyRuntime } from './support/injectFault';
 import { copyInstall, createInstall, selectCallIndexes } from './support/installs';
 import { MARKER_TEXT, OPERATIONS } from './support/operations';
-import { runToEnd } from './support/runOperations';
+import { getOutcome, runToEnd } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);
@@ -40,10 +44,6 @@ async function createUsedInstall(operations) {
 async function clearAllData(runtime) {
   await runtime.close();
   await eraseStoredData(runtime.services);
-}
-
-function listContentPaths({ rootDirectory }: TestPhone) {
-  return listFilePaths(rootDirectory).filter(path => !path.startsWith('atoll.sqlite'));
 }
 
 it('leaves no content of any feature', async () => {
@@ -112,4 +112,16 @@ it('erases when the disk is too full to record that it started', async () => {
   await phone.startRuntime();
 
   expect(findMarker(phone)).toEqual([]);
+});
+
+it('stops a recording that a full disk cannot save, and erases it', async () => {
+  const phone = await createUsedInstall(OPERATIONS.slice(0, 1));
+  const recording = OPERATIONS.find(({ name }) => name === 'recording');
+  const fault = { type: 'fullDisk', callIndex: 4 } as const;
+  const { runtime } = await startFaultyRuntime(phone, fault, recording.overrides);
+  expect(await getOutcome(recording, runtime)).toBe('disk_full');
+
+  await clearAllData(runtime);
+
+  expect(existsSync(phone.rootDirectory)).toBe(false);
 });

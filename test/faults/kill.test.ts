@@ -1,15 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { createTestPhone } from '../support/testPhone';
+import { DELETIONS } from './support/deletions';
 import { findFaultProblems } from './support/findFaultProblems';
 import { findInconsistencies } from './support/findInconsistencies';
 import { listSavedRows } from './support/installs';
+import { MCP_CALL } from './support/mcpCall';
 import { OPERATIONS } from './support/operations';
 import { runToEnd, waitUntilIdle } from './support/runOperations';
 
 // With an empty cache, Jest first transforms PDF.js and the other libraries that load on use.
 jest.setTimeout(180_000);
 
-it.each(OPERATIONS)(
+it.each([...OPERATIONS, MCP_CALL, ...DELETIONS])(
   'relaunches with consistent data after a kill during $name',
   async operation => {
     const problems = await findFaultProblems(

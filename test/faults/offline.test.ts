@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import { importOcrModel } from '../../dev/node/importOcrModel';
 import { createManualMicrophone, createSilence, readClip } from '../../dev/fakes/fakeAudio';
 import { addSecondOpinion, checkMessage } from '../../src/scam';
@@ -7,6 +6,7 @@ import { runWritingAction } from '../../src/writing';
 import { createRecordingLlm } from '../support/chat';
 import { writePickedWav } from '../support/speech';
 import { waitUntil } from '../support/waitUntil';
+import { blockRequests } from './support/blockRequests';
 import { selectRows } from './support/findInconsistencies';
 import { applyOverrides, createInstall } from './support/installs';
 import { OPERATIONS } from './support/operations';
@@ -16,25 +16,6 @@ import { getOutcome } from './support/runOperations';
 jest.setTimeout(180_000);
 
 const TASK_OPTIONS = { signal: new AbortController().signal, onProgress: () => undefined };
-
-/** Replaces the app's network services and Node's own, so that nothing can be sent. */
-function blockRequests() {
-  const sendRequest = jest.fn(() => {
-    throw new Error('A local feature made a request');
-  });
-  jest.spyOn(Socket.prototype, 'connect').mockImplementation(sendRequest);
-  jest.spyOn(globalThis, 'fetch').mockImplementation(sendRequest);
-  function blockService(service) {
-    return Object.fromEntries(Object.keys(service).map(name => [name, sendRequest]));
-  }
-  return {
-    sendRequest,
-    blockServices: ({ downloader, httpClient }) => ({
-      downloader: blockService(downloader),
-      httpClient: blockService(httpClient),
-    }),
-  };
-}
 
 /** Uses the features that are not in `OPERATIONS`. */
 async function runTools(runtime, input) {
@@ -68,8 +49,6 @@ async function runTools(runtime, input) {
       (await selectRows(runtime, ["select id from messages where text = 'Local answer.'"])).length
   );
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 it.each([false, true])(
   'runs every local feature without a request when isOnline is %s',

@@ -1,7 +1,7 @@
-import { and, asc, eq, getTableColumns, isNotNull, ne, notInArray, or } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNotNull, notInArray, or } from 'drizzle-orm';
 import type { Queryable } from '../../database';
 import { attachments, conversations, messages } from '../../database/schema/chat';
-import { NEW_CHAT_DRAFT_KEY } from '../draftQueries';
+import { NEW_AGENT_DRAFT_KEY, NEW_CHAT_DRAFT_KEY } from '../draftQueries';
 
 export type Attachment = typeof attachments.$inferSelect;
 
@@ -64,7 +64,7 @@ export async function deleteAttachmentRow(
 export async function deleteAbandonedAttachments(database: Queryable): Promise<void> {
   const conversationIds = database.select({ id: conversations.id }).from(conversations);
   const hasUnreachableDraft = and(
-    ne(attachments.draftKey, NEW_CHAT_DRAFT_KEY),
+    notInArray(attachments.draftKey, [NEW_CHAT_DRAFT_KEY, NEW_AGENT_DRAFT_KEY]),
     notInArray(attachments.draftKey, conversationIds)
   );
   await database

@@ -14,7 +14,13 @@ import { waitUntil } from '../../../test/support/waitUntil';
 import { attachments } from '../../database/schema/chat';
 import { memoryChunks } from '../../database/schema/memory';
 import { models } from '../../database/schema/models';
-import { listCitations, listConversationAttachments } from '..';
+import {
+  listCitations,
+  listConversationAttachments,
+  listDraftAttachments,
+  NEW_AGENT_DRAFT_KEY,
+  NEW_CHAT_DRAFT_KEY,
+} from '..';
 
 async function startChat() {
   const { llm, prompts } = createRecordingLlm();
@@ -128,6 +134,18 @@ describe('a long document', () => {
     ]);
   });
 });
+
+it.each([NEW_CHAT_DRAFT_KEY, NEW_AGENT_DRAFT_KEY])(
+  'keeps the attachment of the draft %s across a restart',
+  async draftKey => {
+    const { phone, runtime } = await startChat();
+    await runtime.attachments.addAttachment(draftKey, { type: 'text', name: 'Note', text: 'Milk' });
+
+    const { database } = await phone.startRuntime();
+
+    expect(await listDraftAttachments(database, draftKey)).toMatchObject([{ name: 'Note' }]);
+  }
+);
 
 it('puts a short text into its message whole', async () => {
   const { runtime, prompts } = await startChat();

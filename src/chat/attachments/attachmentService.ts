@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../../common';
-import type { Queryable } from '../../database';
+import type { Database } from '../../database';
 import { attachments } from '../../database/schema/chat';
 import { assertDocumentSize } from '../../documents';
 import { findTaskModel } from '../../models';
@@ -57,7 +57,7 @@ export interface AttachmentService {
 }
 
 interface AttachmentDependencies {
-  database: Queryable;
+  database: Database;
   filePicker: FilePicker;
   fileSystem: FileSystem;
   imageResizer: ImageResizer;

@@ -1,5 +1,5 @@
 import { createId } from '../../common';
-import type { Queryable } from '../../database';
+import type { Database } from '../../database';
 import { attachments } from '../../database/schema/chat';
 import { extractPages, type ExtractionRequest } from '../../documents';
 import { insertChunks } from '../../memory';
@@ -21,7 +21,7 @@ export interface DocumentRequest extends Pick<ExtractionRequest, 'recognizeText'
 
 /** Stores the text of the file at `path` as an attachment of a draft. If it rejects, nothing is stored. */
 export async function storeDocument(
-  database: Queryable,
+  database: Database,
   fileSystem: FileSystem,
   { draftKey, name, path, fileName, signal, recognizeText, onProgress }: DocumentRequest
 ): Promise<void> {
@@ -47,7 +47,7 @@ export async function storeDocument(
       openingText.length <= MAX_SHORT_DOCUMENT_LENGTH ? openingText.trim() : null;
     await updateAttachment(database, attachmentId, { ...summary, extractedText, status: 'ready' });
   } catch (error) {
-    await deleteAttachmentRow(database, attachmentId);
+    await database.writeFinalStatus(transaction => deleteAttachmentRow(transaction, attachmentId));
     throw error;
   }
 }

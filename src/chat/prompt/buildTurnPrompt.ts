@@ -38,7 +38,8 @@ function createWebReference(webResult: WebResult): Reference {
   };
 }
 
-async function assertPromptFits(session: LlmSession, prompt: Prompt): Promise<TurnPrompt> {
+/** Throws if `prompt` exceeds the budget. */
+async function measurePrompt(session: LlmSession, prompt: Prompt): Promise<TurnPrompt> {
   const budget = getPromptBudget(session.contextLength);
   const promptTokenCount = await session.countPromptTokens(prompt);
   if (promptTokenCount > budget)
@@ -79,7 +80,7 @@ export async function buildTurnPrompt(
   const prompt = createPrompt(history, references);
   const turnPrompt = history.tools
     ? await fitToolSteps(session, prompt, calls)
-    : await assertPromptFits(session, prompt);
+    : await measurePrompt(session, prompt);
 
   // An agent builds a prompt for each step, and the references of the last one are kept.
   if (calls.length > 0) await database.delete(replyChunks).where(eq(replyChunks.replyId, reply.id));

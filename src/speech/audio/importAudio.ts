@@ -3,7 +3,7 @@ import { SAMPLE_RATE, type PickedFile } from '../../native';
 import type { SpeechDependencies } from '../speechDependencies';
 import { SpeechError } from '../speechErrors';
 import { mixToMono } from './samples';
-import { openWavReader } from './wavReader';
+import { openWavReader, readDurationSec } from './wavReader';
 import { appendWavSamples, createWavFile } from './wavWriter';
 
 /** `FileSystem.readBytes` takes no larger offset. */
@@ -13,7 +13,7 @@ const DECODER_MEMORY_RATIO = 0.2;
 const DECODED_BYTES_PER_SECOND = SAMPLE_RATE * 4 * 2 * 2;
 const WRITE_BLOCK_LENGTH = 4 * SAMPLE_RATE;
 
-export function getMaxCompressedSec(totalMemoryBytes: number): number {
+function getMaxCompressedSec(totalMemoryBytes: number): number {
   return (totalMemoryBytes * DECODER_MEMORY_RATIO) / DECODED_BYTES_PER_SECOND;
 }
 
@@ -54,13 +54,6 @@ async function convertToWav(
   }
 }
 
-export async function readDurationSec(
-  { fileSystem }: Pick<SpeechDependencies, 'fileSystem'>,
-  wavPath: string
-): Promise<number> {
-  return ((await openWavReader(fileSystem, wavPath))?.sampleCount ?? 0) / SAMPLE_RATE;
-}
-
 /** Stores `file` at `wavPath` as uncompressed WAV, and returns its duration in seconds. */
 export async function importAudio(
   dependencies: SpeechDependencies,
@@ -79,7 +72,7 @@ export async function importAudio(
     if (await openWavReader(fileSystem, sourcePath)) await fileSystem.moveFile(sourcePath, wavPath);
     else await convertToWav(dependencies, sourcePath, wavPath, signal);
     assertNotAborted(signal);
-    const durationSec = await readDurationSec(dependencies, wavPath);
+    const durationSec = await readDurationSec(fileSystem, wavPath);
     if (durationSec === 0) throw new SpeechError('audio_empty', `${wavPath} has no samples`);
     return durationSec;
   } catch (error) {

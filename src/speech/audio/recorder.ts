@@ -7,7 +7,7 @@ import type { AudioInput } from './audioInput';
 import { joinSamples, measureLevel } from './samples';
 import { appendWavSamples, createWavFile } from './wavWriter';
 
-export const LEVEL_HISTORY_LENGTH = 40;
+const LEVEL_HISTORY_LENGTH = 40;
 /** The most audio that a kill can lose. */
 const FLUSH_SAMPLE_COUNT = SAMPLE_RATE;
 /** Keeps the file below the 2 GiB that `FileSystem.readBytes` can address. */

@@ -143,3 +143,8 @@ export async function openWavReader(
   }
   return null;
 }
+
+/** Returns 0 unless `path` is an uncompressed WAV file. */
+export async function readDurationSec(fileSystem: FileSystem, path: string): Promise<number> {
+  return ((await openWavReader(fileSystem, path))?.sampleCount ?? 0) / SAMPLE_RATE;
+}

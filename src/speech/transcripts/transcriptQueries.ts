@@ -30,6 +30,10 @@ export async function updateTranscript(
   await database.update(transcripts).set(changes).where(eq(transcripts.id, id));
 }
 
+export async function deleteTranscriptRow(database: Queryable, id: string): Promise<void> {
+  await database.delete(transcripts).where(eq(transcripts.id, id));
+}
+
 export function renameTranscript(database: Queryable, id: string, title: string): Promise<void> {
   return updateTranscript(database, id, { title, searchText: foldText(title) });
 }
@@ -38,10 +42,11 @@ export async function findTranscript(database: Queryable, id: string): Promise<T
   return (await database.select().from(transcripts).where(eq(transcripts.id, id)).get()) ?? null;
 }
 
-/** Lists the newest first. An empty `query` matches all. */
+/** Lists the newest `limit` matches. An empty `query` matches all. */
 export function searchTranscripts(
   database: Queryable,
-  query: string
+  query: string,
+  limit: number = Number.MAX_SAFE_INTEGER
 ): Promise<TranscriptSummary[]> {
   const foldedQuery = foldText(query.trim());
   const firstMatch = database
@@ -64,7 +69,8 @@ export function searchTranscripts(
         or(sql`instr(${transcripts.searchText}, ${foldedQuery})`, sql`exists ${firstMatch}`)
       )
     )
-    .orderBy(desc(transcripts.createdAt));
+    .orderBy(desc(transcripts.createdAt))
+    .limit(limit);
 }
 
 export function listSegments(

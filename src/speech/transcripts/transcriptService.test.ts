@@ -10,7 +10,7 @@ import { createTestPhone, writePickedFile } from '../../../test/support/testPhon
 import { waitUntil } from '../../../test/support/waitUntil';
 import type { PickedFile } from '../../native';
 import type { Runtime } from '../../runtime';
-import { readDurationSec } from '../audio/importAudio';
+import { readDurationSec } from '../audio/wavReader';
 import { formatTranscriptSrt } from './exportTranscript';
 import { findTranscript, listSegments, searchTranscripts } from './transcriptQueries';
 
@@ -142,7 +142,8 @@ describe('recording', () => {
     const { transcriptId } = runtime.speech.transcripts.activeRecording.getState()!;
     input.playSamples(createNoise(10));
     await waitUntil(
-      async () => (await readDurationSec(runtime.services, `recordings/${transcriptId}.wav`)) > 8.5
+      async () =>
+        (await readDurationSec(runtime.services.fileSystem, `recordings/${transcriptId}.wav`)) > 8.5
     );
 
     const [transcript] = await searchTranscripts((await phone.startRuntime()).database, '');

@@ -1,17 +1,22 @@
 import { Mutex } from 'async-mutex';
-import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createId } from '../../common';
 import { transcripts } from '../../database/schema/speech';
 import { deleteOrphanEntries, type PickedFile } from '../../native';
 import type { AudioInput } from '../audio/audioInput';
-import { importAudio, readDurationSec } from '../audio/importAudio';
+import { importAudio } from '../audio/importAudio';
 import { startRecorder, type Recorder } from '../audio/recorder';
+import { readDurationSec } from '../audio/wavReader';
 import type { Recognizer } from '../recognition/recognizer';
 import { createRunningTasks } from '../runningTasks';
 import type { SpeechDependencies } from '../speechDependencies';
 import { createTranscriptionJobs, type TranscriptionJobs } from './transcriptionJobs';
-import { clearSegments, insertTranscript, updateTranscript } from './transcriptQueries';
+import {
+  clearSegments,
+  deleteTranscriptRow,
+  insertTranscript,
+  updateTranscript,
+} from './transcriptQueries';
 
 const RECORDINGS_DIRECTORY = 'recordings';
 
@@ -57,7 +62,7 @@ export function createTranscriptService(
 
   async function deleteTranscript(id: string): Promise<void> {
     await jobs.cancelTranscription(id);
-    await database.delete(transcripts).where(eq(transcripts.id, id));
+    await deleteTranscriptRow(database, id);
     await fileSystem.deletePath(getAudioPath(id));
   }
 
@@ -77,14 +82,15 @@ export function createTranscriptService(
       const recorder = await startRecorder(fileSystem, audioInput, audioPath);
       activeRecording.setState({ transcriptId: id, recorder }, true);
     } catch (error) {
-      await deleteTranscript(id);
+      await fileSystem.deletePath(audioPath);
+      await database.writeFinalStatus(transaction => deleteTranscriptRow(transaction, id));
       throw error;
     }
   }
 
   /** Returns whether the recording holds audio. An empty one is deleted. */
   async function saveRecording(id: string): Promise<boolean> {
-    const durationSec = await readDurationSec(dependencies, getAudioPath(id));
+    const durationSec = await readDurationSec(fileSystem, getAudioPath(id));
     if (durationSec === 0) await deleteTranscript(id);
     else await updateTranscript(database, id, { durationSec, status: 'canceled' });
     return durationSec > 0;
@@ -135,7 +141,9 @@ export function createTranscriptService(
       await jobs.runTranscription(id);
     },
     async reconcileState() {
-      const rows = await database.select().from(transcripts);
+      const rows = await database
+        .select({ id: transcripts.id, status: transcripts.status })
+        .from(transcripts);
       for (const { id, status } of rows) {
         if (status === 'recording') await saveRecording(id);
         if (status === 'transcribing') await updateTranscript(database, id, { status: 'canceled' });
@@ -147,7 +155,12 @@ export function createTranscriptService(
       );
     },
     async stopWork() {
-      await Promise.all([finishRecording(), imports.stopAllTasks(), cancelAllTranscriptions()]);
+      // The next launch saves a recording that a full disk refuses now.
+      await Promise.allSettled([
+        finishRecording(),
+        imports.stopAllTasks(),
+        cancelAllTranscriptions(),
+      ]);
     },
   };
 }

@@ -4,7 +4,12 @@ import { allowLoadOnRetry } from '../../models';
 import type { Recognizer } from '../recognition/recognizer';
 import { createRunningTasks } from '../runningTasks';
 import type { SpeechDependencies } from '../speechDependencies';
-import { appendSegments, findTranscript, updateTranscript } from './transcriptQueries';
+import {
+  appendSegments,
+  findTranscript,
+  updateTranscript,
+  type Transcript,
+} from './transcriptQueries';
 
 export interface TranscriptionJobs {
   /** The whole percentage of each running job, by transcript id. */
@@ -48,11 +53,9 @@ export function createTranscriptionJobs(
       await transcribeAudio(id, signal);
     } catch (error) {
       const errorCode = getErrorCode(error);
-      await updateTranscript(
-        database,
-        id,
-        errorCode === 'aborted' ? { status: 'canceled' } : { status: 'failed', errorCode }
-      );
+      const outcome: Partial<Transcript> =
+        errorCode === 'aborted' ? { status: 'canceled' } : { status: 'failed', errorCode };
+      await database.writeFinalStatus(transaction => updateTranscript(transaction, id, outcome));
     } finally {
       unsubscribe();
       allowSleep();

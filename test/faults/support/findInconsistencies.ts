@@ -2,6 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { getKvStatePath } from '../../../src/chat/kvStates';
+import { DATABASE_FILE_NAME } from '../../../src/database';
 import { getFramePath } from '../../../src/mediaSearch/videos/videoCache';
 import type { Runtime } from '../../../src/runtime';
 
@@ -49,6 +50,11 @@ export function listFilePaths(rootDirectory: string) {
   return readdirSync(rootDirectory, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile())
     .map(entry => relative(rootDirectory, join(entry.parentPath, entry.name)));
+}
+
+/** Lists every file but the database. */
+export function listContentPaths({ rootDirectory }: { rootDirectory: string }) {
+  return listFilePaths(rootDirectory).filter(path => !path.startsWith(DATABASE_FILE_NAME));
 }
 
 export async function findInvalidRows(runtime: Runtime) {

@@ -1,11 +1,13 @@
 import { RELEASE_METHOD_NAMES } from '../../../dev/node/createKillableServices';
 import { interceptCalls, type ServiceCall } from '../../../dev/node/interceptCalls';
 import { createNodeMediaServices } from '../../../dev/node/nodeMediaServices';
+import type { NodeServices } from '../../../dev/node/nodeServices';
 import type { FileSystem, SqlConnection } from '../../../src/native';
 import type { ServiceOverrides, TestPhone } from '../../support/testPhone';
 import { applyOverrides } from './installs';
 
-const WRITE_SQL_PATTERN = /^\s*(insert|update|delete|commit)/i;
+const WRITE_SQL_PATTERN =
+  /^\s*(insert|update|delete|commit|create|alter|drop|pragma user_version =)/i;
 const WRITE_METHOD_PATTERN = /^(append|copy|createDirectory|move|save|write)/;
 const CONTENT_METHOD_NAMES = ['appendBytes', 'writeBytes', 'writeText'];
 
@@ -29,7 +31,6 @@ async function writePartially({ methodName, parameters, invoke }: ServiceCall) {
 }
 
 async function failWithFullDisk(call: ServiceCall): Promise<never> {
-  await writePartially(call);
   if (call.methodName !== 'executeSql') throw new Error('ENOSPC: no space left on device');
   // SQLite rolls the open transaction back when it runs out of space.
   await (call.owner as SqlConnection).executeSql('rollback', []).catch(() => undefined);
@@ -44,23 +45,23 @@ async function deleteEntryByEntry(fileSystem: FileSystem, path: string, isDirect
 }
 
 export interface Fault {
-  /** `none` only reports that the call was reached. */
-  type: 'kill' | 'fullDisk' | 'none';
+  /**
+   * `failedWrite` refuses one write for lack of space, and `fullDisk` refuses every later one too,
+   * until `freeSpace` is called. `none` only reports that the call was reached.
+   */
+  type: 'kill' | 'failedWrite' | 'fullDisk' | 'none';
   /** Counts the calls that `changesStorage` or `needsSpace` accepts. Infinity injects nothing. */
   callIndex: number;
 }
 
-/** Launches the app, and injects `fault` into the calls that follow the launch. */
-export async function startFaultyRuntime(
-  phone: TestPhone,
-  fault: Fault,
-  overrides?: ServiceOverrides
-) {
+/** Returns the `overrideServices` of a process on `phone` that meets `fault` after `startCounting`. */
+export function createFaultInjector(phone: TestPhone, fault: Fault, overrides?: ServiceOverrides) {
   const callLabels: string[] = [];
   const pendingCalls = new Set<Promise<unknown>>();
-  const isCounted = fault.type === 'fullDisk' ? needsSpace : changesStorage;
-  let hasLaunched = false;
+  const isCounted = ['failedWrite', 'fullDisk'].includes(fault.type) ? needsSpace : changesStorage;
+  let isCounting = false;
   let isKilled = false;
+  let isDiskFull = false;
   let reportFault: () => void;
   const faultReached = new Promise<void>(resolve => (reportFault = resolve));
 
@@ -74,12 +75,14 @@ export async function startFaultyRuntime(
   async function runCall(call: ServiceCall) {
     if (isKilled && !RELEASE_METHOD_NAMES.includes(call.methodName))
       throw new Error('The process was killed');
-    if (hasLaunched && isCounted(call)) {
+    if (isDiskFull && needsSpace(call)) return failWithFullDisk(call);
+    if (isCounting && isCounted(call)) {
       callLabels.push(`${call.methodName} ${String(call.parameters[0]).slice(0, 70)}`);
       if (callLabels.length - 1 === fault.callIndex) {
         if (fault.type === 'kill') return killAtCall(call);
-        if (fault.type === 'fullDisk') return failWithFullDisk(call);
         reportFault();
+        isDiskFull = fault.type === 'fullDisk';
+        if (fault.type !== 'none') return writePartially(call).then(() => failWithFullDisk(call));
       }
     }
     const pending = call.invoke();
@@ -87,7 +90,7 @@ export async function startFaultyRuntime(
     return pending.finally(() => pendingCalls.delete(pending));
   }
 
-  const runtime = await phone.startRuntime(nodeServices => {
+  function overrideServices(nodeServices: NodeServices) {
     const services = interceptCalls(applyOverrides(nodeServices, overrides), runCall);
     const { fileSystem } = services;
     return {
@@ -99,13 +102,29 @@ export async function startFaultyRuntime(
         deletePath: path => deleteEntryByEntry(fileSystem, path, path === ''),
       },
     };
-  });
-  hasLaunched = true;
+  }
 
   return {
-    runtime,
     callLabels,
+    overrideServices,
+    startCounting: () => (isCounting = true),
+    freeSpace() {
+      isCounting = false;
+      isDiskFull = false;
+    },
     /** Resolves once the calls in progress have ended, so a dead process can no longer write. */
     faultReached: faultReached.then(() => Promise.allSettled(pendingCalls)),
   };
+}
+
+/** Launches the app, and injects `fault` into the calls that follow the launch. */
+export async function startFaultyRuntime(
+  phone: TestPhone,
+  fault: Fault,
+  overrides?: ServiceOverrides
+) {
+  const injector = createFaultInjector(phone, fault, overrides);
+  const runtime = await phone.startRuntime(injector.overrideServices);
+  injector.startCounting();
+  return { ...injector, runtime };
 }

@@ -9,12 +9,14 @@ import {
 } from '../../../dev/fakes/sampleMediaModels';
 import { buildSampleChatModel } from '../../../dev/fakes/sampleModels';
 import { importModelBytes } from '../../../dev/node/importModelBytes';
+import { importOcrModel } from '../../../dev/node/importOcrModel';
 import { createImageSettings } from '../../../dev/scenarios/create';
 import { importSampleClipModel } from '../../../dev/scenarios/mediaSearch';
-import { NEW_CHAT_DRAFT_KEY } from '../../../src/chat';
+import { NEW_CHAT_DRAFT_KEY, saveDraft } from '../../../src/chat';
 import { AppError } from '../../../src/common';
 import type { CreationSettings } from '../../../src/creations';
 import type { Runtime } from '../../../src/runtime';
+import { addSecondOpinion, checkMessage } from '../../../src/scam';
 import { buildPdf, createLeasePages } from '../../documents/buildPdf';
 import { askAgent, createCallReply, decideLastCall, listCalls } from '../../support/agent';
 import { PHOTO_PATH } from '../../support/media';
@@ -30,10 +32,14 @@ export interface Operation {
   overrides?: ServiceOverrides;
   /** Adds to the chat, memory and speech models that every install has. */
   installModels?(runtime: Runtime): Promise<unknown>;
+  /** Stores what the operation works on, and may delete. */
+  seedData?(runtime: Runtime): Promise<unknown>;
   runOperation(runtime: Runtime): Promise<unknown>;
   /** Selects one row for each time that the operation completed. */
   resultQuery: string;
 }
+
+const SCREENSHOT_REGION = { left: 0, top: 344, width: 432, height: 96 };
 
 const input = createManualMicrophone();
 
@@ -41,8 +47,14 @@ function replyWith(text: string) {
   return { llm: createFakeLlm({ getReply: () => ({ text, reasoning: '' }) }) };
 }
 
-async function writePickedPhoto() {
+export async function writePickedPhoto() {
   return writePickedFile('photo.png', await sharp(PHOTO_PATH).resize(24).png().toBuffer());
+}
+
+/** One bubble of a chat, which is quick to recognize. */
+export async function writePickedScreenshot() {
+  const image = sharp('test/fixtures/ocr/chat-light.png').extract(SCREENSHOT_REGION);
+  return writePickedFile('screenshot.png', await image.toBuffer());
 }
 
 function assertNoErrorCode(store: { getState(): { errorCode: string | null } }) {
@@ -65,7 +77,7 @@ function describeCreation(settings: CreationSettings, buildModelFiles?): Operati
   };
 }
 
-/** Every long operation except a download, which `downloadSchedules.test.ts` covers. */
+/** Every long operation that is local. `downloadSchedules.test.ts` covers downloads. */
 export const OPERATIONS: Operation[] = [
   {
     name: 'model import',
@@ -171,6 +183,53 @@ export const OPERATIONS: Operation[] = [
     },
     resultQuery:
       "select id from transcripts where status = 'done' and id in (select transcript_id from transcript_segments)",
+  },
+  {
+    name: 'dictation',
+    overrides: { microphone: input.microphone },
+    async runOperation({ database, speech }) {
+      const clip = await readClip('question');
+      const { text } = await speech.dictation.recognizeMicrophone(
+        { language: null, signal: new AbortController().signal },
+        (_recorder, finishRecording) => {
+          input.playSamples(clip);
+          finishRecording();
+        }
+      );
+      await saveDraft(database, 'dictated', text);
+    },
+    resultQuery: "select key from drafts where key = 'dictated'",
+  },
+  {
+    name: 'Voice turn',
+    overrides: { ...replyWith('Fried rice.'), microphone: input.microphone },
+    async runOperation({ speech }) {
+      const session = speech.openVoiceSession();
+      await session.startListening();
+      const clip = await readClip('word');
+      await new Promise<void>(resolve => {
+        session.state.subscribe(({ phase }, previous) => {
+          if (phase !== previous.phase && ['listening', 'paused'].includes(phase)) resolve();
+        });
+        input.playSamples(clip, createSilence(1));
+      });
+      try {
+        assertNoErrorCode(session.state);
+      } finally {
+        await session.pauseSession();
+      }
+    },
+    resultQuery: "select id from messages where text = 'Fried rice.' and status = 'complete'",
+  },
+  {
+    name: 'text recognition and scam check',
+    installModels: importOcrModel,
+    async runOperation(runtime) {
+      const text = await runtime.ocr.readPhotoText((await writePickedScreenshot()).uri, {});
+      const check = await checkMessage(runtime.database, `${text} ${MARKER_TEXT}`);
+      await addSecondOpinion(runtime, check, new AbortController().signal);
+    },
+    resultQuery: 'select id from scam_checks',
   },
   {
     name: 'photo indexing',

@@ -5,10 +5,15 @@ import { waitUntil } from '../../support/waitUntil';
 import { selectRows } from './findInconsistencies';
 import type { Operation } from './operations';
 
+/** Also resolves when the status of a job waits for free space. */
 export async function waitUntilIdle({ chat, database, mediaSearch }: Runtime) {
   await mediaSearch.photoIndexer.refreshIndex();
   await chat.waitUntilIdle();
-  await waitUntil(async () => (await listJobs(database, ['queued', 'running'])).length === 0);
+  await waitUntil(
+    async () =>
+      database.hasDeferredWrites.getState() ||
+      (await listJobs(database, ['queued', 'running'])).length === 0
+  );
 }
 
 export async function runToEnd(operation: Operation, runtime: Runtime) {
@@ -32,6 +37,7 @@ export async function getOutcome(operation: Operation, runtime: Runtime) {
     return getErrorCode(error);
   }
   if ((await selectRows(runtime, [operation.resultQuery])).length > 0) return 'completed';
+  if (runtime.database.hasDeferredWrites.getState()) return 'disk_full';
   const [errorCode] = (await selectRows(runtime, ERROR_CODE_QUERIES)).flat();
   return errorCode;
 }
