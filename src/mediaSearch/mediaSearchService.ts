@@ -31,23 +31,28 @@ export interface MediaSearchService {
   stopWork(): Promise<void>;
 }
 
-export function createMediaSearchService(base: MediaSearchDependencies): MediaSearchService {
-  const runWithEmbedder = createEmbedderRunner(base);
-  const photoIndexer = createPhotoIndexer({ ...base, runWithEmbedder });
-  const momentFinder = createMomentFinder({ ...base, runWithEmbedder });
-  const { loadPhotoFile, deletePhotoFiles } = createPhotoFiles(base.fileSystem, base.photoLibrary);
+export function createMediaSearchService(
+  dependencies: MediaSearchDependencies
+): MediaSearchService {
+  const runWithEmbedder = createEmbedderRunner(dependencies);
+  const photoIndexer = createPhotoIndexer({ ...dependencies, runWithEmbedder });
+  const momentFinder = createMomentFinder({ ...dependencies, runWithEmbedder });
+  const { loadPhotoFile, deletePhotoFiles } = createPhotoFiles(
+    dependencies.fileSystem,
+    dependencies.photoLibrary
+  );
   return {
     photoIndexer,
     momentFinder,
     loadPhotoFile,
     async embedQuery(text, signal) {
-      const model = await requireTaskModel(base.database, 'photo_search');
+      const model = await requireTaskModel(dependencies.database, 'photo_search');
       return runWithEmbedder(model, { signal }, session => embedQueryText(session, model.id, text));
     },
     async reconcileState() {
       await deletePhotoFiles();
-      await pruneVideoCache(base);
-      await deleteUnstoredFrames(base);
+      await pruneVideoCache(dependencies);
+      await deleteUnstoredFrames(dependencies);
       photoIndexer.startWatching();
     },
     async stopWork() {

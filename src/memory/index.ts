@@ -8,6 +8,7 @@ export {
   type RecalledChunk,
 } from './chunkQueries';
 export * from './findPassages';
+export * from './matchChunks';
 export * from './memoryService';
 export * from './recallMessages';
 export { createAllWordsQuery, listWords } from './searchTerms';

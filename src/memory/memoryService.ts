@@ -1,8 +1,7 @@
-import { and, desc, eq, gt, isNull, lt, or } from 'drizzle-orm';
 import { assertNotAborted } from '../common';
-import { memoryChunks } from '../database/schema/memory';
 import { findTaskModel } from '../models';
 import { chunkNextMessages } from './chunkQueries';
+import { listUnembeddedChunks, saveEmbedding } from './embeddingQueries';
 import { createTextEmbedder, type EmbeddingDependencies } from './embeddingModels';
 import type { Embedding } from './searchChunks';
 
@@ -31,26 +30,10 @@ export function createMemoryService(dependencies: EmbeddingDependencies): Memory
   async function embedNextChunks(signal: AbortSignal | undefined): Promise<boolean> {
     const model = await findTaskModel(database, 'memory');
     if (!model) return false;
-    const { id, text, embeddingModelId, isForgotten } = memoryChunks;
-    const isRemembered = eq(isForgotten, false);
-    // Unlike "not equal", two ranges can use the index.
-    const isPending = or(
-      isNull(embeddingModelId),
-      lt(embeddingModelId, model.id),
-      gt(embeddingModelId, model.id)
-    );
-    const chunks = await database
-      .select({ id, text })
-      .from(memoryChunks)
-      .where(and(isRemembered, isPending))
-      .orderBy(desc(id))
-      .limit(EMBEDDING_BATCH_SIZE);
-    for (const chunk of chunks) {
-      const { bytes } = await embedText(model, chunk.text, { priority: 'background', signal });
-      await database
-        .update(memoryChunks)
-        .set({ embedding: bytes, embeddingModelId: model.id })
-        .where(and(eq(id, chunk.id), isRemembered));
+    const chunks = await listUnembeddedChunks(database, model.id, EMBEDDING_BATCH_SIZE);
+    for (const { id, text } of chunks) {
+      const embedding = await embedText(model, text, { priority: 'background', signal });
+      await saveEmbedding(database, id, embedding);
     }
     return chunks.length > 0;
   }

@@ -5,9 +5,9 @@ import { seedConversation } from '../../dev/scenarios/chat';
 import { buildRandomBertModel } from '../../test/models/randomBertModel';
 import { createTestPhone } from '../../test/support/testPhone';
 import { waitUntil } from '../../test/support/waitUntil';
-import { listRecentMessages } from '../chat';
+import { appendMessage, listRecentMessages } from '../chat';
 import { memoryChunks } from '../database/schema/memory';
-import { setTaskDefault } from '../models';
+import { findTaskModel, setTaskDefault } from '../models';
 import { recallMessages, setMessageForgotten } from '.';
 
 const MESSAGES = [
@@ -66,6 +66,17 @@ describe('without an embedding model', () => {
     expect(await recallTexts('secret')).toEqual([]);
   });
 
+  it('skips another conversation that was indexed between its messages', async () => {
+    const { runtime, recallTexts, messages } = await startMemory();
+    await seedConversation(runtime, 'Other', 0, ['A secret']);
+    await runtime.memory.updateIndex();
+    const { conversationId } = messages[0];
+    await appendMessage(runtime.database, { conversationId, role: 'user', text: 'My secret' });
+    await runtime.memory.updateIndex();
+
+    expect(await recallTexts('secret')).toEqual(['My secret']);
+  });
+
   it('skips a forgotten message', async () => {
     const { runtime, recallTexts, messages } = await startMemory();
 
@@ -97,6 +108,19 @@ describe('with an embedding model', () => {
     });
 
     expect(await recallTexts('locker')).toHaveLength(8);
+  });
+
+  it('embeds every chunk again after a change of model, and after the change back', async () => {
+    const { runtime, recallTexts } = await startMemory({ hasEmbeddingModel: true });
+    const first = await findTaskModel(runtime.database, 'memory');
+    const other = await importModelBytes(runtime, { 'b.gguf': buildSampleEmbeddingModel('Other') });
+
+    for (const model of [other, first]) {
+      await setTaskDefault(runtime.database, 'memory', model.id);
+      await runtime.memory.updateIndex();
+
+      expect(await recallTexts('What is it?')).toEqual(['It is what it is']);
+    }
   });
 
   it('does not compare the vectors of another model', async () => {

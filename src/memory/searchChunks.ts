@@ -3,6 +3,7 @@ import type { Queryable } from '../database';
 import { messages } from '../database/schema/chat';
 import { memoryChunks } from '../database/schema/memory';
 import { CHUNK_COLUMNS, SOURCE_MESSAGE_JOIN, type Chunk } from './chunkQueries';
+import { createMatchCondition } from './matchChunks';
 import { createAnyKeywordQuery } from './searchTerms';
 
 const MIN_SIMILARITY = 0.3;
@@ -56,6 +57,7 @@ export async function findKeywordChunks(
 ): Promise<ScoredChunk[]> {
   const matchQuery = createAnyKeywordQuery(text);
   if (!matchQuery) return [];
+  const isMatch = await createMatchCondition(database, matchQuery, scope);
   const score =
     sql<number>`-bm25(memory_search) * (1 + max(0, ${createSimilarityExpression(embedding)}))`.as(
       'score'
@@ -66,13 +68,7 @@ export async function findKeywordChunks(
     .from(sql`memory_search`)
     .crossJoin(memoryChunks)
     .leftJoin(messages, SOURCE_MESSAGE_JOIN)
-    .where(
-      and(
-        sql`memory_search match ${matchQuery}`,
-        eq(memoryChunks.id, sql`memory_search.rowid`),
-        scope
-      )
-    )
+    .where(and(isMatch, eq(memoryChunks.id, sql`memory_search.rowid`)))
     .orderBy(desc(score))
     .limit(limit);
 }

@@ -72,13 +72,16 @@ export async function loadHistory(
         inputSchema,
       }))
     : undefined;
-  const calls = isAgent ? await listConversationToolCalls(database, conversationId) : [];
   const stored = await listRecentMessages(
     database,
     conversationId,
     MAX_HISTORY_LENGTH,
     replySequence
   );
+  const lastSequence = stored.at(-1)?.sequence ?? 0;
+  // An edit or a deletion can remove every message from the stored start on.
+  const start = storedStart <= lastSequence ? storedStart : 0;
+  const calls = isAgent ? await listConversationToolCalls(database, conversationId, start) : [];
   const attachments = await listConversationAttachments(database, conversationId);
 
   function listAttachments(message: Message): Attachment[] {
@@ -109,9 +112,6 @@ export async function loadHistory(
     ];
   }
 
-  const lastSequence = stored.at(-1)?.sequence ?? 0;
-  // An edit or a deletion can remove every message from the stored start on.
-  const start = storedStart <= lastSequence ? storedStart : 0;
   const messages = stored.filter(message => message.sequence >= start).flatMap(convertMessage);
   if (replySequence === undefined)
     messages.push({ role: 'user', content: '.', sequence: lastSequence + 1 });

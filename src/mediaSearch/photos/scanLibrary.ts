@@ -4,7 +4,10 @@ import type { Queryable } from '../../database';
 import { photos } from '../../database/schema/mediaSearch';
 import type { LibraryPhoto, PhotoLibrary } from '../../native';
 
-/** Queues new and edited photos, and writes nothing for the others. A page is one JSON parameter, which is much faster to build than rows. */
+/**
+ * Queues new and edited photos, and writes nothing for the others. A page is one JSON parameter,
+ * which is much faster to build than rows.
+ */
 async function storePage(database: Queryable, page: LibraryPhoto[]): Promise<void> {
   await database.run(sql`insert into photos (asset_id, taken_at, modified_at)
     select value ->> 'assetId', value ->> 'takenAtMs', value ->> 'modifiedAtMs'

@@ -12,7 +12,12 @@ import type { PickedFile } from '../../native';
 import type { Runtime } from '../../runtime';
 import { readDurationSec } from '../audio/wavReader';
 import { formatTranscriptSrt } from './exportTranscript';
-import { findTranscript, listSegments, searchTranscripts } from './transcriptQueries';
+import {
+  findTranscript,
+  insertTranscript,
+  listSegments,
+  searchTranscripts,
+} from './transcriptQueries';
 
 async function writeTwoQuestions() {
   const clip = await readClip('question');
@@ -209,6 +214,24 @@ it.each([
   await transcribeFile(runtime, await writeTwoQuestions());
   const matches = await searchTranscripts(runtime.database, query);
   expect(matches.map(match => match.excerpt)).toEqual(expectedExcerpts);
+});
+
+it('lists a page of the newest transcripts', async () => {
+  const { database } = await createTestPhone().startRuntime();
+  for (const day of [2, 3, 1]) {
+    const createdAt = new Date(2025, 0, day);
+    await insertTranscript(database, {
+      title: `Day ${day}`,
+      audioPath: '',
+      status: 'done',
+      createdAt,
+    });
+  }
+
+  expect(await searchTranscripts(database, 'day', 2)).toMatchObject([
+    { title: 'Day 3' },
+    { title: 'Day 2' },
+  ]);
 });
 
 it('formats segments as SRT cues', () => {

@@ -48,17 +48,17 @@ export async function speakReply(
     while (!signal.aborted) {
       const activeReply = chat.activeReplies.getState()[conversationId];
       const markdown = activeReply ? activeReply.text : await readStoredReply(finished);
-      const text = listSentences(markdown, !activeReply).at(spokenCount);
-      if (text === undefined) {
-        if (!activeReply) return;
-        await new Promise<void>(resolve => (notifyChange = resolve));
-        continue;
+      // Listing parses the whole answer, so all new sentences are spoken before it is repeated.
+      const sentences = listSentences(markdown, !activeReply).slice(spokenCount);
+      for (const text of sentences) {
+        voice ??= await speaker.findVoice(text, language);
+        if (signal.aborted) return;
+        onSentence(text);
+        await tts.speakText({ text, voiceId: voice.id, signal, onWord });
       }
-      voice ??= await speaker.findVoice(text, language);
-      if (signal.aborted) return;
-      onSentence(text);
-      await tts.speakText({ text, voiceId: voice.id, signal, onWord });
-      spokenCount++;
+      spokenCount += sentences.length;
+      if (!activeReply) return;
+      if (sentences.length === 0) await new Promise<void>(resolve => (notifyChange = resolve));
     }
   } finally {
     unsubscribeFunctions.forEach(unsubscribe => unsubscribe());

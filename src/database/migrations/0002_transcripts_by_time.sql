@@ -1,0 +1,1 @@
+CREATE INDEX `transcripts_by_time` ON `transcripts` (`created_at`);
