@@ -109,7 +109,11 @@ export const OPERATIONS: Operation[] = [
       llm: createFakeLlm({
         getReply: ({ messages }) =>
           messages.at(-1).role === 'user'
-            ? createCallReply('write_file', { name: 'birds.txt', text: MARKER_TEXT })
+            ? createCallReply('write_file', {
+                name: 'birds.txt',
+                text: MARKER_TEXT,
+                overwrite: true,
+              })
             : { text: 'Saved.', reasoning: '' },
       }),
     },
