@@ -86,6 +86,8 @@ export function createFaultInjector(phone: TestPhone, fault: Fault, overrides?: 
       }
     }
     const pending = call.invoke();
+    // An MCP session keeps its stream open, and a stream writes nothing.
+    if (call.methodName === 'streamRequest') return pending;
     pendingCalls.add(pending);
     return pending.finally(() => pendingCalls.delete(pending));
   }

@@ -212,6 +212,7 @@ export const OPERATIONS: Operation[] = [
       await session.startListening();
       const clip = await readClip('word');
       await new Promise<void>(resolve => {
+        if (session.state.getState().phase === 'paused') resolve();
         session.state.subscribe(({ phase }, previous) => {
           if (phase !== previous.phase && ['listening', 'paused'].includes(phase)) resolve();
         });
