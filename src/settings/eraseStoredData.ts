@@ -9,6 +9,12 @@ interface EraseDependencies {
   secretStore: SecretStore;
 }
 
+/** From here on, a kill cannot prevent the erase. Call it before the runtime starts to close. */
+export async function markErasePending(keyValueStore: KeyValueStore): Promise<void> {
+  // Erasing is how a user frees a full disk, so it proceeds when the marker cannot be written.
+  await keyValueStore.setItem(ERASE_PENDING_KEY, 'true').catch(() => undefined);
+}
+
 /** Deletes everything that the app has stored. The runtime must be closed. */
 export async function eraseStoredData({
   device,
@@ -16,8 +22,7 @@ export async function eraseStoredData({
   keyValueStore,
   secretStore,
 }: EraseDependencies): Promise<void> {
-  // Erasing is how a user frees a full disk, so it proceeds when the marker cannot be written.
-  await keyValueStore.setItem(ERASE_PENDING_KEY, 'true').catch(() => undefined);
+  await markErasePending(keyValueStore);
   await secretStore.deleteAllSecrets();
   await fileSystem.deletePath('');
   await device.clearCaches();
