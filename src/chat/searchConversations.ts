@@ -41,11 +41,16 @@ async function listMatches(
   limit: number,
   conversationIds?: SQLWrapper
 ): Promise<ConversationSummary[]> {
-  const isMatch = await createMatchCondition(
-    database,
-    createMatchQuery(query),
-    conversationIds && inArray(messages.conversationId, conversationIds)
-  );
+  const scope =
+    conversationIds &&
+    inArray(
+      memoryChunks.sourceMessageId,
+      database
+        .select({ id: messages.id })
+        .from(messages)
+        .where(inArray(messages.conversationId, conversationIds))
+    );
+  const isMatch = await createMatchCondition(database, createMatchQuery(query), scope);
   // Beside max(), SQLite takes the other columns from the row that has the maximum.
   const matches = database
     .select({

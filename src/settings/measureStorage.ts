@@ -21,11 +21,13 @@ async function measureEntry(
   entry: DirectoryEntry
 ): Promise<number> {
   if (!entry.isDirectory) return entry.sizeBytes;
-  let sizeBytes = 0;
-  for (const child of await fileSystem.listDirectory(path)) {
-    sizeBytes += await measureEntry(fileSystem, `${path}/${child.name}`, child);
-  }
-  return sizeBytes;
+  // Each creation has a directory, so a large Gallery would wait for thousands of calls in turn.
+  const sizes = await Promise.all(
+    (await fileSystem.listDirectory(path)).map(child =>
+      measureEntry(fileSystem, `${path}/${child.name}`, child)
+    )
+  );
+  return sizes.reduce((total, sizeBytes) => total + sizeBytes, 0);
 }
 
 /** Lists what the app stores by kind, largest first. */
