@@ -10,9 +10,14 @@ import { createTestPhone, writePickedFile } from '../../../test/support/testPhon
 import { waitUntil } from '../../../test/support/waitUntil';
 import type { PickedFile } from '../../native';
 import type { Runtime } from '../../runtime';
-import { readDurationSec } from '../audio/importAudio';
+import { readDurationSec } from '../audio/wavReader';
 import { formatTranscriptSrt } from './exportTranscript';
-import { findTranscript, listSegments, searchTranscripts } from './transcriptQueries';
+import {
+  findTranscript,
+  insertTranscript,
+  listSegments,
+  searchTranscripts,
+} from './transcriptQueries';
 
 async function writeTwoQuestions() {
   const clip = await readClip('question');
@@ -142,7 +147,8 @@ describe('recording', () => {
     const { transcriptId } = runtime.speech.transcripts.activeRecording.getState()!;
     input.playSamples(createNoise(10));
     await waitUntil(
-      async () => (await readDurationSec(runtime.services, `recordings/${transcriptId}.wav`)) > 8.5
+      async () =>
+        (await readDurationSec(runtime.services.fileSystem, `recordings/${transcriptId}.wav`)) > 8.5
     );
 
     const [transcript] = await searchTranscripts((await phone.startRuntime()).database, '');
@@ -208,6 +214,24 @@ it.each([
   await transcribeFile(runtime, await writeTwoQuestions());
   const matches = await searchTranscripts(runtime.database, query);
   expect(matches.map(match => match.excerpt)).toEqual(expectedExcerpts);
+});
+
+it('lists a page of the newest transcripts', async () => {
+  const { database } = await createTestPhone().startRuntime();
+  for (const day of [2, 3, 1]) {
+    const createdAt = new Date(2025, 0, day);
+    await insertTranscript(database, {
+      title: `Day ${day}`,
+      audioPath: '',
+      status: 'done',
+      createdAt,
+    });
+  }
+
+  expect(await searchTranscripts(database, 'day', 2)).toMatchObject([
+    { title: 'Day 3' },
+    { title: 'Day 2' },
+  ]);
 });
 
 it('formats segments as SRT cues', () => {
