@@ -13,8 +13,9 @@ import type { Finding, SignalName } from './signals';
 
 const RESTRICTED_SUFFIX_PATTERN = /^(gov|mil|edu|bank)$|(^|\.)(gov|nhs|gouv|gob|bank)\.\w\w$/;
 const USER_CONTENT_HOST_PATTERN = /^(sites|docs|forms|script|storage)\./;
-const RANDOM_NAME_PATTERN =
-  /[a-z]\d+[a-z]+\d|\d[a-z]+\d+[a-z]|[a-z]\d{3,}|[bcdfghj-np-tv-xz]{6}|^[^aeiou-]{6,}\.$/;
+const RANDOM_NAME_PATTERN = /[a-z]\d+[a-z]+\d|\d[a-z]+\d+[a-z]|[a-z]\d{3,}/;
+/** Random, or else the abbreviation that a real sender uses for short links. */
+const VOWELLESS_NAME_PATTERN = /[bcdfghj-np-tv-xz]{6}|^[^aeiou-]{6,}\.$/;
 /** Endings such as .boutique and .financial. */
 const NOVELTY_SUFFIX_PATTERN = /^[a-z]{5,}$/;
 /** Shorter labels, such as "ups" and "chase", also occur inside ordinary words. */
@@ -98,7 +99,8 @@ export function assessLink(link: Link, prose: string, brands: Brand[]): Finding[
   if (hyphenCount >= 2 || (BAIT_WORD_PATTERN.test(name) && (hyphenCount === 1 || !isNamed)))
     findings.push(createFinding('bait_link'));
   if (findings.length === 0 && !isNamed) {
-    const isOpaque = OPAQUE_ADDRESS_PATTERN.test(domain + link.path);
+    const isOpaque =
+      VOWELLESS_NAME_PATTERN.test(name) || OPAQUE_ADDRESS_PATTERN.test(domain + link.path);
     findings.push(createFinding(isOpaque ? 'opaque_link' : 'unknown_link'));
   }
   return findings;

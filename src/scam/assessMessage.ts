@@ -17,6 +17,7 @@ const ROUTINE_SIGNALS: SignalName[] = [
   'opaque_link',
   'surprise_charge',
   'sensitive_subject',
+  'unrecognized_activity',
 ];
 
 /** How much a pretext counts, by the way that the message offers to respond. */

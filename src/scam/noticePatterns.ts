@@ -13,8 +13,9 @@ const ROUTINE_PHRASES = [
   'thanks? (you )?(so much )?for (your (recent )?(order|purchase|payment|visit|call|interest|donation)|shopping|choosing|visiting|using|calling|contacting|registering|signing up|joining|subscribing|\\w+ing with)',
   'how did we do|how was your|(your|any) feedback|(rate|about) your (recent )?experience',
   // Records with details that a stranger does not know
-  '(available|avl|avail|current|remaining|closing)\\.? (bal|balance|limit)|bal ?:',
-  '(upi|txn|transaction) (ref|id)|was successful|successfully (processed|activated|completed)|processed successfully',
+  '(available|avb?l|avail|current|remaining|closing)\\.? (bal|balance|limit)|bal ?:',
+  'balance (is )?[a-z]{0,3}\\.? ?\\d[\\d,]*|(imps|neft) ref|rrn|tr?xn?id',
+  '(upi|txn|transaction) (ref|id)|(was|is) successful|successfully (processed|activated|completed)|processed successfully',
   '(policy|plan|membership) renews|code is|is your (\\w+ ){0,3}(code|otp)',
 ];
 

@@ -46,7 +46,7 @@ const DEFINITIONS = {
   opaque_link: {
     weight: 30,
     title: 'The link gives nothing away',
-    explanation: 'It’s a random code on a site that the message doesn’t name.',
+    explanation: 'Its address is a jumble that names no one.',
   },
   unknown_link: {
     weight: 22,
@@ -136,6 +136,12 @@ const DEFINITIONS = {
     isPretext: true,
     title: 'It says your account is at risk',
     explanation: 'Fear makes people act without checking.',
+  },
+  unrecognized_activity: {
+    weight: 24,
+    isPretext: true,
+    title: 'It asks you to act if this wasn’t you',
+    explanation: 'It counts on your hurry to undo something.',
   },
   delivery_problem: {
     weight: 22,

@@ -79,11 +79,13 @@ const PHRASES: Partial<Record<SignalName, string[]>> = {
     '(account|acct|a/c|card|id|access|sim|kyc|electricity|service|membership|subscription|wallet|banking|number)~(suspend\\w*|locked|bl[o0]ck(ed)?|hold|disabled|restricted|deactivated|de-activated|frozen|terminated|limited|compromised|on hold|disconnected|closed|expired?)',
     '(suspended|locked|blocked|restricted|limited|frozen|disabled) your',
     '(unusual|suspicious|unauthori[sz]ed|unrecogni[sz]ed|fraudulent) (\\w+ )?(activity|log-?in|sign-?in|transaction|access|charge|attempt|device|payment)s?',
-    'if (this|it|that) (was ?n.?o?t|is ?n.?o?t) (made by )?you|if not you|if you did ?n.?o?t (authori[sz]e|make|place|request)',
     'new (payee|device)',
     '(virus|malware|infected|hacked)',
-    'if (it|this) is ?n.?o?t (authori[sz]ed?|done|made) by you|(was ?n.?o?t|not) (made|done|authori[sz]ed) by you',
     '(phone|device|security)~(breach\\w*|compr[oi]mised)|(account|subscription)~under review',
+  ],
+  unrecognized_activity: [
+    'if (this|it|that) (was ?n.?o?t|is ?n.?o?t) (made by )?you|if not you|if you did ?n.?o?t (authori[sz]e|make|place|request)',
+    'if (it|this) is ?n.?o?t (authori[sz]ed?|done|made) by you|(was ?n.?o?t|not) (made|done|authori[sz]ed) by you',
   ],
   delivery_problem: [
     '(package|parcel|shipment|delivery|item|order|goods)~(on hold|held|suspended|pending|undeliverable|(could ?n.?o?t|can.?n?o?t) be delivered|returned to|unclaimed|failed)',
@@ -113,7 +115,7 @@ const PHRASES: Partial<Record<SignalName, string[]>> = {
   ],
   disguised_words: [
     '[a-z]([.-])[a-z](\\1[a-z]){2,}',
-    '(?:[a-z]+[@$|#][a-z]+|[a-z]*(?:l!nk|cl!ck|ver!f|log!n)[a-z]*|[a-z]*(?:l0ck|acc0unt|4ccount|i0ck|b4nk)[a-z]*)(?![\\w-]*\\.\\w{2,3}\\b)',
+    '(?:[a-z]+[$|#][a-z]+|[a-z]{1,3}@[a-z]+|[a-z]*(?:l!nk|cl!ck|ver!f|log!n)[a-z]*|[a-z]*(?:l0ck|acc0unt|4ccount|i0ck|b4nk)[a-z]*)(?![\\w-]*\\.\\w{2,3}\\b)',
   ],
   surprise_charge: [
     '(card|account|you)~(charged|debited)|(has been|was|will be) (charged|deducted|renewed)|(transaction|purchase|payment) attempt',
