@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { getTint, radius, spacing, type Tone } from './tokens';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

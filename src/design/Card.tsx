@@ -10,11 +10,13 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 }
 
 /** A card of rows with dividers between them. */
-export function ListGroup({ children, style, ...props }: ViewProps): ReactElement {
+export function ListGroup({ children, style, ...props }: ViewProps): ReactElement | null {
   const styles = useStyles();
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <View {...props} style={[styles.card, style]}>
-      {Children.map(Children.toArray(children), (row, index) => (
+      {Children.map(rows, (row, index) => (
         <View style={index > 0 && styles.divider}>{row}</View>
       ))}
     </View>

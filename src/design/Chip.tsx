@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -46,6 +46,11 @@ export function Chip({
       </View>
     </Touchable>
   );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipRow({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[useStyles().row, style]} />;
 }
 
 export interface ChoiceProps<Value> {
@@ -117,6 +122,7 @@ const useStyles = createThemedStyles(colors =>
     },
     selected: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
     label: { flexShrink: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     group: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
     groupContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   })

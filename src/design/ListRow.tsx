@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 import { spacing, type ColorName, type Tone } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText, useIsNarrow } from './useFontScale';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction' | 'disabled'
+  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction' | 'disabled' | 'aria-expanded'
 > {
   title: string;
   subtitle?: string;
@@ -17,6 +19,8 @@ interface ListRowProps extends Pick<
   tone?: Tone;
   /** Shown under the subtitle. */
   children?: ReactNode;
+  /** Shown at the end, or under the text on a narrow screen. */
+  badge?: BadgeProps;
   /** Shown at the end, inside the pressable area. A pressable row defaults to a chevron. */
   accessory?: ReactNode;
   /** A control of its own at the end, outside the pressable area. */
@@ -34,20 +38,23 @@ export function ListRow({
   icon,
   tone,
   children,
+  badge,
   accessory,
   control,
   isSelected,
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const isRadio = isSelected !== undefined;
   const hasChevron = onPress && !isRadio && accessory === undefined && control === undefined;
   const contentStyle = [styles.content, control !== undefined && styles.contentBeforeControl];
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -56,7 +63,13 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {badge && isNarrow && (
+          <View style={styles.badge}>
+            <Badge {...badge} />
+          </View>
+        )}
       </View>
+      {badge && !isNarrow && <Badge {...badge} />}
       {accessory}
       {isRadio && (
         <Icon
@@ -100,5 +113,6 @@ const styles = StyleSheet.create({
   },
   contentBeforeControl: { paddingEnd: spacing.xs },
   texts: { flex: 1 },
+  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
   control: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: StepperProps): ReactElement {
-  function changeBy(difference: number): void {
+  function changeValue(difference: number): void {
     // toFixed removes the binary rounding error of a fractional step.
     onChange(Math.min(max, Math.max(min, Number((value + difference).toFixed(6)))));
   }
@@ -45,7 +45,7 @@ export function Stepper({
           variant="secondary"
           label={`Decrease ${label}`}
           disabled={value <= min}
-          onPress={() => changeBy(-step)}
+          onPress={() => changeValue(-step)}
         />
         <Text variant="label" align="center" aria-live="polite" style={styles.value}>
           {formatValue(value)}
@@ -55,7 +55,7 @@ export function Stepper({
           variant="secondary"
           label={`Increase ${label}`}
           disabled={value >= max}
-          onPress={() => changeBy(step)}
+          onPress={() => changeValue(step)}
         />
       </View>
     </View>

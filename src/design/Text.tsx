@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { fonts, typography, type ColorName } from './tokens';
-
-const MAX_FONT_SCALE = 2;
+import { fonts, MAX_FONT_SCALE, typography, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;

@@ -4,7 +4,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
-import { darkColors, MIN_TOUCH_SIZE, radius, spacing, typography } from './tokens';
+import { darkColors, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, typography } from './tokens';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -20,7 +20,7 @@ export function PlainInput({ label, style, ...props }: InputProps): ReactElement
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={colors === darkColors ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[useStyles().input, style]}
     />

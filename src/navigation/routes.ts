@@ -17,12 +17,13 @@ export type RootStackParams = {
   Agent: undefined;
   /** Without `conversationId`, a new chat. `attachment` is added to its message. */
   Chat: { conversationId?: string; attachment?: SharedContent } | undefined;
-  CustomInstructions: undefined;
   Create: NavigatorScreenParams<CreateTabParams> | undefined;
   Creation: { creationId: string };
+  CustomInstructions: undefined;
   DefaultModels: undefined;
   FirstRun: undefined;
   GetModel: { task: ModelTask };
+  Language: undefined;
   Licenses: undefined;
   McpServer: { serverId: string };
   /** Without `serverId`, a new server. */
@@ -32,23 +33,22 @@ export type RootStackParams = {
   NetworkActivity: undefined;
   Photo: { photoId: number };
   Premium: undefined;
-  Language: undefined;
-  Writing: undefined;
   ScamCheck: undefined;
   ScamHistory: undefined;
   /** A new check also gets the model's judgment. */
   ScamResult: { checkId: string; isNew: boolean };
+  SimilarPhotos: { photoId: number };
   SpeechVoice: undefined;
   Transcribe: undefined;
   Transcript: { transcriptId: string };
-  Voice: undefined;
-  SimilarPhotos: { photoId: number };
   Vibecode: undefined;
   VibecodeEditor: { projectId: string; path: string; content: string };
   VibecodeHistory: { projectId: string };
   VibecodeProject: { projectId: string };
-  Workspace: undefined;
   VideoMoments: undefined;
+  Voice: undefined;
+  Workspace: undefined;
+  Writing: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<

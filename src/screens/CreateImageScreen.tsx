@@ -1,14 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatCount } from '../common';
+import { MoreOptions } from '../components/app/MoreOptions';
 import { CreateForm } from '../components/create/CreateForm';
-import {
-  describeSeed,
-  Introduction,
-  MoreOptions,
-  parseSeed,
-  PromptField,
-  SeedField,
-} from '../components/create/FormFields';
+import { Introduction } from '../components/create/Introduction';
+import { PromptField } from '../components/create/PromptField';
+import { describeSeed, parseSeed, SeedField } from '../components/create/SeedField';
 import {
   getImageSize,
   IMAGE_SHAPES,

@@ -1,14 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { MoreOptions } from '../components/app/MoreOptions';
 import { CreateForm } from '../components/create/CreateForm';
-import {
-  describeSeed,
-  Introduction,
-  listDurationOptions,
-  MoreOptions,
-  parseSeed,
-  PromptField,
-  SeedField,
-} from '../components/create/FormFields';
+import { Introduction } from '../components/create/Introduction';
+import { listDurationOptions } from '../components/create/listDurationOptions';
+import { PromptField } from '../components/create/PromptField';
+import { describeSeed, parseSeed, SeedField } from '../components/create/SeedField';
 import { MUSIC_MODE_LABELS } from '../components/gallery/describeCreation';
 import { MUSIC_DURATIONS_SEC, type SettingsOf } from '../creations';
 import { ChipGroup, Section, SegmentedControl } from '../design';

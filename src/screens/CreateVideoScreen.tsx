@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { CreateForm } from '../components/create/CreateForm';
-import { Introduction, listDurationOptions } from '../components/create/FormFields';
-import { PhotoButtons, PhotoPreview } from '../components/create/PhotoField';
+import { Introduction } from '../components/create/Introduction';
+import { listDurationOptions } from '../components/create/listDurationOptions';
+import { PhotoButtons } from '../components/create/PhotoButtons';
+import { PhotoPreview } from '../components/create/PhotoPreview';
 import { CAMERA_MOVE_OPTIONS } from '../components/gallery/describeCreation';
 import { VIDEO_DURATIONS_SEC, type Photo, type SettingsOf } from '../creations';
 import { ChipGroup, Section, SegmentedControl } from '../design';

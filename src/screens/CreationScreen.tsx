@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRelativeDate } from '../common';
 import { PermissionCard } from '../components/app/PermissionCard';
-import { useCreation } from '../components/create/useJobs';
-import { CreationActionTiles, CreationFacts } from '../components/gallery/CreationDetails';
+import { useCreation } from '../components/create/useCreation';
+import { CreationActionTiles } from '../components/gallery/CreationActionTiles';
+import { CreationFacts } from '../components/gallery/CreationFacts';
 import { CreationMedia } from '../components/gallery/CreationMedia';
 import {
   CREATION_TYPES,

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Chip,
+  ChipRow,
   Screen,
   ScrollContent,
   Section,
-  spacing,
   StackHeader,
   TextField,
 } from '../design';
@@ -49,7 +48,7 @@ export function CustomInstructionsScreen({
           onChangeText={changeText}
         />
         <Section title="Add an idea">
-          <View style={styles.examples}>
+          <ChipRow>
             {EXAMPLES.map(example => {
               const extendedText = `${text} ${example}`.trim();
               return (
@@ -62,13 +61,9 @@ export function CustomInstructionsScreen({
                 />
               );
             })}
-          </View>
+          </ChipRow>
         </Section>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  examples: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { getTaskIcon } from '../components/models/describeModel';
 import { ModelPickerSheet } from '../components/models/ModelPickerSheet';
 import { useTaskModels } from '../components/models/useDefaultTasks';
-import { ListGroup, ListRow, Screen, ScrollContent, StackHeader } from '../design';
+import { ListGroup, ListRow, LoadingState, Screen, ScrollContent, StackHeader } from '../design';
 import { MODEL_TASKS, setTaskDefault, type ModelTask } from '../models';
 import type { RootScreenProps } from '../navigation/routes';
 import { useActionRunner, useRuntime } from '../state';
@@ -17,6 +17,7 @@ export function DefaultModelsScreen({
   return (
     <Screen header={<StackHeader title="Default models" />}>
       <ScrollContent>
+        {taskModels.length === 0 && <LoadingState />}
         <ListGroup>
           {taskModels.map(({ task, model }) => (
             <ListRow

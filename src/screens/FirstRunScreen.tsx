@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '../common';
 import { OfflineNotice } from '../components/app/OfflineNotice';
 import { StarterChoiceRow } from '../components/models/StarterChoiceRow';
-import { useDownloadStarter } from '../components/models/useDownloadStarter';
+import { useCatalogDownload } from '../components/models/useCatalogDownload';
 import { Button, Logo, Screen, ScrollContent, Section, spacing, Text } from '../design';
 import {
   createCatalogRequest,
@@ -18,23 +18,27 @@ export function FirstRunScreen({ navigation }: RootScreenProps<'FirstRun'>): Rea
   const { modelDownloads, settings, totalMemoryBytes } = useRuntime();
   const isOnline = useIsOnline();
   const runAction = useActionRunner();
-  const { isStarting, beginDownload } = useDownloadStarter();
+
   const [selectedIndex, setSelectedIndex] = useState(0);
   const choices = listStarterChoices(totalMemoryBytes);
   const { entries } = choices[selectedIndex];
+  const [chatEntry, ...otherEntries] = entries;
   const sizeBytes = sumSizeBytes(entries);
+  const { isStarting, accessSheet, downloadEntry } = useCatalogDownload(chatEntry, {
+    sizeBytes,
+    onStarted: downloadOtherEntries,
+  });
 
   async function finishFirstRun(routeNames: ('Main' | 'Chat')[]): Promise<void> {
     await settings.updateSettings({ hasCompletedFirstRun: true });
     navigation.reset({ index: routeNames.length - 1, routes: routeNames.map(name => ({ name })) });
   }
 
-  async function downloadChoice(options: DownloadOptions): Promise<void> {
-    const [chatRequest, ...otherRequests] = entries.map(createCatalogRequest);
-    await modelDownloads.startDownload(chatRequest, options);
+  async function downloadOtherEntries(options: DownloadOptions): Promise<void> {
     // Chat works without the other models, so their failure must not keep the user here.
     await finishFirstRun(['Main', 'Chat']);
-    for (const request of otherRequests) await modelDownloads.startDownload(request, options);
+    for (const entry of otherEntries)
+      await modelDownloads.startDownload(createCatalogRequest(entry), options);
   }
 
   const footer = (
@@ -45,7 +49,7 @@ export function FirstRunScreen({ navigation }: RootScreenProps<'FirstRun'>): Rea
         icon="download"
         disabled={!isOnline}
         isLoading={isStarting}
-        onPress={() => beginDownload(sizeBytes, downloadChoice)}
+        onPress={downloadEntry}
       />
       <Button
         label="Look around first"
@@ -79,6 +83,7 @@ export function FirstRunScreen({ navigation }: RootScreenProps<'FirstRun'>): Rea
           </View>
         </Section>
       </ScrollContent>
+      {accessSheet}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { PrivacyBadge } from '../components/app/PrivacyBadge';
 import { ChatTile } from '../components/home/ChatTile';
 import { HOME_SECTIONS } from '../components/home/homeSections';
 import { RecentChats } from '../components/home/RecentChats';
 import { TileGrid } from '../components/home/TileGrid';
-import { Badge, LargeHeader, Logo, Screen, ScrollContent, Section } from '../design';
+import { LargeHeader, Logo, Screen, ScrollContent, Section } from '../design';
 import { useTaskModel } from '../state';
 
 export function HomeScreen(): ReactElement {
@@ -12,7 +13,7 @@ export function HomeScreen(): ReactElement {
   const chatModel = useTaskModel('chat');
   const header = (
     <LargeHeader title="Atoll" leading={<Logo size={32} />}>
-      <Badge label="On this phone" tone="success" icon="shield-check" />
+      <PrivacyBadge />
     </LargeHeader>
   );
   return (
@@ -23,7 +24,7 @@ export function HomeScreen(): ReactElement {
           onOpenChat={() => navigation.navigate('Chat')}
           onGetModel={() => navigation.navigate('GetModel', { task: 'chat' })}
         />
-        {HOME_SECTIONS.filter(section => section.tiles.length > 0).map(({ title, tiles }) => (
+        {HOME_SECTIONS.map(({ title, tiles }) => (
           <Section key={title} title={title}>
             <TileGrid tiles={tiles} />
           </Section>

@@ -1,15 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { LanguageSheet } from '../components/app/LanguageSheet';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { PhotoTextInput } from '../components/ocr/PhotoTextInput';
+import { SpeakButton } from '../components/speech/SpeakButton';
 import { SpeechInput } from '../components/speech/SpeechInput';
 import { ExampleList } from '../components/textTasks/ExampleList';
 import { TaskButton } from '../components/textTasks/TaskButton';
+import { TaskScrollContent } from '../components/textTasks/TaskScrollContent';
 import { TextInputCard } from '../components/textTasks/TextInputCard';
 import { LanguageBar } from '../components/translation/LanguageBar';
-import { LanguagePickerSheet } from '../components/translation/LanguagePickerSheet';
+import { listLanguageSections } from '../components/translation/listLanguageSections';
 import { TranslationResult } from '../components/translation/TranslationResult';
-import { useLanguagePair, type LanguageSide } from '../components/translation/useLanguagePair';
-import { Screen, ScrollContent, SegmentedControl, StackHeader } from '../design';
+import { useLanguagePair } from '../components/translation/useLanguagePair';
+import { Screen, SegmentedControl, StackHeader } from '../design';
 import { SPEECH_LANGUAGE_NAMES } from '../speech';
 import { useDraft, useRuntime, useTaskModel, useTextTask } from '../state';
 import {
@@ -25,6 +28,12 @@ const INPUT_OPTIONS = [
   { value: 'audio', label: 'Audio' },
 ] as const;
 
+const PICKER_TITLES = {
+  source: 'Translate from',
+  target: 'Translate to',
+  undetected: 'Which language is this?',
+};
+
 const EXAMPLES = [
   { title: 'At the station', text: '¿A qué hora sale el último tren a Valencia?' },
   { title: 'On a menu', text: 'Le plat du jour est servi avec des légumes de saison.' },
@@ -37,7 +46,7 @@ export function LanguageScreen(): ReactElement {
   const [text, setText] = useDraft('translation');
   const pair = useLanguagePair(text);
   const [input, setInput] = useState<(typeof INPUT_OPTIONS)[number]['value']>('text');
-  const [picker, setPicker] = useState<LanguageSide | 'undetected' | null>(null);
+  const [picker, setPicker] = useState<keyof typeof PICKER_TITLES | null>(null);
   const [request, setRequest] = useState<TranslationRequest | null>(null);
 
   function startRequest(newRequest: TranslationRequest): void {
@@ -45,7 +54,7 @@ export function LanguageScreen(): ReactElement {
     task.startTask(options => translateText(runtime, newRequest, options));
   }
 
-  function translateFrom(source: Language | undefined): void {
+  function startTranslation(source: Language | undefined): void {
     if (source && pair.target) startRequest({ text, source, target: pair.target });
     else setPicker(source ? 'target' : 'undetected');
   }
@@ -58,7 +67,7 @@ export function LanguageScreen(): ReactElement {
 
   function selectLanguage(code: string | null): void {
     pair.selectLanguage(picker === 'target' ? 'target' : 'source', code);
-    if (picker === 'undetected') translateFrom(findLanguage(code));
+    if (picker === 'undetected') startTranslation(findLanguage(code));
     else task.resetTask();
   }
 
@@ -75,12 +84,12 @@ export function LanguageScreen(): ReactElement {
       task={task}
       label="Translate"
       disabled={!model || text.trim() === ''}
-      onStart={() => translateFrom(pair.source)}
+      onStart={() => startTranslation(pair.source)}
     />
   );
   return (
     <Screen header={<StackHeader title="Language" />} footer={footer}>
-      <ScrollContent>
+      <TaskScrollContent status={task.status}>
         {model === null && (
           <ModelRequiredCard task="translation" title="Translation needs a model" />
         )}
@@ -104,7 +113,16 @@ export function LanguageScreen(): ReactElement {
             placeholder="Type or paste text"
             value={text}
             onChangeText={replaceText}
-          />
+          >
+            {text.trim() !== '' && (
+              <SpeakButton
+                label="Read the original aloud"
+                text={text}
+                language={pair.source?.code}
+                iconSize={20}
+              />
+            )}
+          </TextInputCard>
         )}
         {input === 'text' && request && (
           <TranslationResult
@@ -116,18 +134,12 @@ export function LanguageScreen(): ReactElement {
         {input === 'text' && text === '' && (
           <ExampleList examples={EXAMPLES} onSelect={example => replaceText(example.text)} />
         )}
-      </ScrollContent>
+      </TaskScrollContent>
       {picker && (
-        <LanguagePickerSheet
-          title={
-            {
-              source: 'Translate from',
-              target: 'Translate to',
-              undetected: 'Which language is this?',
-            }[picker]
-          }
+        <LanguageSheet
+          title={PICKER_TITLES[picker]}
           selectedCode={picker === 'target' ? (pair.target?.code ?? null) : pair.sourceCode}
-          recentCodes={pair.recentCodes}
+          listSections={query => listLanguageSections(query, pair.recentCodes)}
           hasAutoDetect={picker === 'source'}
           onSelect={selectLanguage}
           onClose={() => setPicker(null)}

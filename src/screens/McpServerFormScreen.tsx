@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, type ReactElement } from 'react';
 import { ServerFormView } from '../components/mcp/ServerFormView';
-import { LoadingState, Screen } from '../design';
+import { LoadingState, Screen, StackHeader } from '../design';
 import { findServer, MCP_ERROR_TEXTS, type ServerForm } from '../mcp';
 import type { RootScreenProps } from '../navigation/routes';
 import type { Runtime } from '../runtime';
@@ -47,7 +47,7 @@ export function McpServerFormScreen({
   return initialForm ? (
     <ServerFormView serverId={serverId} initialForm={initialForm} onSaved={showServer} />
   ) : (
-    <Screen>
+    <Screen header={<StackHeader title={serverId ? 'Edit server' : 'Add server'} />}>
       <LoadingState />
     </Screen>
   );

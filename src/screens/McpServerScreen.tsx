@@ -2,24 +2,21 @@ import type { ReactElement } from 'react';
 import { getErrorCodeText } from '../common';
 import { OfflineNotice } from '../components/app/OfflineNotice';
 import { ServerRow } from '../components/mcp/ServerRow';
-import { useIsTesting } from '../components/mcp/ServerSummary';
+import { ToolSwitches } from '../components/mcp/ToolSwitches';
+import { useIsTesting } from '../components/mcp/useIsTesting';
 import { mcpServers } from '../database/schema/agent';
 import {
   Button,
   IconButton,
   ListGroup,
-  ListRow,
   LoadingState,
   Notice,
   Screen,
   ScrollContent,
-  Section,
   StackHeader,
-  Text,
-  Toggle,
   useDialogs,
 } from '../design';
-import { findServer, MCP_ERROR_TEXTS, setToolEnabled, type McpServer } from '../mcp';
+import { findServer, MCP_ERROR_TEXTS } from '../mcp';
 import type { RootScreenProps } from '../navigation/routes';
 import { useActionRunner, useIsOnline, useLiveQuery, usePremiumGate, useRuntime } from '../state';
 
@@ -97,38 +94,5 @@ export function McpServerScreen({ navigation, route }: RootScreenProps<'McpServe
         <LoadingState />
       )}
     </Screen>
-  );
-}
-
-function ToolSwitches({ server: { id, tools } }: { server: McpServer }): ReactElement {
-  const { database } = useRuntime();
-  const runAction = useActionRunner();
-  if (tools.length === 0)
-    return (
-      <Notice tone="textSecondary" icon="information-outline" text="This server offers no tools." />
-    );
-  return (
-    <Section title="Tools">
-      <Text variant="small" color="textMuted">
-        A model on a phone works best with a few. Turn on only those you need.
-      </Text>
-      <ListGroup>
-        {tools.map(({ name, description, isEnabled }) => (
-          <ListRow
-            key={name}
-            title={name}
-            subtitle={description}
-            subtitleLineCount={3}
-            accessory={
-              <Toggle
-                label={name}
-                value={isEnabled}
-                onChange={value => runAction(() => setToolEnabled(database, id, name, value))}
-              />
-            }
-          />
-        ))}
-      </ListGroup>
-    </Section>
   );
 }

@@ -2,11 +2,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PermissionCard } from '../components/app/PermissionCard';
-import { IndexProgress } from '../components/mediaSearch/IndexStatus';
+import { IndexProgress } from '../components/mediaSearch/IndexProgress';
 import { PhotoIntroduction } from '../components/mediaSearch/Introductions';
-import { LibraryOverview, VideoFinderLink } from '../components/mediaSearch/LibraryOverview';
+import { LibraryOverview } from '../components/mediaSearch/LibraryOverview';
 import { PhotoResults } from '../components/mediaSearch/PhotoResults';
 import { QueryResults } from '../components/mediaSearch/QueryResults';
+import { VideoFinderLink } from '../components/mediaSearch/VideoFinderLink';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { photoIndexes, photos } from '../database/schema/mediaSearch';
 import {

@@ -53,6 +53,18 @@ it('asks for the token when the hub refuses a suggested model', async () => {
   expect(await screen.findByText('Ready')).toBeVisible();
 });
 
+it('asks for the token when the hub refuses the model of first run', async () => {
+  const hub = await startTestHub(repositories.map(entry => ({ ...entry, isGated: true })));
+  await launchApp(createTestPhone({ storedValues: {} }), { hubUrl: hub.url });
+  await pressControl(/^Download/);
+  await screen.findByText("Accept the model's terms on the hub first");
+
+  await typeText('Access token', FAKE_HUB_TOKEN);
+  await pressControl('Save token');
+
+  expect(await screen.findByText('What’s on your mind?')).toBeVisible();
+});
+
 it('shows "Needs internet" in Hub while offline', async () => {
   await openLibraryTab('Hub', { isOnline: false });
 

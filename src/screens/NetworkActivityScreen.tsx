@@ -60,7 +60,7 @@ export function NetworkActivityScreen(): ReactElement {
   );
   const hasEntries = entries !== undefined && entries.length > 0;
 
-  async function clearAfterConfirmation(): Promise<void> {
+  async function confirmAndClearList(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Clear this list?',
       message: 'New requests will still be listed.',
@@ -76,7 +76,7 @@ export function NetworkActivityScreen(): ReactElement {
         <IconButton
           icon="trash-can-outline"
           label="Clear the list"
-          onPress={() => runAction(clearAfterConfirmation)}
+          onPress={() => runAction(confirmAndClearList)}
         />
       )}
     </StackHeader>

@@ -38,13 +38,23 @@ export function ScamCheckScreen({ navigation }: RootScreenProps<'ScamCheck'>): R
   const { database } = useRuntime();
   const [text, setText] = useDraft('scam-check');
   const [input, setInput] = useState<(typeof INPUT_OPTIONS)[number]['value']>('text');
-  const checking = useMutation({
+  const checkMutation = useMutation({
     mutationFn: (message: string) => checkMessage(database, message),
     onSuccess(check, message) {
       if (message === text) setText('');
       navigation.navigate('ScamResult', { checkId: check.id, isNew: true });
     },
   });
+
+  function changeText(newText: string): void {
+    checkMutation.reset();
+    setText(newText);
+  }
+
+  function changeInput(newInput: typeof input): void {
+    checkMutation.reset();
+    setInput(newInput);
+  }
 
   const header = (
     <StackHeader title="Scam Check">
@@ -60,20 +70,27 @@ export function ScamCheckScreen({ navigation }: RootScreenProps<'ScamCheck'>): R
       label="Check message"
       icon="shield-search"
       disabled={text.trim() === ''}
-      isLoading={checking.isPending}
-      onPress={() => checking.mutate(text)}
+      isLoading={checkMutation.isPending}
+      onPress={() => checkMutation.mutate(text)}
     />
   );
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        <SegmentedControl label="Input" options={INPUT_OPTIONS} value={input} onChange={setInput} />
-        {checking.isError && <Notice text={getErrorText(checking.error, SCAM_ERROR_TEXTS)} />}
+        <SegmentedControl
+          label="Input"
+          options={INPUT_OPTIONS}
+          value={input}
+          onChange={changeInput}
+        />
+        {checkMutation.isError && (
+          <Notice text={getErrorText(checkMutation.error, SCAM_ERROR_TEXTS)} />
+        )}
         {input === 'screenshot' && (
           <PhotoTextInput
             title="Check a screenshot"
             message="Atoll reads the message in it, on this phone."
-            onText={checking.mutate}
+            onText={checkMutation.mutate}
           />
         )}
         {input === 'text' && (
@@ -81,7 +98,7 @@ export function ScamCheckScreen({ navigation }: RootScreenProps<'ScamCheck'>): R
             label="Message to check"
             placeholder="Paste a text or email. Its links are never opened."
             value={text}
-            onChangeText={setText}
+            onChangeText={changeText}
           />
         )}
         {input === 'text' && text === '' && (

@@ -8,6 +8,7 @@ import {
   EmptyState,
   IconButton,
   ListRow,
+  LoadingState,
   Screen,
   StackHeader,
   useDialogs,
@@ -27,7 +28,7 @@ export function ScamHistoryScreen({ navigation }: RootScreenProps<'ScamHistory'>
     listScamChecks(database, limit)
   );
 
-  async function deleteAfterConfirmation(checkId: string): Promise<void> {
+  async function confirmAndDeleteCheck(checkId: string): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Delete this check?',
       message: 'The message and its result are removed.',
@@ -50,7 +51,7 @@ export function ScamHistoryScreen({ navigation }: RootScreenProps<'ScamHistory'>
           <IconButton
             icon="trash-can-outline"
             label="Delete"
-            onPress={() => runAction(() => deleteAfterConfirmation(item.id))}
+            onPress={() => runAction(() => confirmAndDeleteCheck(item.id))}
           />
         }
         onPress={() => navigation.navigate('ScamResult', { checkId: item.id, isNew: false })}
@@ -60,6 +61,7 @@ export function ScamHistoryScreen({ navigation }: RootScreenProps<'ScamHistory'>
 
   return (
     <Screen header={<StackHeader title="History" />}>
+      {!checks && <LoadingState />}
       {checks?.length === 0 && (
         <EmptyState
           icon="shield-search"

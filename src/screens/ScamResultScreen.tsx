@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   ListGroup,
+  LoadingState,
   Notice,
   Screen,
   ScrollContent,
@@ -39,7 +40,7 @@ export function ScamResultScreen({
         />
       }
     >
-      {check && <CheckDetails check={check} isNew={isNew} />}
+      {check ? <CheckDetails check={check} isNew={isNew} /> : <LoadingState />}
     </Screen>
   );
 }

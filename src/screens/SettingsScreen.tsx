@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { McpServersRow } from '../components/mcp/McpServersRow';
-import { DefaultModelsRow } from '../components/models/settings/DefaultModelsRow';
-import { HubTokenRow } from '../components/models/settings/HubTokenRow';
-import { NetworkActivityRow } from '../components/models/settings/NetworkActivityRow';
-import { WebSearchSetting } from '../components/chat/WebSearchSetting';
 import { ClearAllDataRow } from '../components/settings/ClearAllDataRow';
+import { DefaultModelsRow } from '../components/settings/DefaultModelsRow';
+import { HubTokenRow } from '../components/settings/HubTokenRow';
+import { NetworkActivityRow } from '../components/settings/NetworkActivityRow';
 import { StorageUseCard } from '../components/settings/StorageUseCard';
+import { WebSearchSetting } from '../components/settings/WebSearchSetting';
 import { SpeechVoiceRow } from '../components/speech/SpeechVoiceRow';
 import {
-  Badge,
   LargeHeader,
   ListGroup,
   ListRow,
@@ -41,7 +40,7 @@ export function SettingsScreen(): ReactElement {
             tone="premium"
             title="Atoll Premium"
             subtitle="Video, music, Vibecode and MCP"
-            accessory={isPremium ? <Badge label="Active" tone="premium" /> : undefined}
+            badge={isPremium ? { label: 'Active', tone: 'premium' } : undefined}
             onPress={() => navigation.navigate('Premium')}
           />
         </ListGroup>

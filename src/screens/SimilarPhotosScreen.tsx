@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPhotoDate, PhotoCell, PhotoGrid } from '../components/mediaSearch/PhotoGrid';
+import { formatPhotoDate } from '../components/mediaSearch/formatPhotoDate';
+import { PhotoCell } from '../components/mediaSearch/PhotoCell';
+import { PhotoGrid } from '../components/mediaSearch/PhotoGrid';
 import { photos } from '../database/schema/mediaSearch';
 import {
   Card,

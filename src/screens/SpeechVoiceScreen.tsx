@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LanguageSheet } from '../components/speech/LanguageSheet';
+import { SpeechLanguageSheet } from '../components/speech/SpeechLanguageSheet';
 import { useVoices } from '../components/speech/useVoices';
 import { VoiceRow } from '../components/speech/VoiceRow';
 import {
@@ -74,9 +74,9 @@ export function SpeechVoiceScreen(): ReactElement {
         </Text>
       </ScrollContent>
       {isChoosingLanguage && (
-        <LanguageSheet
+        <SpeechLanguageSheet
           title="Voice language"
-          language={language}
+          selectedCode={language}
           onSelect={setChosenLanguage}
           onClose={() => setIsChoosingLanguage(false)}
         />

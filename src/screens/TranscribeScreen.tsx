@@ -3,12 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PermissionCard } from '../components/app/PermissionCard';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
-import { LanguageSheet } from '../components/speech/LanguageSheet';
-import { ProgressCard } from '../components/speech/ProgressCard';
-import { RecorderControls, RecorderMeter } from '../components/speech/RecorderView';
+import { RecorderControls } from '../components/speech/RecorderControls';
+import { RecorderMeter } from '../components/speech/RecorderMeter';
+import { SpeechLanguageSheet } from '../components/speech/SpeechLanguageSheet';
 import { TranscriptHistory } from '../components/transcribe/TranscriptHistory';
 import { useTranscribeCommands } from '../components/transcribe/useTranscribeCommands';
-import { Button, Chip, Notice, Screen, ScrollContent, spacing, StackHeader } from '../design';
+import {
+  Button,
+  ButtonRow,
+  Chip,
+  Notice,
+  ProgressCard,
+  Screen,
+  ScrollContent,
+  StackHeader,
+} from '../design';
 import { getSpeechLanguageName } from '../speech';
 import { useRuntime, useTaskModel } from '../state';
 
@@ -52,7 +61,7 @@ export function TranscribeScreen(): ReactElement {
       return (
         <ProgressCard
           title={`Importing ${commands.importingName}`}
-          onCancel={transcripts.cancelImports}
+          action={{ label: 'Cancel', onPress: transcripts.cancelImports }}
         />
       );
     return (
@@ -65,21 +74,21 @@ export function TranscribeScreen(): ReactElement {
             onPress={() => setIsChoosingLanguage(true)}
           />
         </View>
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label="Import audio"
             icon="file-music-outline"
             variant="secondary"
-            style={styles.action}
+
             onPress={commands.importFile}
           />
           <Button
             label="Record"
             icon="microphone"
-            style={styles.action}
+
             onPress={commands.startRecording}
           />
-        </View>
+        </ButtonRow>
       </>
     );
   }
@@ -88,10 +97,10 @@ export function TranscribeScreen(): ReactElement {
     <Screen header={header} footer={model && renderFooter()}>
       <TranscriptHistory notice={renderNotice()} />
       {isChoosingLanguage && (
-        <LanguageSheet
-          canDetect
+        <SpeechLanguageSheet
+          hasAutoDetect
           title="Spoken language"
-          language={language}
+          selectedCode={language}
           onSelect={setLanguage}
           onClose={() => setIsChoosingLanguage(false)}
         />
@@ -103,6 +112,4 @@ export function TranscribeScreen(): ReactElement {
 const styles = StyleSheet.create({
   recording: { flexGrow: 1, justifyContent: 'center' },
   language: { flexDirection: 'row', justifyContent: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

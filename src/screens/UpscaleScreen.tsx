@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { CreateForm } from '../components/create/CreateForm';
-import { Introduction } from '../components/create/FormFields';
-import { PhotoButtons, PhotoPreview } from '../components/create/PhotoField';
+import { Introduction } from '../components/create/Introduction';
+import { PhotoButtons } from '../components/create/PhotoButtons';
+import { PhotoPreview } from '../components/create/PhotoPreview';
 import { MAX_PHOTO_LENGTH, type Photo } from '../creations';
 import { Notice, Section, SegmentedControl, Text } from '../design';
 import type { CreateTabProps } from '../navigation/createRoutes';

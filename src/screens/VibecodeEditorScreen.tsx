@@ -1,18 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  PlainInput,
-  Screen,
-  spacing,
-  StackHeader,
-  typography,
-  useDialogs,
-} from '../design';
+import { Button, Card, PlainInput, Screen, spacing, StackHeader, typography } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
-import { useActionRunner, useRuntime } from '../state';
+import { useActionRunner, useDiscardGuard, useRuntime } from '../state';
 import { VIBECODE_ERROR_TEXTS } from '../vibecode';
 
 export function VibecodeEditorScreen({
@@ -21,21 +11,13 @@ export function VibecodeEditorScreen({
 }: RootScreenProps<'VibecodeEditor'>): ReactElement {
   const { projectId, path, content } = route.params;
   const { vibecode } = useRuntime();
-  const { confirmAction } = useDialogs();
+
   const runAction = useActionRunner(VIBECODE_ERROR_TEXTS);
   const [text, setText] = useState(content);
   const [isSaved, setIsSaved] = useState(false);
   const hasChanges = text !== content && !isSaved;
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: `Your edits to ${path} aren’t saved.`,
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(hasChanges, `Your edits to ${path} aren’t saved.`);
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

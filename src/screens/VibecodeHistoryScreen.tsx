@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { formatRelativeDate } from '../common';
 import { VersionSheet } from '../components/vibecode/VersionSheet';
 import { vibeVersions } from '../database/schema/vibecode';
-import { Badge, ListRow, Screen, StackHeader } from '../design';
+import { ListRow, Screen, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { useActionRunner, useLiveQuery, useRuntime } from '../state';
 import { listVersions, VIBECODE_ERROR_TEXTS, type VibeVersion } from '../vibecode';
@@ -37,7 +37,7 @@ export function VibecodeHistoryScreen({
             tone={index === 0 ? 'accent' : 'textSecondary'}
             title={item.prompt.split('\n')[0]}
             subtitle={`Version ${item.number} · ${formatRelativeDate(item.createdAt)}`}
-            accessory={index === 0 ? <Badge label="Current" /> : undefined}
+            badge={index === 0 ? { label: 'Current' } : undefined}
             onPress={() => setOpenNumber(item.number)}
           />
         )}

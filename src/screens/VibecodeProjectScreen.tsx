@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { getErrorCodeText } from '../common';
 import { ProjectMenuButton } from '../components/vibecode/ProjectMenuButton';
+import { ProjectPanes } from '../components/vibecode/ProjectPanes';
 import { PromptBox } from '../components/vibecode/PromptBox';
-import { Workspace } from '../components/vibecode/Workspace';
 import { vibeProjects, vibeVersions } from '../database/schema/vibecode';
-import { EmptyState, IconButton, Notice, Screen, StackHeader } from '../design';
+import { EmptyState, IconButton, LoadingState, Notice, Screen, StackHeader } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { useActionRunner, useLiveQuery, usePremiumGate, useRuntime } from '../state';
 import { findProject, findVersion, VIBECODE_ERROR_TEXTS } from '../vibecode';
@@ -17,7 +17,7 @@ export function VibecodeProjectScreen({
   const { projectId } = route.params;
   const { vibecode } = useRuntime();
   const runAction = useActionRunner(VIBECODE_ERROR_TEXTS);
-  const runIfPremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const isGenerating = useStore(
     vibecode.generations,
     generations => generations[projectId] !== undefined
@@ -31,11 +31,11 @@ export function VibecodeProjectScreen({
   const failedPrompt = !isGenerating && project?.errorCode ? project.pendingPrompt : null;
 
   function requestChange(prompt: string): void {
-    runIfPremium(() => runAction(() => vibecode.requestChange(projectId, prompt)));
+    runWithPremium(() => runAction(() => vibecode.requestChange(projectId, prompt)));
   }
 
   const header = (
-    <StackHeader title={project?.name ?? ''}>
+    <StackHeader title={project?.name ?? 'Vibecode'}>
       {version && (
         <IconButton
           icon="history"
@@ -66,8 +66,9 @@ export function VibecodeProjectScreen({
   );
   return (
     <Screen isWide header={header} footer={footer}>
+      {version === undefined && !isGenerating && <LoadingState />}
       {(version || isGenerating) && (
-        <Workspace
+        <ProjectPanes
           projectId={projectId}
           version={version ?? null}
           onRequestChange={requestChange}

@@ -7,7 +7,15 @@ import { ProjectMenuButton } from '../components/vibecode/ProjectMenuButton';
 import { PromptBox } from '../components/vibecode/PromptBox';
 import { StarterIdeas } from '../components/vibecode/StarterIdeas';
 import { vibeProjects } from '../database/schema/vibecode';
-import { ListRow, MessageCard, Screen, Section, spacing, StackHeader } from '../design';
+import {
+  ListRow,
+  LoadingState,
+  MessageCard,
+  Screen,
+  Section,
+  spacing,
+  StackHeader,
+} from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { useActionRunner, useLiveQuery, usePremiumGate, useRuntime, useTaskModel } from '../state';
 import { listProjects, VIBECODE_ERROR_TEXTS } from '../vibecode';
@@ -15,7 +23,7 @@ import { listProjects, VIBECODE_ERROR_TEXTS } from '../vibecode';
 export function VibecodeScreen({ navigation }: RootScreenProps<'Vibecode'>): ReactElement {
   const { vibecode } = useRuntime();
   const runAction = useActionRunner(VIBECODE_ERROR_TEXTS);
-  const runIfPremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const model = useTaskModel('code');
   const { data: projects } = useLiveQuery(['vibeProjects'], [vibeProjects], listProjects);
 
@@ -27,6 +35,7 @@ export function VibecodeScreen({ navigation }: RootScreenProps<'Vibecode'>): Rea
 
   const introduction = (
     <View style={styles.section}>
+      {!projects && <LoadingState />}
       {model === null && <ModelRequiredCard task="code" title="Vibecode needs a model" />}
       {model && projects?.length === 0 && (
         <MessageCard
@@ -41,7 +50,9 @@ export function VibecodeScreen({ navigation }: RootScreenProps<'Vibecode'>): Rea
   );
   const ideas = (
     <View style={styles.section}>
-      {model && <StarterIdeas onSelectIdea={prompt => runIfPremium(() => createProject(prompt))} />}
+      {model && (
+        <StarterIdeas onSelectIdea={prompt => runWithPremium(() => createProject(prompt))} />
+      )}
     </View>
   );
   return (

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { PermissionCard } from '../components/app/PermissionCard';
+import { PrivacyBadge } from '../components/app/PrivacyBadge';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { VoiceConversation } from '../components/voice/VoiceConversation';
-import { Badge, Screen, ScrollContent, StackHeader, useDialogs } from '../design';
+import { Screen, ScrollContent, StackHeader, useDialogs } from '../design';
 import { usePermission, useRuntime, useTaskModel } from '../state';
 
 export function VoiceScreen(): ReactElement {
@@ -40,7 +41,7 @@ export function VoiceScreen(): ReactElement {
 
   const header = (
     <StackHeader title="Voice">
-      <Badge label="On this phone" tone="success" icon="shield-check" />
+      <PrivacyBadge />
     </StackHeader>
   );
   const requirement = renderRequirement();

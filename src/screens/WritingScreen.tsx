@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { ExampleList } from '../components/textTasks/ExampleList';
 import { TaskButton } from '../components/textTasks/TaskButton';
+import { TaskScrollContent } from '../components/textTasks/TaskScrollContent';
 import { TextInputCard } from '../components/textTasks/TextInputCard';
 import { TextResultCard } from '../components/textTasks/TextResultCard';
 import {
@@ -10,15 +11,7 @@ import {
   WRITING_EXAMPLES,
 } from '../components/writing/writingOptions';
 import { WritingOutput } from '../components/writing/WritingOutput';
-import {
-  Button,
-  ChipGroup,
-  IconButton,
-  Screen,
-  ScrollContent,
-  Section,
-  StackHeader,
-} from '../design';
+import { Button, ChipGroup, IconButton, Screen, Section, StackHeader } from '../design';
 import { useCopyText, useDraft, useRuntime, useTaskModel, useTextTask } from '../state';
 import {
   runWritingAction,
@@ -58,7 +51,7 @@ export function WritingScreen(): ReactElement {
   );
   return (
     <Screen header={<StackHeader title="Writing" />} footer={footer}>
-      <ScrollContent>
+      <TaskScrollContent status={task.status}>
         {model === null && <ModelRequiredCard task="chat" title="Writing needs a model" />}
         <ChipGroup label="Action" options={ACTION_OPTIONS} value={action} onChange={setAction} />
         <TextInputCard
@@ -111,7 +104,7 @@ export function WritingScreen(): ReactElement {
             }}
           />
         )}
-      </ScrollContent>
+      </TaskScrollContent>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { getErrorCode, getErrorText, type ErrorTexts } from '../common';
 import { useDialogs } from '../design';
-import { useServices } from './RuntimeProvider';
 
 /** Returns a function that runs what the user asked for, and shows a failure in `errorTexts`. */
 export function useActionRunner(errorTexts?: ErrorTexts): (action: () => Promise<unknown>) => void {
@@ -13,18 +12,5 @@ export function useActionRunner(errorTexts?: ErrorTexts): (action: () => Promise
       });
     },
     [showToast, errorTexts]
-  );
-}
-
-export function useCopyText(): (text: string) => void {
-  const { clipboard, device } = useServices();
-  const { showToast } = useDialogs();
-  return useCallback(
-    text => {
-      clipboard.writeText(text);
-      device.playHaptic('selection');
-      showToast('Copied');
-    },
-    [clipboard, device, showToast]
   );
 }

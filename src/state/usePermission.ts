@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import type { PermissionName, PhotoSource, PickedFile } from '../native';
+import type { PermissionName } from '../native';
 import { useServices } from './RuntimeProvider';
 import { useIsForeground } from './useSystemState';
 
@@ -28,22 +28,4 @@ export function usePermission(name: PermissionName): PermissionRequest {
     return status !== 'denied';
   }, [permissions, name]);
   return { isDenied, requestPermission };
-}
-
-export interface PhotoPicker {
-  /** Show a PermissionCard for the camera while this is true. */
-  isCameraDenied: boolean;
-  /** Resolves with null when the user cancels or denies the camera. */
-  pickPhoto(source: PhotoSource): Promise<PickedFile | null>;
-}
-
-/** The system's photo picker needs no permission. The camera does. */
-export function usePhotoPicker(): PhotoPicker {
-  const { imagePicker } = useServices();
-  const { isDenied, requestPermission } = usePermission('camera');
-  return {
-    isCameraDenied: isDenied,
-    pickPhoto: async source =>
-      source === 'library' || (await requestPermission()) ? imagePicker.pickImage(source) : null,
-  };
 }

@@ -1,7 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { ToolCall, ToolDecision } from '../../agent';
-import { Button, Card, createThemedStyles, Icon, IconTile, spacing, Text } from '../../design';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  createThemedStyles,
+  Icon,
+  IconTile,
+  spacing,
+  Text,
+} from '../../design';
 import { useIsOnline, useServices } from '../../state';
 import { OfflineNotice } from '../app/OfflineNotice';
 import { describeToolCall } from './describeToolCall';
@@ -50,20 +59,20 @@ export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElemen
         </Text>
       </View>
       {destinationText && <OfflineNotice />}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Deny"
           variant="secondary"
-          style={styles.button}
+
           onPress={() => decideCall('denied')}
         />
         <Button
           label="Approve"
           disabled={destinationText !== null && !isOnline}
-          style={styles.button}
+
           onPress={() => decideCall('approved')}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -74,7 +83,5 @@ const useStyles = createThemedStyles(colors =>
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     text: { flex: 1, minWidth: 0 },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: { flexGrow: 1, minWidth: '45%' },
   })
 );

@@ -1,14 +1,23 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOOL_ERROR_TEXTS, truncateText, type ToolCall } from '../../agent';
 import { getErrorCodeText } from '../../common';
-import { Badge, Card, IconTile, spacing, Spinner, Text, Touchable } from '../../design';
+import {
+  Badge,
+  Card,
+  IconTile,
+  spacing,
+  Spinner,
+  Text,
+  Touchable,
+  type BadgeProps,
+} from '../../design';
 import { describeToolCall } from './describeToolCall';
 import { ValueList } from './ValueList';
 
 const MAX_SHOWN_RESULT_LENGTH = 4000;
 
-const BADGE_BY_STATUS: Partial<Record<ToolCall['status'], ComponentProps<typeof Badge>>> = {
+const BADGE_BY_STATUS: Partial<Record<ToolCall['status'], BadgeProps>> = {
   done: { label: 'Done', tone: 'success', icon: 'check' },
   denied: { label: 'Denied', tone: 'textSecondary', icon: 'cancel' },
   error: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getWorkspacePath, readWorkspaceText, TOOL_ERROR_TEXTS, truncateText } from '../../agent';
 import { getErrorText } from '../../common';
-import { Button, Card, Notice, Sheet, spacing, Spinner, Text, useDialogs } from '../../design';
+import { Button, ButtonRow, Card, Notice, Sheet, Spinner, Text, useDialogs } from '../../design';
 import { useActionRunner, useRuntime } from '../../state';
 
 const MAX_PREVIEW_LENGTH = 8000;
@@ -43,11 +42,11 @@ export function WorkspaceFileSheet({
     <Sheet title={name} onClose={onClose}>
       {closeSheet => (
         <>
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button
               label="Share"
               icon="export-variant"
-              style={styles.button}
+
               onPress={() =>
                 closeSheet(() =>
                   runAction(() => services.sharing.shareFile(getWorkspacePath(name), name))
@@ -58,10 +57,10 @@ export function WorkspaceFileSheet({
               label="Delete"
               icon="trash-can-outline"
               variant="secondary"
-              style={styles.button}
+
               onPress={() => closeSheet(() => runAction(deleteFile))}
             />
-          </View>
+          </ButtonRow>
           {isPending && <Spinner label="Reading the file" />}
           {error && <Notice tone="textSecondary" text={getErrorText(error, TOOL_ERROR_TEXTS)} />}
           {text !== undefined && (
@@ -76,8 +75,3 @@ export function WorkspaceFileSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
-});

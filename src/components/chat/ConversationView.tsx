@@ -10,7 +10,7 @@ import {
   type SharedContent,
 } from '../../chat';
 import { conversations, messages as messagesTable } from '../../database/schema/chat';
-import { LoadingState, Screen, ScrollContent } from '../../design';
+import { LoadingState, Screen, ScrollContent, StackHeader } from '../../design';
 import { useActionRunner, useLiveQuery, useRuntime, useTaskModel } from '../../state';
 import { ToolCallsProvider } from '../agent/ReplySteps';
 import { ToolsChip } from '../agent/ToolsChip';
@@ -81,7 +81,7 @@ export function ConversationView({
 
   if (conversation === undefined || messages === undefined || model === undefined) {
     return (
-      <Screen>
+      <Screen header={<StackHeader title={isAgent ? 'Agent' : 'Chat'} />}>
         <LoadingState />
       </Screen>
     );

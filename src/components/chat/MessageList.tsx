@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../chat';
 import { IconButton, spacing } from '../../design';
+import { useFollowBottom } from '../app/useFollowBottom';
 import { MessageItem } from './MessageItem';
-import { useFollowBottom } from './useFollowBottom';
 import type { MessageCommands } from './useMessageCommands';
 
 interface MessageListProps {

@@ -12,7 +12,7 @@ export function ReplyNotice({
   message: Message;
   commands: MessageCommands;
 }): ReactElement | null {
-  const retry = { label: 'Retry', onPress: () => commands.regenerateReply(message) };
+  const retryAction = { label: 'Retry', onPress: () => commands.regenerateReply(message) };
   switch (message.status) {
     case 'complete':
     case 'streaming':
@@ -24,7 +24,7 @@ export function ReplyNotice({
           tone="textSecondary"
           icon="stop-circle-outline"
           text="You stopped this answer."
-          action={retry}
+          action={retryAction}
         />
       ) : null;
     case 'truncated':
@@ -36,12 +36,12 @@ export function ReplyNotice({
         />
       );
     case 'interrupted':
-      return <Notice tone="warning" text="This answer was interrupted." action={retry} />;
+      return <Notice tone="warning" text="This answer was interrupted." action={retryAction} />;
     case 'failed': {
       const action =
         message.errorCode === 'model_crashed'
           ? { label: 'Load anyway', onPress: () => commands.retryCrashedModel(message) }
-          : retry;
+          : retryAction;
       return (
         <Notice text={getErrorCodeText(message.errorCode, CHAT_ERROR_TEXTS)} action={action} />
       );

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { listCitations, type Citation, type Message } from '../../chat';
 import { attachments, messages } from '../../database/schema/chat';
-import { Card, Chip, Sheet, spacing, Text } from '../../design';
+import { Card, Chip, ChipRow, Sheet, spacing, Text } from '../../design';
 import { useActionRunner, useLiveQuery, useServices } from '../../state';
 
 const HOST_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i;
@@ -24,7 +24,7 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
     citation => citation.attachmentId === citations[0].attachmentId
   );
   return (
-    <View style={styles.chips}>
+    <ChipRow>
       {citations.map(citation => (
         <Chip
           key={`${citation.attachmentId}/${citation.pageNumber}`}
@@ -57,11 +57,10 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
           ))}
         </Sheet>
       )}
-    </View>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   documentName: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
 });

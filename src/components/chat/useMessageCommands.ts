@@ -82,7 +82,7 @@ export function useMessageCommands(
       }
     }
 
-    async function deleteAfterConfirmation(message: Message): Promise<void> {
+    async function confirmAndDeleteMessage(message: Message): Promise<void> {
       const isConfirmed = await confirmAction({
         title: 'Delete this message?',
         message: 'The model no longer sees it. This can’t be undone.',
@@ -98,7 +98,7 @@ export function useMessageCommands(
       sendExample: text => runAction(() => sendText(text)),
       copyMessage: message => copyText(message.text),
       regenerateReply: reply => runAction(() => regenerateReply(reply)),
-      deleteMessage: message => runAction(() => deleteAfterConfirmation(message)),
+      deleteMessage: message => runAction(() => confirmAndDeleteMessage(message)),
       decideToolCall: (...decisionArguments) =>
         runAction(() => decideToolCall(...decisionArguments)),
       retryCrashedModel: reply =>

@@ -14,7 +14,8 @@ import { useActionRunner, usePremiumGate, useRuntime, useTaskModel } from '../..
 import { ModelRequiredCard } from '../models/ModelRequiredCard';
 import { JobCanvas } from './JobCanvas';
 import { JobList } from './JobList';
-import { useCreation, useJobs } from './useJobs';
+import { useCreation } from './useCreation';
+import { useJobs } from './useJobs';
 
 /** Upscaling has a bundled model, so it never asks for one. */
 const MODEL_REQUIRED_TITLES: Partial<Record<CreationType, string>> = {
@@ -47,7 +48,7 @@ export function CreateForm({
   const navigation = useNavigation();
   const { creations } = useRuntime();
   const runAction = useActionRunner(CREATION_ERROR_TEXTS);
-  const requirePremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const missingModelTitle = useTaskModel(type) === null ? MODEL_REQUIRED_TITLES[type] : undefined;
   const [submission, setSubmission] = useState<{ creationId: string; photo?: Photo | null } | null>(
     null
@@ -62,9 +63,10 @@ export function CreateForm({
     setLastRunningId(runningJob.id);
     setSubmission({ creationId: runningJob.id, photo });
   }
-  const submitted = useCreation(submission?.creationId ?? null);
+  const submittedJob = useCreation(submission?.creationId ?? null);
   // Choosing another photo replaces the job with that photo's preview.
-  const featured = submission && submission.photo === photo ? (runningJob ?? submitted) : null;
+  const featuredJob =
+    submission && submission.photo === photo ? (runningJob ?? submittedJob) : null;
   const isBusy = jobs.some(job => job.status === 'running' || job.status === 'queued');
 
   function enqueueJob(): void {
@@ -93,16 +95,16 @@ export function CreateForm({
       icon="creation"
       label={isBusy ? 'Add to queue' : submitLabel}
       disabled={photo === null || !creationSettingsSchema.safeParse(getSettings()).success}
-      onPress={() => (isPremiumType(type) ? requirePremium(enqueueJob) : enqueueJob())}
+      onPress={() => (isPremiumType(type) ? runWithPremium(enqueueJob) : enqueueJob())}
     />
   );
   return (
     <Screen hasTabBar header={header} footer={!missingModelTitle && submitButton}>
       <ScrollContent ref={scrollRef}>
         {missingModelTitle ? <ModelRequiredCard task={type} title={missingModelTitle} /> : null}
-        {!missingModelTitle && (featured ? <JobCanvas creation={featured} /> : introduction)}
+        {!missingModelTitle && (featuredJob ? <JobCanvas creation={featuredJob} /> : introduction)}
         {children}
-        <JobList title="Queue" jobs={jobs.filter(job => job.id !== featured?.id)} />
+        <JobList title="Queue" jobs={jobs.filter(job => job.id !== featuredJob?.id)} />
       </ScrollContent>
     </Screen>
   );

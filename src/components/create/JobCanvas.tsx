@@ -7,8 +7,9 @@ import { useServices } from '../../state';
 import { CreationMedia } from '../gallery/CreationMedia';
 import { CREATION_TYPES } from '../gallery/describeCreation';
 import { SoundArtwork } from '../gallery/SoundArtwork';
-import { JobStatus, useJobProgress } from './JobStatus';
+import { JobStatus } from './JobStatus';
 import { MediaFrame } from './MediaFrame';
+import { useJobProgress } from './useJobProgress';
 
 /** The job that a tab features: its preview while it runs, then its result. */
 export function JobCanvas({ creation }: { creation: Creation }): ReactElement {

@@ -1,13 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { formatTimeLeft, getErrorCodeText } from '../../common';
+import { getErrorCodeText } from '../../common';
 import { CREATION_ERROR_TEXTS, type Creation, type JobProgress } from '../../creations';
 import { Button, IconButton, ProgressBar, spacing, Text } from '../../design';
 import { useActionRunner, useRuntime } from '../../state';
+import { TimeLeft } from '../app/TimeLeft';
 import { getCreationTitle } from '../gallery/describeCreation';
+import { useJobProgress } from './useJobProgress';
 
-const TICK_MS = 1000;
 const STAGE_LABELS: Record<JobProgress['stage'], string> = {
   loading: 'Loading the model',
   sampling: 'Step',
@@ -18,26 +18,6 @@ const STAGE_LABELS: Record<JobProgress['stage'], string> = {
   saving: 'Saving',
 };
 
-export function useJobProgress({ id, status }: Creation): JobProgress | null {
-  return useStore(useRuntime().creations.progress, progress =>
-    status === 'running' && progress?.creationId === id ? progress : null
-  );
-}
-
-/** Counts down between progress reports, which can be many seconds apart. */
-function TimeLeft({ estimatedEndAt }: { estimatedEndAt: number }): ReactElement {
-  const [, setTickCount] = useState(0);
-  useEffect(() => {
-    const timer = setInterval(() => setTickCount(count => count + 1), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return (
-    <Text variant="small" color="textMuted">
-      {formatTimeLeft((estimatedEndAt - Date.now()) / 1000)}
-    </Text>
-  );
-}
-
 function RunningStatus({ job }: { job: Creation }): ReactElement {
   const progress = useJobProgress(job);
   const label = STAGE_LABELS[progress?.stage ?? 'loading'];
@@ -47,7 +27,11 @@ function RunningStatus({ job }: { job: Creation }): ReactElement {
         <Text variant="small" font="medium">
           {progress?.step ? `${label} ${progress.step.number} of ${progress.step.count}` : label}
         </Text>
-        {progress?.estimatedEndAt ? <TimeLeft estimatedEndAt={progress.estimatedEndAt} /> : null}
+        {progress?.estimatedEndAt ? (
+          <Text variant="small" color="textMuted">
+            <TimeLeft estimatedEndAt={progress.estimatedEndAt} />
+          </Text>
+        ) : null}
       </View>
       <ProgressBar label="Progress" fraction={progress?.fraction ?? 0} />
     </>

@@ -4,16 +4,14 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatTimestamp } from '../../common';
 import type { CreationSummary } from '../../creations';
-import { radius, spacing, Text, type IconName } from '../../design';
+import { spacing, Text, type IconName } from '../../design';
 import { useServices } from '../../state';
 import { ThumbnailCell } from '../media/ThumbnailCell';
+import { getColumnCount, ThumbnailRow } from '../media/ThumbnailRow';
 import { CREATION_TYPES } from './describeCreation';
 import { groupGalleryRows, type GalleryRow } from './groupGalleryRows';
 import { SoundArtwork } from './SoundArtwork';
 
-const MIN_COLUMN_COUNT = 3;
-const TARGET_CELL_WIDTH = 140;
-const CELL_GAP = 3;
 /** A recycled row keeps its decoded thumbnails, and a fast scroll would leave dozens of them. */
 const MAX_RECYCLED_ROWS = 6;
 
@@ -24,10 +22,7 @@ interface GalleryGridProps {
 }
 
 export function GalleryGrid({ summaries, header, onEndReached }: GalleryGridProps): ReactElement {
-  const columnCount = Math.max(
-    MIN_COLUMN_COUNT,
-    Math.floor(useWindowDimensions().width / TARGET_CELL_WIDTH)
-  );
+  const columnCount = getColumnCount(useWindowDimensions().width);
   const rows = useMemo(() => groupGalleryRows(summaries, columnCount), [summaries, columnCount]);
   return (
     <FlashList
@@ -59,15 +54,13 @@ function GridRow({
           {title}
         </Text>
       )}
-      <View
-        style={[styles.row, title !== null && styles.firstRow, isLastOfPeriod && styles.lastRow]}
-      >
-        {Array.from({ length: columnCount }, (_value, index) => (
-          <View key={index} style={styles.column}>
-            {items[index] && <CreationCell summary={items[index]} />}
-          </View>
-        ))}
-      </View>
+      <ThumbnailRow
+        items={items}
+        columnCount={columnCount}
+        isFirst={title !== null}
+        isLast={isLastOfPeriod}
+        renderCell={summary => <CreationCell summary={summary} />}
+      />
     </View>
   );
 }
@@ -99,9 +92,5 @@ function CreationCell({ summary }: { summary: CreationSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  title: { marginTop: spacing.lg, marginBottom: spacing.sm, marginHorizontal: spacing.xs },
-  row: { flexDirection: 'row', gap: CELL_GAP, marginBottom: CELL_GAP, overflow: 'hidden' },
-  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  column: { flex: 1 },
+  title: { marginTop: spacing.lg, marginHorizontal: spacing.xs },
 });

@@ -29,7 +29,7 @@ export function useCreationActions(creation: Creation): CreationActions {
   const { creations, services } = useRuntime();
   const { confirmAction, showToast } = useDialogs();
   const runAction = useActionRunner(CREATION_ERROR_TEXTS);
-  const requirePremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const { isDenied, requestPermission } = usePermission('savePhotos');
   const { id, type, outputPath, sourcePath } = creation;
 
@@ -65,7 +65,7 @@ export function useCreationActions(creation: Creation): CreationActions {
     isSavingDenied: isDenied,
     reuseSettings: () =>
       isPremiumType(type)
-        ? requirePremium(() => openCreate(getReuseTarget))
+        ? runWithPremium(() => openCreate(getReuseTarget))
         : openCreate(getReuseTarget),
     upscaleImage: () =>
       openCreate(async () => ({
@@ -73,7 +73,7 @@ export function useCreationActions(creation: Creation): CreationActions {
         params: { photo: await preparePhoto(outputPath) },
       })),
     animateImage: () =>
-      requirePremium(() =>
+      runWithPremium(() =>
         openCreate(async () => ({
           screen: 'Video',
           params: { photo: await preparePhoto(outputPath) },

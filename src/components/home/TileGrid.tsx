@@ -2,18 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { models } from '../../database/schema/models';
-import { Card, Icon, IconTile, spacing, Text, Touchable, type ColorName } from '../../design';
+import {
+  Card,
+  Icon,
+  IconTile,
+  MAX_CONTENT_WIDTH,
+  spacing,
+  Text,
+  Touchable,
+  useFontScale,
+  type ColorName,
+} from '../../design';
 import { findMissingTask } from '../../models';
 import { useIsPremium, useLiveQuery } from '../../state';
 import type { HomeTile } from './homeSections';
 
-const MIN_TILE_WIDTH = 166;
+const MIN_TILE_WIDTH = 158;
+const TILE_GAP = 10;
+const ICON_SIZE = 36;
 
+/** Two columns where they fit. A tile that is alone in its row takes the whole width. */
 export function TileGrid({ tiles }: { tiles: HomeTile[] }): ReactElement {
+  const gridWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.lg;
+  const hasTwoColumns = gridWidth >= 2 * MIN_TILE_WIDTH * useFontScale() + TILE_GAP;
   return (
     <View style={styles.grid}>
       {tiles.map(tile => (
-        <Tile key={tile.title} {...tile} />
+        <View key={tile.title} style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
+          <Tile {...tile} />
+        </View>
       ))}
     </View>
   );
@@ -30,7 +47,7 @@ function Tile({
   savedWorkTable,
 }: HomeTile): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+
   const { data } = useLiveQuery(
     ['tile', title],
     savedWorkTable ? [models, savedWorkTable] : [models],
@@ -62,23 +79,20 @@ function Tile({
     return { caption: subtitle, color: 'textMuted', onPress: () => navigation.navigate(route) };
   }
 
-  const tileStyle = [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }];
   // Until the query ends, the tile's caption and destination are unknown.
   if (!data) {
     return (
-      <View style={tileStyle}>
-        <Card style={styles.card}>
-          <IconTile name={icon} tone={tone} />
-        </Card>
-      </View>
+      <Card style={styles.card}>
+        <IconTile name={icon} tone={tone} size={ICON_SIZE} />
+      </Card>
     );
   }
 
   const { caption, color, onPress } = getState();
   return (
-    <Touchable aria-label={`${title}, ${caption}`} onPress={onPress} style={tileStyle}>
+    <Touchable aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.tile}>
       <Card style={styles.card}>
-        <IconTile name={icon} tone={color === 'accent' ? 'textSecondary' : tone} />
+        <IconTile name={icon} tone={color === 'accent' ? 'textSecondary' : tone} size={ICON_SIZE} />
         <View style={styles.texts}>
           <Text variant="label" style={styles.title}>
             {title}
@@ -101,15 +115,18 @@ function Tile({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, flexShrink: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { width: '100%' },
+  tile: { flexGrow: 1 },
   card: {
     flexGrow: 1,
+    minHeight: 66,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     padding: spacing.md,
-    paddingEnd: spacing.xs,
+    paddingEnd: 2,
   },
   texts: { flex: 1 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 3 },

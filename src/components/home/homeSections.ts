@@ -66,7 +66,7 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
     tiles: [
       {
         title: 'Media Search',
-        subtitle: 'Photos and videos',
+        subtitle: 'Find a photo',
         icon: 'image-search-outline',
         tone: 'success',
         route: 'MediaSearch',
@@ -96,7 +96,7 @@ export const HOME_SECTIONS: { title: string; tiles: HomeTile[] }[] = [
     tiles: [
       {
         title: 'Create',
-        subtitle: 'Images, video, music',
+        subtitle: 'Images and more',
         icon: 'creation',
         tone: 'premium',
         route: 'Create',

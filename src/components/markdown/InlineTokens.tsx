@@ -63,7 +63,7 @@ function Link({ url, children }: { url: string; children: ReactNode }): ReactNod
   const runAction = useActionRunner();
   if (!OPENABLE_URL_PATTERN.test(url)) return children;
 
-  async function openAfterConfirmation(): Promise<void> {
+  async function confirmAndOpenLink(): Promise<void> {
     if (await confirmAction({ title: 'Open this link?', message: url, confirmLabel: 'Open link' }))
       await device.openUrl(url);
   }
@@ -72,7 +72,7 @@ function Link({ url, children }: { url: string; children: ReactNode }): ReactNod
       role="link"
       color="accent"
       style={styles.link}
-      onPress={() => runAction(openAfterConfirmation)}
+      onPress={() => runAction(confirmAndOpenLink)}
     >
       {children}
     </Span>

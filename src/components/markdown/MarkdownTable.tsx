@@ -1,7 +1,7 @@
 import type { Tokens } from 'marked';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radius, spacing, Text } from '../../design';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { createThemedStyles, radius, spacing, Text, useFontScale } from '../../design';
 import { InlineTokens } from './InlineTokens';
 
 const MEAN_CHARACTER_WIDTH = 7.2;
@@ -17,7 +17,7 @@ function estimateTextWidth(text: string): number {
 
 export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rows = [table.header, ...table.rows];
   // Rows lay out separately, so each column gets one width from its longest cell.
   const columnWidths = table.header.map((_cell, columnIndex) => {

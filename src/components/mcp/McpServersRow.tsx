@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../common';
 import { mcpServers } from '../../database/schema/agent';
-import { Badge, ListRow } from '../../design';
+import { ListRow } from '../../design';
 import { useIsPremium, useLiveQuery } from '../../state';
 
 interface McpServersRowProps {
@@ -25,7 +25,7 @@ export function McpServersRow({
       tone="premium"
       title="MCP Servers"
       subtitle={serverCount ? formatCount(serverCount, 'server') : 'More tools for the agent'}
-      accessory={isLocked ? <Badge label="Premium" tone="premium" icon="lock" /> : undefined}
+      badge={isLocked ? { label: 'Premium', tone: 'premium', icon: 'lock' } : undefined}
       onPress={() => wrapNavigation(() => navigation.navigate(isLocked ? 'Premium' : 'McpServers'))}
     />
   );

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useEffect, useState, type ReactElement } from 'react';
 import { createId } from '../../common';
@@ -11,11 +10,10 @@ import {
   SegmentedControl,
   StackHeader,
   TextField,
-  useDialogs,
 } from '../../design';
 import { MCP_ERROR_TEXTS, serverFormSchema, type ServerForm } from '../../mcp';
 import { parseHttpUrl } from '../../network';
-import { useActionRunner, useRuntime } from '../../state';
+import { useActionRunner, useDiscardGuard, useRuntime } from '../../state';
 import { HeaderFields } from './HeaderFields';
 
 const TRANSPORT_OPTIONS = [
@@ -35,9 +33,8 @@ export function ServerFormView({
   initialForm,
   onSaved,
 }: ServerFormViewProps): ReactElement {
-  const navigation = useNavigation();
   const { mcp } = useRuntime();
-  const { confirmAction } = useDialogs();
+
   const runAction = useActionRunner(MCP_ERROR_TEXTS);
   // Fixed ahead, so that a double tap on Save stores one server.
   const [id] = useState(() => serverId ?? createId());
@@ -46,15 +43,7 @@ export function ServerFormView({
   const [isSaved, setIsSaved] = useState(false);
   const issues = serverFormSchema.safeParse(form).error?.issues ?? [];
 
-  usePreventRemove(!isSaved && !dequal(form, initialForm), async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'This server isn’t saved yet.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(!isSaved && !dequal(form, initialForm), 'This server isn’t saved yet.');
   useEffect(() => {
     if (isSaved) onSaved(id);
   }, [isSaved, id, onSaved]);

@@ -21,7 +21,6 @@ export function ServerRow({
       subtitleLineCount={onPress ? 1 : undefined}
       control={
         <View style={styles.toggle}>
-          {' '}
           <Toggle
             label={`Enable ${server.name}`}
             value={server.enabled}

@@ -1,14 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { formatCount } from '../../common';
-import { Badge, spacing, Text } from '../../design';
+import { Badge, spacing, Text, type BadgeProps } from '../../design';
 import type { McpServer } from '../../mcp';
-import { useIsOnline, useIsPremium, useRuntime } from '../../state';
+import { useIsOnline, useIsPremium } from '../../state';
+import { useIsTesting } from './useIsTesting';
 
-type BadgeProps = ComponentProps<typeof Badge>;
-
-export const TRANSPORT_LABELS: Record<McpServer['transport'], string> = {
+const TRANSPORT_LABELS: Record<McpServer['transport'], string> = {
   http: 'HTTP',
   sse: 'SSE',
 };
@@ -18,10 +16,6 @@ const BADGE_BY_STATUS: Record<McpServer['status'], BadgeProps> = {
   ok: { label: 'Connected', tone: 'success', icon: 'check' },
   unreachable: { label: 'Unreachable', tone: 'danger', icon: 'alert-circle-outline' },
 };
-
-export function useIsTesting(serverId: string): boolean {
-  return useStore(useRuntime().mcp.runningTests, tests => tests[serverId] === true);
-}
 
 function useStatusBadge({ id, enabled, status }: McpServer): BadgeProps {
   const isTesting = useIsTesting(id);

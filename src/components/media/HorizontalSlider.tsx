@@ -34,7 +34,7 @@ export function HorizontalSlider({
     onChange(Math.min(1, Math.max(0, value)));
   }
   // On Android, locationX refers to another view once the finger leaves this one.
-  function followTouch({ nativeEvent }: GestureResponderEvent): void {
+  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
     changeFraction((nativeEvent.pageX - bounds.left) / bounds.width);
   }
 
@@ -58,9 +58,9 @@ export function HorizontalSlider({
       onStartShouldSetResponder={() => true}
       onResponderGrant={event => {
         bounds.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        followTouch(event);
+        handleTouch(event);
       }}
-      onResponderMove={followTouch}
+      onResponderMove={handleTouch}
       style={style}
     >
       <View style={styles.content}>{children}</View>

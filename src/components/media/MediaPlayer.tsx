@@ -44,7 +44,7 @@ export function MediaPlayer({
   const [seekRequest, setSeekRequest] = useState({ timeSec: startTimeSec });
   const fraction = durationSec > 0 ? Math.min(1, timeSec / durationSec) : 0;
 
-  function seekTo(targetSec: number): void {
+  function seekToTime(targetSec: number): void {
     setTimeSec(targetSec);
     setSeekRequest({ timeSec: targetSec });
   }
@@ -64,7 +64,7 @@ export function MediaPlayer({
           }}
           onEnd={() => {
             setIsPlaying(false);
-            seekTo(0);
+            seekToTime(0);
           }}
           onError={() => setHasFailed(true)}
         />
@@ -83,7 +83,7 @@ export function MediaPlayer({
           <HorizontalSlider
             label="Playback position"
             fraction={fraction}
-            onChange={value => seekTo(value * durationSec)}
+            onChange={value => seekToTime(value * durationSec)}
             style={styles.slider}
           >
             <View style={styles.track}>

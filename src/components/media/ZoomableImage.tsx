@@ -47,7 +47,7 @@ export function ZoomableImage({ uri, label, aspectRatio }: ZoomableImageProps): 
   }
 
   /** Returns the transform with `scale` that leaves the point at `focalX`, `focalY` in place. */
-  function zoomAround(scale: number, focalX: number, focalY: number): Transform {
+  function computeZoomTransform(scale: number, focalX: number, focalY: number): Transform {
     'worklet';
     const ratio = scale / transform.value.scale;
     const centerX = focalX - viewSize.value.width / 2;
@@ -62,7 +62,7 @@ export function ZoomableImage({ uri, label, aspectRatio }: ZoomableImageProps): 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      transform.value = zoomAround(
+      transform.value = computeZoomTransform(
         clamp(transform.value.scale * scaleChange, 1, MAX_SCALE),
         focalX,
         focalY
@@ -82,7 +82,9 @@ export function ZoomableImage({ uri, label, aspectRatio }: ZoomableImageProps): 
     onActivate: ({ x, y }) => {
       'worklet';
       const scale = transform.value.scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      transform.value = withTiming(zoomAround(scale, x, y), { duration: durationsMs.normal });
+      transform.value = withTiming(computeZoomTransform(scale, x, y), {
+        duration: durationsMs.normal,
+      });
     },
   });
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap);

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip, Section, spacing } from '../../design';
+import { Chip, ChipRow, Section } from '../../design';
 
 interface ExampleQueriesProps {
   examples: string[];
@@ -10,15 +9,11 @@ interface ExampleQueriesProps {
 export function ExampleQueries({ examples, onSelect }: ExampleQueriesProps): ReactElement {
   return (
     <Section title="Try a search">
-      <View style={styles.chips}>
+      <ChipRow>
         {examples.map(example => (
           <Chip key={example} label={example} onPress={() => onSelect(example)} />
         ))}
-      </View>
+      </ChipRow>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

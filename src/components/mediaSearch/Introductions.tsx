@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  Badge,
   Button,
   createThemedStyles,
   EmptyState,
@@ -12,6 +11,7 @@ import {
   Text,
   type IconName,
 } from '../../design';
+import { PrivacyBadge } from '../app/PrivacyBadge';
 
 interface IllustrationProps {
   icons: [IconName, IconName, IconName];
@@ -47,14 +47,6 @@ function SearchIllustration({
   );
 }
 
-function PrivacyBadge(): ReactElement {
-  return (
-    <View style={useStyles().badge}>
-      <Badge tone="success" icon="shield-check" label="On this phone" />
-    </View>
-  );
-}
-
 export function PhotoIntroduction({ onFindInVideo }: { onFindInVideo(): void }): ReactElement {
   return (
     <EmptyState
@@ -67,7 +59,9 @@ export function PhotoIntroduction({ onFindInVideo }: { onFindInVideo(): void }):
       title="Find a photo by describing it"
       message="Atoll looks at each of your photos once, to learn what it shows. They are never uploaded, and you can search while it works."
     >
-      <PrivacyBadge />
+      <View style={useStyles().badge}>
+        <PrivacyBadge />
+      </View>
       <Button variant="link" label="Search a video instead" onPress={onFindInVideo} />
     </EmptyState>
   );
@@ -82,7 +76,9 @@ export function VideoIntroduction(): ReactElement {
       title="Jump to the moment"
       message="Choose a video and describe a scene. Atoll lists the times where it appears."
     >
-      <PrivacyBadge />
+      <View style={useStyles().badge}>
+        <PrivacyBadge />
+      </View>
     </EmptyState>
   );
 }

@@ -1,31 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { formatCount } from '../../common';
 import { photos as photosTable } from '../../database/schema/mediaSearch';
-import { ListGroup, ListRow, MessageCard, Section, Spinner } from '../../design';
+import { MessageCard, Section, Spinner } from '../../design';
 import { listNewestPhotos, type PhotoCounts } from '../../mediaSearch';
 import { useLiveQuery, useRuntime } from '../../state';
+import { CoverageNotices } from './CoverageNotices';
 import { ExampleQueries } from './ExampleQueries';
-import { CoverageNotices } from './IndexStatus';
 import { PhotoGrid } from './PhotoGrid';
+import { VideoFinderLink } from './VideoFinderLink';
 
 const RECENT_PHOTO_COUNT = 60;
 const EXAMPLES = ['beach', 'sunset', 'city at night', 'snow', 'pink flowers', 'birthday cake'];
-
-export function VideoFinderLink(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <ListGroup>
-      <ListRow
-        icon="movie-search-outline"
-        title="Video Moment Finder"
-        subtitle="Jump to a scene in a video"
-        onPress={() => navigation.navigate('VideoMoments')}
-      />
-    </ListGroup>
-  );
-}
 
 function EmptyLibrary(): ReactElement | null {
   const { isScanning, errorCode } = useStore(useRuntime().mediaSearch.photoIndexer.store);

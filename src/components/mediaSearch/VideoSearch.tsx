@@ -1,62 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
-import { getErrorCodeText } from '../../common';
 import { videos } from '../../database/schema/mediaSearch';
-import { LoadingState, Notice, ScrollContent, SearchField, spacing, Text } from '../../design';
+import { LoadingState, ScrollContent, SearchField, spacing, Text } from '../../design';
 import {
   findVideo,
   getSampleIntervalSec,
   listSampleTimesSec,
   MAX_QUERY_LENGTH,
-  MEDIA_SEARCH_ERROR_TEXTS,
-  type Video,
 } from '../../mediaSearch';
 import type { PickedFile } from '../../native';
-import { useLiveQuery, useRuntime } from '../../state';
+import { useLiveQuery } from '../../state';
 import { MediaPlayer } from '../media/MediaPlayer';
 import { ExampleQueries } from './ExampleQueries';
 import { MomentList } from './MomentList';
-import { ProgressCard } from './ProgressCard';
 import { QueryResults } from './QueryResults';
+import { ScanProgress } from './ScanProgress';
 
 const EXAMPLES = ['sunset', 'people laughing', 'a dog running', 'city at night'];
-
-function ScanProgress({
-  video,
-  file,
-  frameCount,
-}: {
-  video: Video;
-  file: PickedFile;
-  frameCount: number;
-}): ReactElement {
-  const { momentFinder } = useRuntime().mediaSearch;
-  const { isWorking, errorCode } = useStore(momentFinder.store);
-  const continueSampling = (): Promise<void> => momentFinder.sampleVideo(file);
-  if (errorCode)
-    return (
-      <Notice
-        text={getErrorCodeText(errorCode, MEDIA_SEARCH_ERROR_TEXTS)}
-        action={{ label: 'Try again', onPress: continueSampling }}
-      />
-    );
-  return (
-    <ProgressCard
-      title={isWorking ? 'Scanning' : 'Stopped'}
-      doneCount={video.sampledCount}
-      totalCount={frameCount}
-      unit="frames"
-      isRunning={isWorking}
-      action={
-        isWorking
-          ? { label: 'Cancel', onPress: momentFinder.cancelSampling }
-          : { label: 'Resume', onPress: continueSampling }
-      }
-    />
-  );
-}
 
 /** The player, the query and the moments of one video. */
 export function VideoSearch({
@@ -80,7 +41,7 @@ export function VideoSearch({
   const intervalSec = getSampleIntervalSec(video.durationSec);
   const isSampled = video.sampledCount === frameCount;
 
-  function playFrom(startSec: number): void {
+  function playMoment(startSec: number): void {
     Keyboard.dismiss();
     setPlayRequest({ startSec, requestCount: (playRequest?.requestCount ?? 0) + 1 });
   }
@@ -105,7 +66,6 @@ export function VideoSearch({
         {!isSampled && <ScanProgress video={video} file={file} frameCount={frameCount} />}
         {text.trim() === '' ? (
           <>
-            {' '}
             <ExampleQueries examples={EXAMPLES} onSelect={setText} />
             <Text variant="small" color="textMuted" style={styles.hint}>
               Atoll looks at one frame every{' '}
@@ -124,7 +84,7 @@ export function VideoSearch({
                 query={query}
                 isSampled={isSampled}
                 selectedSec={playRequest?.startSec}
-                onPlay={playFrom}
+                onPlay={playMoment}
               />
             )}
           />

@@ -1,17 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBytes, getErrorCode } from '../../common';
+import { formatBytes } from '../../common';
+import { IconButton, ListRow, MIN_TOUCH_SIZE, Spinner, Text } from '../../design';
 import {
-  Badge,
-  IconButton,
-  ListRow,
-  MIN_TOUCH_SIZE,
-  Spinner,
-  Text,
-  useIsNarrow,
-} from '../../design';
-import {
-  createCatalogRequest,
   findRequestedModel,
   isSuitedToDevice,
   isUnfinishedDownload,
@@ -21,10 +12,9 @@ import { useIsOnline, useRuntime } from '../../state';
 import { getTaskIcon } from './describeModel';
 import { DownloadRow } from './DownloadRow';
 import { FitWarning } from './FitWarning';
-import { HubAccessSheet } from './hub/HubAccessSheet';
-import { IncompatibleModelRow } from './ModelRow';
+import { IncompatibleModelRow } from './IncompatibleModelRow';
 import { useAllModels } from './useAllModels';
-import { useDownloadStarter } from './useDownloadStarter';
+import { useCatalogDownload } from './useCatalogDownload';
 
 export function CatalogRow({
   entry,
@@ -33,28 +23,15 @@ export function CatalogRow({
   entry: CatalogEntry;
   isBestFit: boolean;
 }): ReactElement {
-  const { modelDownloads, totalMemoryBytes } = useRuntime();
-  const isNarrow = useIsNarrow();
+  const { totalMemoryBytes } = useRuntime();
   const isOnline = useIsOnline();
-  const { isStarting, beginDownload } = useDownloadStarter();
-  const [isAskingForToken, setIsAskingForToken] = useState(false);
+  const { isStarting, accessSheet, downloadEntry } = useCatalogDownload(entry);
   const model = findRequestedModel(useAllModels() ?? [], entry);
   if (model && isUnfinishedDownload(model)) return <DownloadRow model={model} />;
   if (model?.status === 'incompatible') return <IncompatibleModelRow model={model} />;
 
-  function downloadEntry(isGated: boolean): void {
-    beginDownload(entry.sizeBytes, options =>
-      modelDownloads
-        .startDownload({ ...createCatalogRequest(entry), isGated }, options)
-        .catch(error => {
-          if (getErrorCode(error) !== 'access_denied') throw error;
-          setIsAskingForToken(true);
-        })
-    );
-  }
-
   const isSuited = isSuitedToDevice(entry, totalMemoryBytes);
-  const badge = model && <Badge label="Ready" tone="success" icon="check" />;
+
   const control = isStarting ? (
     <View style={styles.spinner}>
       <Spinner label={`Starting ${entry.name}`} />
@@ -65,7 +42,7 @@ export function CatalogRow({
       variant={isBestFit && isSuited ? 'primary' : 'secondary'}
       label={`Download ${entry.name}`}
       disabled={!isOnline}
-      onPress={() => downloadEntry(false)}
+      onPress={downloadEntry}
     />
   );
   return (
@@ -74,10 +51,9 @@ export function CatalogRow({
         icon={getTaskIcon(entry.task)}
         title={entry.name}
         subtitle={`${formatBytes(entry.sizeBytes)} · ${entry.summary}`}
-        accessory={!isNarrow && badge}
+        badge={model && { label: 'Ready', tone: 'success', icon: 'check' }}
         control={model ? undefined : control}
       >
-        {isNarrow && badge && <View style={styles.badge}>{badge}</View>}
         {!isSuited && <FitWarning />}
         {isSuited && isBestFit && (
           <Text variant="small" font="medium" color="accent">
@@ -85,18 +61,11 @@ export function CatalogRow({
           </Text>
         )}
       </ListRow>
-      {isAskingForToken && (
-        <HubAccessSheet
-          repoId={entry.repoId}
-          onSaved={() => downloadEntry(true)}
-          onClose={() => setIsAskingForToken(false)}
-        />
-      )}
+      {accessSheet}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'flex-start' },
   spinner: { width: MIN_TOUCH_SIZE },
 });

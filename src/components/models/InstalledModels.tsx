@@ -5,7 +5,8 @@ import { isUnfinishedDownload, MODEL_TASKS, type ModelTask } from '../../models'
 import { useRuntime } from '../../state';
 import { DownloadRow } from './DownloadRow';
 import { ImportRow } from './ImportRow';
-import { IncompatibleModelRow, ModelRow } from './ModelRow';
+import { IncompatibleModelRow } from './IncompatibleModelRow';
+import { ModelRow } from './ModelRow';
 import { StorageCard } from './StorageCard';
 import { useAllModels } from './useAllModels';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes, formatCount } from '../../common';
-import { Button, Card, Chip, Notice, Section, Sheet, spacing, Text } from '../../design';
+import { Button, Card, Chip, ChipRow, Notice, Section, Sheet, spacing, Text } from '../../design';
 import {
   clearCrashMarker,
   MODEL_KIND_LABELS,
@@ -70,7 +70,7 @@ export function ModelDetailSheet({
               ))}
           </Card>
           <Section title="Use by default for">
-            <View style={styles.tasks}>
+            <ChipRow>
               {tasks.map(task => (
                 <Chip
                   key={task}
@@ -80,7 +80,7 @@ export function ModelDetailSheet({
                   onPress={() => runAction(() => setTaskDefault(database, task, model.id))}
                 />
               ))}
-            </View>
+            </ChipRow>
           </Section>
           {SAMPLED_KINDS.includes(model.kind) && <SamplingControls model={model} />}
           <Button
@@ -103,5 +103,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
   },
   value: { flexShrink: 1 },
-  tasks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Button, Card, ListGroup, ListRow, Section, Stepper } from '../../design';
+import type { ReactElement } from 'react';
+import { Button, Stepper } from '../../design';
 import { DEFAULT_SAMPLING, type SamplingSettings } from '../../inference';
 import { CATALOG, updateModel, type Model } from '../../models';
 import { useActionRunner, useRuntime } from '../../state';
+import { MoreOptions } from '../app/MoreOptions';
 
 const CONTROLS = [
   {
@@ -42,7 +43,7 @@ const CONTROLS = [
 export function SamplingControls({ model }: { model: Model }): ReactElement {
   const { database } = useRuntime();
   const runAction = useActionRunner();
-  const [isExpanded, setIsExpanded] = useState(false);
+
   const sampling = { ...DEFAULT_SAMPLING, ...model.sampling };
   const catalogSampling = CATALOG.find(entry => entry.repoId === model.repoId)?.sampling ?? null;
 
@@ -50,35 +51,22 @@ export function SamplingControls({ model }: { model: Model }): ReactElement {
     runAction(() => updateModel(database, model.id, { sampling: settings }));
   }
 
-  if (!isExpanded) {
-    return (
-      <ListGroup>
-        <ListRow
-          title="More options"
-          subtitle="Temperature and other sampling settings"
-          onPress={() => setIsExpanded(true)}
-        />
-      </ListGroup>
-    );
-  }
   return (
-    <Section title="Sampling">
-      <Card>
-        {CONTROLS.map(({ name, ...control }) => (
-          <Stepper
-            key={name}
-            {...control}
-            value={sampling[name]}
-            onChange={value => saveSampling({ ...model.sampling, [name]: value })}
-          />
-        ))}
-        <Button
-          isCompact
-          variant="link"
-          label="Reset to recommended"
-          onPress={() => saveSampling(catalogSampling)}
+    <MoreOptions summary="Temperature and other sampling settings">
+      {CONTROLS.map(({ name, ...control }) => (
+        <Stepper
+          key={name}
+          {...control}
+          value={sampling[name]}
+          onChange={value => saveSampling({ ...model.sampling, [name]: value })}
         />
-      </Card>
-    </Section>
+      ))}
+      <Button
+        isCompact
+        variant="link"
+        label="Reset to recommended"
+        onPress={() => saveSampling(catalogSampling)}
+      />
+    </MoreOptions>
   );
 }

@@ -6,7 +6,7 @@ export function ClearAllDataRow(): ReactElement {
   const { confirmAction } = useDialogs();
   const clearAllData = useClearAllData();
 
-  async function clearAfterConfirmation(): Promise<void> {
+  async function confirmAndClearData(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Clear all data?',
       message:
@@ -24,7 +24,7 @@ export function ClearAllDataRow(): ReactElement {
       title="Clear all data"
       subtitle="Start over as a new install"
       accessory={null}
-      onPress={clearAfterConfirmation}
+      onPress={confirmAndClearData}
     />
   );
 }

@@ -10,6 +10,7 @@ interface SpeakButtonProps {
   text: string;
   /** An ISO 639 code or BCP 47 tag. Detected from `text` when omitted. */
   language?: string;
+  label?: string;
   iconSize?: number;
   color?: 'accent' | 'textMuted';
 }
@@ -18,6 +19,7 @@ interface SpeakButtonProps {
 export function SpeakButton({
   text,
   language,
+  label = 'Read aloud',
   iconSize,
   color = 'textMuted',
 }: SpeakButtonProps): ReactElement {
@@ -42,7 +44,7 @@ export function SpeakButton({
   return (
     <IconButton
       icon={isReading ? 'stop-circle-outline' : 'volume-high'}
-      label={isReading ? 'Stop reading' : 'Read aloud'}
+      label={isReading ? 'Stop reading' : label}
       color={isReading ? 'accent' : color}
       iconSize={iconSize}
       onPress={() =>

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, MessageCard, Notice, spacing } from '../../design';
+import { Button, MessageCard, Notice, ProgressCard, spacing } from '../../design';
 import type { RecognizedText } from '../../speech';
 import { useTaskModel } from '../../state';
 import { PermissionCard } from '../app/PermissionCard';
 import { ModelRequiredCard } from '../models/ModelRequiredCard';
-import { ProgressCard } from './ProgressCard';
-import { RecorderControls, RecorderMeter } from './RecorderView';
+import { RecorderControls } from './RecorderControls';
+import { RecorderMeter } from './RecorderMeter';
 import { useSpeechInput } from './useSpeechInput';
 
 interface SpeechInputProps {
@@ -35,7 +35,13 @@ export function SpeechInput({
   if (model === null)
     return <ModelRequiredCard task="transcription" title="This needs a speech model" />;
   if (state.phase === 'recognizing')
-    return <ProgressCard title="Transcribing" fraction={state.fraction} onCancel={cancelInput} />;
+    return (
+      <ProgressCard
+        title="Transcribing"
+        fraction={state.fraction}
+        action={{ label: 'Cancel', onPress: cancelInput }}
+      />
+    );
   if (state.phase === 'recording') {
     return (
       <View style={styles.recording}>

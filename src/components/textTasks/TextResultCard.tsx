@@ -34,7 +34,7 @@ export function TextResultCard({
   const styles = useStyles();
   const { status, text, fraction, errorCode } = task;
   const isRunning = status === 'running';
-  const retry = { label: 'Retry', onPress: onRetry };
+  const retryAction = { label: 'Retry', onPress: onRetry };
   return (
     <>
       {(isRunning || text !== '') && (
@@ -60,11 +60,11 @@ export function TextResultCard({
           tone="textSecondary"
           icon="stop-circle-outline"
           text="Stopped before the end."
-          action={retry}
+          action={retryAction}
         />
       )}
       {status === 'failed' && (
-        <Notice text={getErrorCodeText(errorCode, TEXT_TASK_ERROR_TEXTS)} action={retry} />
+        <Notice text={getErrorCodeText(errorCode, TEXT_TASK_ERROR_TEXTS)} action={retryAction} />
       )}
     </>
   );

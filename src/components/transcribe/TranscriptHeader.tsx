@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { IconButton, StackHeader, useDialogs } from '../../design';
 import { joinSegmentTexts, type Transcript, type TranscriptSegment } from '../../speech';
 import { useCopyText } from '../../state';
-import { useExportActions, useTranscriptActions } from './useTranscriptActions';
+import { useExportActions } from './useExportActions';
+import { useTranscriptActions } from './useTranscriptActions';
 
 interface TranscriptHeaderProps {
   transcript: Transcript;

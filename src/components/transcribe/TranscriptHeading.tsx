@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, spacing, Text, useDialogs } from '../../design';
 import { getSpeechLanguageName, SPEECH_ERROR_TEXTS, type Transcript } from '../../speech';
 import { useActionRunner, useRuntime } from '../../state';
-import { LanguageSheet } from '../speech/LanguageSheet';
+import { SpeechLanguageSheet } from '../speech/SpeechLanguageSheet';
 import { describeTranscript } from './describeTranscript';
 import { TranscriptStatus } from './TranscriptStatus';
 
@@ -44,10 +44,10 @@ export function TranscriptHeading({ transcript }: { transcript: Transcript }): R
       </View>
       <TranscriptStatus transcript={transcript} />
       {isChoosingLanguage && (
-        <LanguageSheet
-          canDetect
+        <SpeechLanguageSheet
+          hasAutoDetect
           title="Spoken language"
-          language={chosenLanguage}
+          selectedCode={chosenLanguage}
           onSelect={newLanguage => runAction(() => changeLanguage(newLanguage))}
           onClose={() => setIsChoosingLanguage(false)}
         />

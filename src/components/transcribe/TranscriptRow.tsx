@@ -9,13 +9,13 @@ import {
   SwipeRow,
   Text,
   useDialogs,
-  type Tone,
+  type BadgeProps,
 } from '../../design';
 import type { Transcript, TranscriptSummary } from '../../speech';
 import { describeTranscript } from './describeTranscript';
 import { useTranscriptActions } from './useTranscriptActions';
 
-const STATUS_BADGES: Partial<Record<Transcript['status'], { label: string; tone: Tone }>> = {
+const STATUS_BADGES: Partial<Record<Transcript['status'], BadgeProps>> = {
   transcribing: { label: 'Transcribing', tone: 'accent' },
   canceled: { label: 'Unfinished', tone: 'warning' },
   failed: { label: 'Failed', tone: 'danger' },

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { formatTimestamp, getErrorCodeText } from '../../common';
-import { MessageCard, Notice } from '../../design';
+import { MessageCard, Notice, ProgressCard } from '../../design';
 import { SPEECH_ERROR_TEXTS, type Transcript } from '../../speech';
 import { useActionRunner, useRuntime, useTaskModel } from '../../state';
 import { ModelRequiredCard } from '../models/ModelRequiredCard';
-import { ProgressCard } from '../speech/ProgressCard';
 
 export function TranscriptStatus({ transcript }: { transcript: Transcript }): ReactElement | null {
   const { transcripts } = useRuntime().speech;
@@ -24,7 +23,7 @@ export function TranscriptStatus({ transcript }: { transcript: Transcript }): Re
       <ProgressCard
         title="Transcribing"
         fraction={fraction}
-        onCancel={() => transcripts.cancelTranscription(id)}
+        action={{ label: 'Cancel', onPress: () => transcripts.cancelTranscription(id) }}
       />
     );
   }

@@ -1,13 +1,6 @@
 import { useDialogs, type MenuAction } from '../../design';
-import { createFileName } from '../../native';
-import {
-  formatTranscriptSrt,
-  formatTranscriptText,
-  renameTranscript,
-  type Transcript,
-  type TranscriptSegment,
-} from '../../speech';
-import { useActionRunner, useRuntime, useServices } from '../../state';
+import { renameTranscript, type Transcript } from '../../speech';
+import { useActionRunner, useRuntime } from '../../state';
 
 export function useTranscriptActions(
   { id, title }: Transcript,
@@ -45,31 +38,6 @@ export function useTranscriptActions(
       icon: 'trash-can-outline',
       isDestructive: true,
       onPress: () => runAction(confirmDeletion),
-    },
-  ];
-}
-
-export function useExportActions(
-  { title }: Transcript,
-  segments: TranscriptSegment[]
-): MenuAction[] {
-  const { sharing } = useServices();
-  const runAction = useActionRunner();
-
-  function shareText(text: string, extension: string): void {
-    runAction(() => sharing.shareTextFile(text, createFileName(title, extension)));
-  }
-
-  return [
-    {
-      label: 'Text file',
-      icon: 'file-document-outline',
-      onPress: () => shareText(formatTranscriptText(segments), 'txt'),
-    },
-    {
-      label: 'Subtitles (SRT)',
-      icon: 'subtitles-outline',
-      onPress: () => shareText(formatTranscriptSrt(segments), 'srt'),
     },
   ];
 }

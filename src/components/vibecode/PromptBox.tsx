@@ -21,7 +21,7 @@ export function PromptBox({
   onStop,
 }: PromptBoxProps): ReactElement {
   const [text, setText] = useDraft(draftKey);
-  const runIfPremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
 
   function submitText(): void {
     onSubmit(text.trim());
@@ -47,7 +47,7 @@ export function PromptBox({
           variant="primary"
           label="Send"
           disabled={text.trim() === ''}
-          onPress={() => runIfPremium(submitText)}
+          onPress={() => runWithPremium(submitText)}
         />
       )}
     </Card>

@@ -35,7 +35,7 @@ export function usePreviewSession(
 ): PreviewSession {
   const { database } = useRuntime();
   const runAction = useActionRunner();
-  const isWatched = useIsForeground() && isVisible;
+  const expectsHeartbeat = useIsForeground() && isVisible;
   const [html, setHtml] = useState<string | null>(null);
   const [status, setStatus] = useState<PreviewSession['status']>('running');
   const [entries, setEntries] = useState<ConsoleEntry[]>([]);
@@ -58,12 +58,12 @@ export function usePreviewSession(
   }, [database, projectId, files, reloadCount, runAction]);
 
   useEffect(() => {
-    if (!isWatched) return undefined;
+    if (!expectsHeartbeat) return undefined;
     const timer = setInterval(() => {
       if (++missedHeartbeatCount.current === MAX_MISSED_HEARTBEAT_COUNT) setStatus('unresponsive');
     }, HEARTBEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isWatched]);
+  }, [expectsHeartbeat]);
 
   const handleMessage = useCallback(
     (data: string) => {

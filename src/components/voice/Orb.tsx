@@ -11,7 +11,7 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { darkColors, durationsMs, lightColors, useColors, type ColorName } from '../../design';
 import type { VoiceSession, VoiceState } from '../../speech';
 
-const BREATH_MS = 900;
+const PULSE_DURATION_MS = 900;
 
 export const PHASE_COLORS: Record<VoiceState['phase'], ColorName> = {
   starting: 'textMuted',
@@ -35,7 +35,7 @@ export function Orb({ session, phase, size }: OrbProps): ReactElement {
 
   useEffect(() => {
     if (phase === 'thinking') {
-      const timing = { duration: BREATH_MS };
+      const timing = { duration: PULSE_DURATION_MS };
       level.set(withRepeat(withSequence(withTiming(0.6, timing), withTiming(0, timing)), -1));
       return undefined;
     }

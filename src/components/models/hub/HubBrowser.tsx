@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, EmptyState, Notice, SearchField, spacing } from '../../../design';
+import { Chip, ChipRow, EmptyState, Notice, SearchField, spacing } from '../../../design';
 import { MAX_QUERY_LENGTH, type HubRepository } from '../../../hub';
 import type { HubOffer, ModelTask } from '../../../models';
 import { useIsOnline, useRuntime } from '../../../state';
@@ -26,7 +26,7 @@ export function HubBrowser({
   const [repository, setRepository] = useState<HubRepository | null>(null);
   const examples = !task || task === 'chat' ? CHAT_EXAMPLES : [];
 
-  function searchFor(newText: string): void {
+  function submitQuery(newText: string): void {
     setText(newText);
     setQuery(newText.trim());
   }
@@ -45,8 +45,8 @@ export function HubBrowser({
           value={text}
           editable={isOnline}
           maxLength={MAX_QUERY_LENGTH}
-          onChangeText={newText => (newText ? setText(newText) : searchFor(''))}
-          onSubmitEditing={() => searchFor(text)}
+          onChangeText={newText => (newText ? setText(newText) : submitQuery(''))}
+          onSubmitEditing={() => submitQuery(text)}
         />
         {isStarting && <Notice tone="accent" icon="download" text="Starting the download…" />}
       </View>
@@ -65,11 +65,11 @@ export function HubBrowser({
           title="Find more models"
           message="Search ModelScope, a public model hub. What you search for is sent to it, and your chats never are."
         >
-          <View style={styles.examples}>
+          <ChipRow style={styles.examples}>
             {examples.map(example => (
-              <Chip key={example} label={example} onPress={() => searchFor(example)} />
+              <Chip key={example} label={example} onPress={() => submitQuery(example)} />
             ))}
-          </View>
+          </ChipRow>
         </EmptyState>
       )}
       {repository && (
@@ -86,10 +86,5 @@ export function HubBrowser({
 
 const styles = StyleSheet.create({
   search: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  examples: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  examples: { justifyContent: 'center' },
 });

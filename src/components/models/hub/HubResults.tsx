@@ -2,7 +2,6 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { formatBytes, formatCount, getErrorText } from '../../../common';
 import {
-  Badge,
   Button,
   EmptyState,
   ListGroup,
@@ -75,10 +74,10 @@ export function HubResults({
               key={repository.id}
               title={repository.name}
               subtitle={describeRepository(repository)}
-              accessory={
-                repository.isGated ? (
-                  <Badge label="Gated" tone="warning" icon="lock-outline" />
-                ) : undefined
+              badge={
+                repository.isGated
+                  ? { label: 'Gated', tone: 'warning', icon: 'lock-outline' }
+                  : undefined
               }
               onPress={() => onSelect(repository)}
             />

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ListRow, useDialogs } from '../../../design';
-import { deleteHubToken } from '../../../hub';
-import { useActionRunner, useServices } from '../../../state';
-import { HubAccessSheet } from '../hub/HubAccessSheet';
-import { useHasHubToken } from '../hub/useHasHubToken';
+import { ListRow, useDialogs } from '../../design';
+import { deleteHubToken } from '../../hub';
+import { useActionRunner, useServices } from '../../state';
+import { HubAccessSheet } from '../models/hub/HubAccessSheet';
+import { useHasHubToken } from '../models/hub/useHasHubToken';
 
 export function HubTokenRow(): ReactElement {
   const { secretStore } = useServices();

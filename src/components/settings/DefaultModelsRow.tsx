@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../../design';
-import { useTaskModel } from '../../../state';
+import { ListRow } from '../../design';
+import { useTaskModel } from '../../state';
 
 export function DefaultModelsRow(): ReactElement {
   const navigation = useNavigation();

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Creation } from '../../creations';
 import { Card, IconButton, spacing, Text } from '../../design';
 import { useCopyText } from '../../state';
-import { ActionTile, ActionTileRow } from '../media/ActionTiles';
 import { listCreationFacts } from './describeCreation';
-import type { CreationActions } from './useCreationActions';
 
 export function CreationFacts({ creation }: { creation: Creation }): ReactElement {
   const copyText = useCopyText();
@@ -38,29 +36,6 @@ export function CreationFacts({ creation }: { creation: Creation }): ReactElemen
         ))}
       </View>
     </Card>
-  );
-}
-
-export function CreationActionTiles({
-  creation: { type },
-  actions,
-}: {
-  creation: Creation;
-  actions: CreationActions;
-}): ReactElement {
-  return (
-    <ActionTileRow>
-      <ActionTile icon="export-variant" label="Share" onPress={actions.shareCreation} />
-      {type !== 'music' && (
-        <ActionTile icon="tray-arrow-down" label="Save to Photos" onPress={actions.saveToPhotos} />
-      )}
-      {type === 'image' && (
-        <ActionTile icon="magnify-plus-outline" label="Upscale" onPress={actions.upscaleImage} />
-      )}
-      {(type === 'image' || type === 'upscale') && (
-        <ActionTile icon="movie-open-outline" label="Animate" onPress={actions.animateImage} />
-      )}
-    </ActionTileRow>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../../common';
-import { networkRequests } from '../../../database/schema/network';
-import { ListRow } from '../../../design';
-import { countRequests } from '../../../network';
-import { useLiveQuery } from '../../../state';
+import { formatCount } from '../../common';
+import { networkRequests } from '../../database/schema/network';
+import { ListRow } from '../../design';
+import { countRequests } from '../../network';
+import { useLiveQuery } from '../../state';
 
 export function NetworkActivityRow(): ReactElement {
   const navigation = useNavigation();

@@ -1,26 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
 import { CREATION_ERROR_TEXTS, type Photo } from '../../creations';
-import { Button, spacing } from '../../design';
+import { Button, ButtonRow } from '../../design';
 import type { PhotoSource } from '../../native';
-import { useActionRunner, usePhotoPicker, useRuntime, useServices } from '../../state';
+import { useActionRunner, usePhotoPicker, useRuntime } from '../../state';
 import { PermissionCard } from '../app/PermissionCard';
-import { MediaFrame } from './MediaFrame';
-
-export function PhotoPreview({ photo }: { photo: Photo }): ReactElement {
-  const { getFileUri } = useServices();
-  return (
-    <MediaFrame creation={{ type: 'image', ...photo }}>
-      <Image
-        accessible
-        aria-label="Selected photo"
-        source={{ uri: getFileUri(photo.path) }}
-        resizeMode="contain"
-        style={styles.image}
-      />
-    </MediaFrame>
-  );
-}
 
 export function PhotoButtons({
   hasPhoto,
@@ -45,7 +28,7 @@ export function PhotoButtons({
 
   return (
     <>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           isCompact
           variant={hasPhoto ? 'secondary' : 'primary'}
@@ -53,7 +36,6 @@ export function PhotoButtons({
           label={hasPhoto ? 'Change photo' : 'Choose photo'}
           isLoading={loadingSource === 'library'}
           onPress={() => choosePhoto('library')}
-          style={styles.button}
         />
         <Button
           isCompact
@@ -62,16 +44,9 @@ export function PhotoButtons({
           label="Take photo"
           isLoading={loadingSource === 'camera'}
           onPress={() => choosePhoto('camera')}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
       {isCameraDenied && <PermissionCard permission="camera" />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  image: { flex: 1 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

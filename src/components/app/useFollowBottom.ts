@@ -14,7 +14,7 @@ interface FollowBottom {
 /** Keeps a list at its end as it grows, until the user scrolls up, and again once they return. */
 export function useFollowBottom(scrollToEnd: () => void): FollowBottom {
   const [isFollowing, setIsFollowing] = useState(true);
-  const previous = useRef({ offset: 0, contentHeight: 0 });
+  const previousScroll = useRef({ offset: 0, contentHeight: 0 });
 
   const startFollowing = useCallback(() => {
     setIsFollowing(true);
@@ -26,11 +26,12 @@ export function useFollowBottom(scrollToEnd: () => void): FollowBottom {
     const contentHeight = nativeEvent.contentSize.height;
     // Growth also moves the end away, and shrinking content also lowers the offset.
     const hasScrolledUp =
-      offset < previous.current.offset && contentHeight >= previous.current.contentHeight;
+      offset < previousScroll.current.offset &&
+      contentHeight >= previousScroll.current.contentHeight;
     if (contentHeight - nativeEvent.layoutMeasurement.height - offset <= BOTTOM_TOLERANCE)
       setIsFollowing(true);
     else if (hasScrolledUp) setIsFollowing(false);
-    previous.current = { offset, contentHeight };
+    previousScroll.current = { offset, contentHeight };
   }
 
   function handleResize(): void {

@@ -4,8 +4,6 @@ import { useStore } from 'zustand';
 import { formatTimestamp, getErrorCodeText } from '../../common';
 import { Badge, Notice, radius, spacing, Text, useColors } from '../../design';
 import { SPEECH_ERROR_TEXTS, type Recorder } from '../../speech';
-import { useActionRunner } from '../../state';
-import { RoundButton } from './RoundButton';
 
 const METER_HEIGHT = 96;
 const BAR_WIDTH = 4;
@@ -74,41 +72,6 @@ export function RecorderMeter({ recorder, hint }: RecorderMeterProps): ReactElem
   );
 }
 
-interface RecorderControlsProps {
-  recorder: Recorder;
-  onDiscard(): void;
-  onFinish(): void;
-}
-
-export function RecorderControls({
-  recorder,
-  onDiscard,
-  onFinish,
-}: RecorderControlsProps): ReactElement {
-  const phase = useStore(recorder.state, state => state.phase);
-  const runAction = useActionRunner(SPEECH_ERROR_TEXTS);
-  return (
-    <View style={styles.controls}>
-      <RoundButton icon="trash-can-outline" label="Discard" color="danger" onPress={onDiscard} />
-      {phase === 'recording' ? (
-        <RoundButton
-          icon="pause"
-          label="Pause"
-          onPress={() => runAction(recorder.pauseRecording)}
-        />
-      ) : (
-        <RoundButton
-          icon="microphone"
-          label="Resume"
-          disabled={phase === 'failed'}
-          onPress={() => runAction(recorder.resumeRecording)}
-        />
-      )}
-      <RoundButton isPrimary icon="check" label="Done" onPress={onFinish} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   meter: { gap: spacing.md },
   centered: { alignSelf: 'center' },
@@ -123,5 +86,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   bar: { width: BAR_WIDTH, borderRadius: radius.full },
-  controls: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.md },
 });

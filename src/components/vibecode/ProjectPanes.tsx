@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { SegmentedControl, spacing } from '../../design';
 import { usePremiumGate, useRuntime } from '../../state';
 import type { VibeVersion } from '../../vibecode';
-import { CodePane, StreamingCodePane } from './CodePane';
+import { CodePane } from './CodePane';
 import { PreviewPane } from './PreviewPane';
+import { StreamingCodePane } from './StreamingCodePane';
 
 const SIDE_BY_SIDE_MIN_WIDTH = 740;
 const PANE_OPTIONS = [
@@ -14,15 +15,19 @@ const PANE_OPTIONS = [
   { value: 'code', label: 'Code' },
 ] as const;
 
-interface WorkspaceProps {
+interface ProjectPanesProps {
   projectId: string;
   version: VibeVersion | null;
   onRequestChange(prompt: string): void;
 }
 
-export function Workspace({ projectId, version, onRequestChange }: WorkspaceProps): ReactElement {
+export function ProjectPanes({
+  projectId,
+  version,
+  onRequestChange,
+}: ProjectPanesProps): ReactElement {
   const navigation = useNavigation();
-  const runIfPremium = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const progress = useStore(
     useRuntime().vibecode.generations,
     generations => generations[projectId]
@@ -33,7 +38,7 @@ export function Workspace({ projectId, version, onRequestChange }: WorkspaceProp
 
   function editFile(path: string): void {
     if (version)
-      runIfPremium(() =>
+      runWithPremium(() =>
         navigation.navigate('VibecodeEditor', { projectId, path, content: version.files[path] })
       );
   }
@@ -44,7 +49,7 @@ export function Workspace({ projectId, version, onRequestChange }: WorkspaceProp
     version && <CodePane files={version.files} onEditFile={editFile} />
   );
   return (
-    <View style={[styles.workspace, isSideBySide && styles.sideBySide]}>
+    <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
       {!isSideBySide && !progress && (
         <SegmentedControl
           label="View"
@@ -62,6 +67,6 @@ export function Workspace({ projectId, version, onRequestChange }: WorkspaceProp
 }
 
 const styles = StyleSheet.create({
-  workspace: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  panes: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   sideBySide: { flexDirection: 'row', gap: spacing.lg },
 });

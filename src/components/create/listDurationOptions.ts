@@ -1,0 +1,3 @@
+export function listDurationOptions(durationsSec: number[]): { value: number; label: string }[] {
+  return durationsSec.map(value => ({ value, label: `${value} s` }));
+}

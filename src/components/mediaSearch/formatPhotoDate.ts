@@ -1,0 +1,5 @@
+import type { Photo } from '../../mediaSearch';
+
+export function formatPhotoDate({ takenAt }: Photo): string {
+  return takenAt.toLocaleDateString([], { day: 'numeric', month: 'long', year: 'numeric' });
+}
