@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { openApp } from './support/app';
+import { findText, openApp, openTab, pressControl, typeText } from './support/app';
 import { captureScreen } from './support/captureScreen';
 
 test('home without a model', async ({ page }) => {
@@ -9,7 +9,7 @@ test('home without a model', async ({ page }) => {
 
 test('home with every model', async ({ page }) => {
   await openApp(page, 'preview/everyModel');
-  await captureScreen(page, 'home-ready', 'Photos and videos');
+  await captureScreen(page, 'home-ready', 'Find a photo');
 });
 
 test('home with chats', async ({ page }) => {
@@ -25,4 +25,24 @@ test('launch failure', async ({ page }) => {
 test('error boundary', async ({ page }) => {
   await openApp(page, 'common/failingQuery');
   await captureScreen(page, 'app-error', 'Something went wrong');
+});
+
+test('years of data', async ({ page }) => {
+  await openApp(page, 'preview/yearsOfData');
+  await pressControl(page, /^Transcribe,/);
+  await captureScreen(page, 'years-transcripts', 'Dinner ideas 1000');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Vibecode,/);
+  await captureScreen(page, 'years-vibecode', 'Your apps');
+  await pressControl(page, 'Back');
+  await openTab(page, 'Chats');
+  await typeText(page, 'Search chats', 'boiler');
+  await captureScreen(page, 'years-chats', 'boiler 999');
+  await openTab(page, 'Gallery');
+  await captureScreen(page, 'years-gallery', 'Last 7 days');
+  await openTab(page, 'Models');
+  await captureScreen(page, 'years-models', 'of models');
+  await openTab(page, 'Settings');
+  await findText(page, 'Atoll is open source').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'years-settings', 'used by Atoll');
 });

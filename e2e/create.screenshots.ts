@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import {
   findControl,
@@ -10,6 +10,17 @@ import {
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
 import { choosePhoto, openCreate, openGallery, PHOTO } from './support/create';
+
+const SUBMIT_LABEL = /^(Generate|Make video|Upscale photo|Add to queue)$/;
+const TAB_NAMES = ['Image', 'Video', 'Music', 'Upscale'];
+
+async function submitJob(page: Page, tabName: string): Promise<void> {
+  await openTab(page, tabName);
+  if (tabName === 'Image') await pressControl(page, 'Red kite over the sea');
+  else if (tabName === 'Music') await pressControl(page, 'Upbeat funk, 110 BPM');
+  else await choosePhoto(page);
+  await pressControl(page, SUBMIT_LABEL);
+}
 
 test('create without models', async ({ page }) => {
   await openCreate(page, 'common/freshInstall');
@@ -31,41 +42,69 @@ test('create an image', async ({ page }) => {
   await captureScreen(page, 'create-image-done', 'Saved to Gallery');
 });
 
-test('create with a queue', async ({ page }) => {
+for (const [tabName, progressText] of Object.entries({
+  Image: 'Step 3 of 4',
+  Video: 'Frame 34 of 75',
+  Music: 'Step 6 of 8',
+  Upscale: 'Upscaling',
+})) {
+  test(`a job of the ${tabName} tab`, async ({ page }) => {
+    const prefix = `create-${tabName.toLowerCase()}`;
+    await openCreate(page, 'create/stalledJobs');
+    await submitJob(page, tabName === 'Image' ? 'Music' : 'Image');
+    await submitJob(page, tabName);
+    await captureScreen(page, `${prefix}-queued`, 'Waiting in the queue');
+    // The last Cancel is that of the other tab's job, in the queue.
+    await pressControl(page, 'Cancel');
+    await pressControl(page, 'Dismiss');
+    await findText(page, progressText).scrollIntoViewIfNeeded();
+    await captureScreen(page, `${prefix}-running`, progressText);
+    await pressControl(page, 'Cancel');
+    await captureScreen(page, `${prefix}-canceled`, 'Canceled');
+  });
+}
+
+test('jobs in the gallery', async ({ page }) => {
   await openCreate(page, 'create/stalledJobs');
-  await typeText(page, 'Prompt', 'red kite over sea');
-  await pressControl(page, 'Generate');
-  await captureScreen(page, 'create-image-running', 'Step 3 of 4');
-  await openTab(page, 'Music');
-  await pressControl(page, 'Upbeat funk, 110 BPM');
-  await pressControl(page, 'Add to queue');
-  await captureScreen(page, 'create-music-queued', 'Waiting in the queue');
-  await pressControl(page, 'Cancel');
-  await captureScreen(page, 'create-music-running', 'Step 6 of 8');
-  await openTab(page, 'Video');
-  await choosePhoto(page);
-  await pressControl(page, 'Add to queue');
+  await submitJob(page, 'Music');
+  await submitJob(page, 'Video');
+  await findText(page, 'Waiting in the queue').waitFor();
   await pressControl(page, 'Open Gallery');
   await captureScreen(page, 'gallery-jobs', 'In progress');
   await setPhoneState(page, { isForeground: false });
   await findText(page, 'Stopped when Atoll left').waitFor();
   await setPhoneState(page, { isForeground: true });
   await captureScreen(page, 'gallery-interrupted', 'Frame 34 of 75');
-  await pressControl(page, 'New creation');
-  await openTab(page, 'Video');
-  await captureScreen(page, 'create-video-running', 'Frame 34 of 75');
+});
+
+test('failed jobs', async ({ page }) => {
+  await openCreate(page, 'create/failingEngines');
+  for (const tabName of TAB_NAMES) {
+    await submitJob(page, tabName);
+    await captureScreen(page, `create-${tabName.toLowerCase()}-failed`, 'couldn’t finish this');
+  }
+  await pressControl(page, 'Open Gallery');
+  await captureScreen(page, 'gallery-failed', 'couldn’t finish this');
+});
+
+test('create without Premium', async ({ page }) => {
+  await openCreate(page, 'create/freeUser', 'Video, Premium');
+  await captureScreen(page, 'create-premium-locked', 'Buy for');
 });
 
 test('create without enough memory', async ({ page }) => {
   await openCreate(page, 'create/lowMemory');
   await typeText(page, 'Prompt', 'red kite over sea');
   await pressControl(page, 'Generate');
-  await captureScreen(page, 'create-image-failed', 'needs more memory');
+  await captureScreen(page, 'create-image-refused', 'needs more memory');
 });
 
 test('create an upscale', async ({ page }) => {
   await openCreate(page, 'common/freshInstall', 'Upscale');
   await captureScreen(page, 'create-upscale-empty', 'Enlarge a small photo');
+  await choosePhoto(page, Buffer.from('Not an image'));
+  await captureScreen(page, 'create-upscale-unreadable', 'can’t be opened');
+  await findText(page, 'can’t be opened').waitFor({ state: 'hidden' });
   await choosePhoto(page, await sharp(PHOTO).resize(2000).toBuffer());
   await captureScreen(page, 'create-upscale-reduced', 'This photo is reduced');
   await choosePhoto(page, await sharp(PHOTO).resize(150).toBuffer());
@@ -96,6 +135,8 @@ test('create a video and music', async ({ page }) => {
 test('gallery', async ({ page }) => {
   await openGallery(page, 'common/freshInstall');
   await captureScreen(page, 'gallery-empty', 'Nothing here yet');
+  await pressControl(page, 'Upscaled', 'radio');
+  await captureScreen(page, 'gallery-filter-empty', 'No upscaled photos yet');
   await openGallery(page, 'create/gallery');
   await captureScreen(page, 'gallery-grid', 'Today');
   for (const [name, label] of Object.entries({
@@ -107,9 +148,17 @@ test('gallery', async ({ page }) => {
     await captureScreen(page, `gallery-detail-${name}`, 'Use these settings');
     await pressControl(page, 'Back');
   }
+  await pressControl(page, 'Upscaled photo');
+  await openTab(page, 'Zoom');
+  await pressControl(page, 'Save to Photos');
+  await captureScreen(page, 'gallery-detail-zoom-saved', 'Saved to Photos');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Images', 'radio');
+  await findText(page, 'Saved to Photos').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'gallery-filtered', 'Today');
   await pressControl(page, 'Image: red kite over sea');
   await captureScreen(page, 'gallery-detail-image', '48216');
-  await setPhoneState(page, { permissionAnswer: 'denied' });
+  await setPhoneState(page, { permissionStatuses: { savePhotos: 'denied' } });
   await pressControl(page, 'Save to Photos');
   await captureScreen(page, 'gallery-save-denied', 'Saving to Photos is off');
   await pressControl(page, 'Delete creation');

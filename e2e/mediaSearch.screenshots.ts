@@ -14,6 +14,7 @@ import {
   openVideoFinder,
   startIndexing,
 } from './support/mediaSearch';
+import { deleteModelElsewhere } from './support/models';
 
 test('media search and a photo', async ({ page }) => {
   await openMediaSearch(page, 'ready');
@@ -90,6 +91,14 @@ test('media search without a model', async ({ page }) => {
   await captureScreen(page, 'media-search-get-model', 'BGE-VL Base');
   await pressControl(page, 'Download BGE-VL Base');
   await captureScreen(page, 'media-search-model-ready', 'Ready');
+});
+
+test('media search after its model was deleted', async ({ page }) => {
+  await openApp(page, 'mediaSearch/ready');
+  await findText(page, 'Find a photo').waitFor();
+  await deleteModelElsewhere(page, /Sample photo search/);
+  await pressControl(page, /^Media Search,/);
+  await captureScreen(page, 'media-search-no-model', 'Get a photo search model');
 });
 
 test('video moments', async ({ page }) => {

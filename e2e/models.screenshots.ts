@@ -7,9 +7,9 @@ import {
   pickFiles,
   pressControl,
   setPhoneState,
-  typeText,
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
+import { searchHub } from './support/models';
 
 async function openLibrary(
   page: Page,
@@ -19,11 +19,6 @@ async function openLibrary(
   await openApp(page, scenario);
   await openTab(page, 'Models');
   await openTab(page, tabName);
-}
-
-async function searchHub(page: Page, query: string): Promise<void> {
-  await typeText(page, 'Search the hub', query);
-  await findControl(page, 'Search the hub', 'textbox').press('Enter');
 }
 
 test('first run', async ({ page }) => {
@@ -36,6 +31,12 @@ test('first run', async ({ page }) => {
   await captureScreen(page, 'models-mobile-data', 'Use mobile data?');
   await pressControl(page, 'Use mobile data');
   await captureScreen(page, 'first-run-downloading', /left$/);
+});
+
+test('first run on a hub that refuses access', async ({ page }) => {
+  await openApp(page, 'models/firstRunOnGatedHub');
+  await pressControl(page, /^Download/);
+  await captureScreen(page, 'first-run-gated', 'terms on the hub first');
 });
 
 test('empty library and suggestions', async ({ page }) => {

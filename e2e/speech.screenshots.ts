@@ -1,6 +1,15 @@
 import { test } from '@playwright/test';
-import { openApp, openTab, pickFiles, pressControl, setPhoneState, typeText } from './support/app';
+import {
+  findText,
+  openApp,
+  openTab,
+  pickFiles,
+  pressControl,
+  setPhoneState,
+  typeText,
+} from './support/app';
 import { captureScreen } from './support/captureScreen';
+import { deleteModelElsewhere } from './support/models';
 import { openChat, openTranscribe, openVoice } from './support/speech';
 
 test('recording', async ({ page }) => {
@@ -9,7 +18,7 @@ test('recording', async ({ page }) => {
   await pickFiles(page, 'Import audio', { 'notes.txt': 'Not audio' });
   await captureScreen(page, 'transcribe-bad-file', 'can’t read this file');
   await pressControl(page, 'Detect language');
-  await captureScreen(page, 'transcribe-language', 'Detect automatically');
+  await captureScreen(page, 'transcribe-language', 'All languages');
   await pressControl(page, 'Close');
   await pressControl(page, 'Record');
   await captureScreen(page, 'transcribe-recording', '0:04');
@@ -67,6 +76,8 @@ test('importing', async ({ page }) => {
 test('history without a model', async ({ page }) => {
   await openTranscribe(page, 'historyWithoutModel');
   await captureScreen(page, 'transcribe-no-model', 'needs a speech model');
+  await pressControl(page, /^Interview/);
+  await captureScreen(page, 'transcript-no-model', 'This needs a speech model');
 });
 
 for (const [scenario, expectedText] of [
@@ -84,6 +95,19 @@ for (const [scenario, expectedText] of [
       `voice-${scenario === 'busyMicrophone' ? 'paused' : scenario}`,
       expectedText
     );
+  });
+}
+
+for (const [kind, name] of Object.entries({
+  speech: /Sample speech model/,
+  chat: /Sample model/,
+})) {
+  test(`voice without a ${kind} model`, async ({ page }) => {
+    await openApp(page, 'speech/ready');
+    await findText(page, 'Talk hands-free').waitFor();
+    await deleteModelElsewhere(page, name);
+    await pressControl(page, /^Voice/);
+    await captureScreen(page, `voice-no-${kind}-model`, `Voice needs a ${kind} model`);
   });
 }
 

@@ -8,6 +8,7 @@ import { connectPeer } from '../rpc/connectPeer';
 import { FILES_PATH, RPC_PATH, type Session, type SessionRequest } from '../rpc/protocol';
 import { BrowserPlayerView } from './BrowserPlayerView';
 import { createBrowserVideos } from './browserVideos';
+import { emulateFontScale } from './emulateFontScale';
 import { pickBrowserFiles } from './pickBrowserFiles';
 
 declare global {
@@ -50,6 +51,7 @@ function createPersistentPhone(
 
 async function startApp(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
+  if (parameters.has('fontScale')) emulateFontScale(Number(parameters.get('fontScale')));
   const profileName = parameters.get('profile') ?? 'default';
   const { services, phoneState } = await openRemoteSession({
     profileName,

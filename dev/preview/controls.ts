@@ -25,12 +25,15 @@ const CONTROLS_BY_ID: Record<string, PhoneControl> = {
 
 const frame = document.querySelector('iframe')!;
 const scenarioSelect = document.querySelector<HTMLSelectElement>('#scenario')!;
+const largeTextCheckbox = document.querySelector<HTMLInputElement>('#large-text')!;
 const sampleLabel = document.querySelector<HTMLElement>('#sample-label')!;
 
 function restartApp(): void {
   const scenario = scenarioSelect.value;
   sampleLabel.hidden = true;
-  frame.src = `./app.html?${new URLSearchParams({ scenario, profile: scenario.replace('/', '-') })}`;
+  const parameters = new URLSearchParams({ scenario, profile: scenario.replace('/', '-') });
+  if (largeTextCheckbox.checked) parameters.set('fontScale', '2');
+  frame.src = `./app.html?${parameters}`;
 }
 
 /** A change is made as on a phone: leave the app, change the setting, and return. */
@@ -47,6 +50,7 @@ function bindPhoneControls(): void {
 }
 
 scenarioSelect.addEventListener('change', restartApp);
+largeTextCheckbox.addEventListener('change', restartApp);
 document.querySelector('#restart')!.addEventListener('click', restartApp);
 window.addEventListener('message', event => {
   if (event.data === 'sample-response') sampleLabel.hidden = false;

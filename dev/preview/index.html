@@ -41,6 +41,7 @@
           <option value="preview/everyModel">Sample models</option>
           <option value="common/freshInstall">Fresh install</option>
           <option value="models/firstRun">First run</option>
+          <option value="preview/yearsOfData">Years of data</option>
           <option value="create/gallery">Create and Gallery</option>
           <option value="agent/premium">Agent with Premium</option>
           <option value="mediaSearch/ready">Media Search</option>
@@ -52,6 +53,7 @@
       <label><input type="checkbox" id="metered" /> Mobile data</label>
       <label><input type="checkbox" id="premium" /> Premium purchased</label>
       <label><input type="checkbox" id="deny" /> Deny permissions</label>
+      <label><input type="checkbox" id="large-text" /> Large text</label>
       <button id="restart">Kill and restart the app</button>
       <p id="sample-label" hidden>
         Sample responses: a fake engine answered. Import a real model file for real results.

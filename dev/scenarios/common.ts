@@ -15,6 +15,10 @@ export const freshInstall: Scenario = {};
 
 export const sampleModels: Scenario = { seedData: runtime => importSampleChatModel(runtime) };
 
+export const stalledLaunch: Scenario = {
+  overrideServices: () => ({ sqlDriver: { openConnection: () => new Promise(() => undefined) } }),
+};
+
 export const unreadableDatabase: Scenario = {
   overrideServices: () => ({
     sqlDriver: { openConnection: () => Promise.reject(new Error('SQLITE_CANTOPEN')) },

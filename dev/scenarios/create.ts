@@ -68,7 +68,7 @@ async function createSamplePhoto(
 }
 
 /** Inserts finished images from past days. They share the files of the first few, to seed quickly. */
-async function seedOlderImages(
+export async function seedOlderImages(
   { database, services: { fileSystem } }: Runtime,
   count: number
 ): Promise<void> {
@@ -125,6 +125,20 @@ export const gallery: Scenario = {
   },
 };
 
+export const failingEngines: Scenario = {
+  ...ready,
+  overrideServices() {
+    const failJob = (): Promise<never> =>
+      Promise.reject(new AppError('generation_failed', 'The session failed to run'));
+    return {
+      diffusion: { generateImage: failJob },
+      upscaler: { upscaleImage: failJob },
+      cameraMotion: { renderVideo: failJob },
+      musicGenerator: { generateAudio: failJob },
+    };
+  },
+};
+
 export const largeGallery: Scenario = { seedData: runtime => seedOlderImages(runtime, 5000) };
 
 export const lowMemory: Scenario = {
@@ -143,7 +157,8 @@ export async function stallTask(task: MediaTask, progress: MediaProgress): Promi
 
 /** Each job stops halfway until it is canceled. */
 export const stalledJobs: Scenario = {
-  ...gallery,
+  ...ready,
+  seedData: runtime => importSampleMediaModels(runtime).then(() => seedOlderImages(runtime, 9)),
   overrideServices: ({ fileSystem }) => ({
     diffusion: {
       async generateImage(_model, { prompt }, task) {

@@ -98,6 +98,16 @@ export const firstRunOnSlowHub: Scenario = {
   overrideServices: () => ({ downloader: createEndlessDownloader(20e3) }),
 };
 
+export const firstRunOnGatedHub: Scenario = {
+  ...firstRun,
+  overrideServices: ({ httpClient }) => ({
+    httpClient: {
+      ...httpClient,
+      sendRequest: async request => ({ ...(await httpClient.sendRequest(request)), status: 403 }),
+    },
+  }),
+};
+
 export const downloads: Scenario = {
   async seedData(runtime) {
     await insertStoppedDownload(runtime, 'Qwen3 4B', 0.6, { status: 'paused', errorCode: null });

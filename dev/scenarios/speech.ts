@@ -38,7 +38,7 @@ async function importModels(runtime: Runtime): Promise<void> {
   await importSampleSpeechModel(runtime);
 }
 
-async function seedTranscript(
+export async function seedTranscript(
   { database, services: { fileSystem } }: Runtime,
   transcript: Pick<Transcript, 'title' | 'status'> & Partial<Transcript>,
   lines: string[]

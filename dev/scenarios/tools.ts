@@ -1,5 +1,7 @@
+import { AppError } from '../../src/common';
 import { checkMessage } from '../../src/scam';
 import { createFakeLlm } from '../fakes/fakeLlm';
+import { createFakeStt } from '../fakes/fakeStt';
 import { importOcrModel } from '../node/importOcrModel';
 import { importSampleChatModel } from './common';
 import type { Scenario } from './scenario';
@@ -21,10 +23,26 @@ export const stalled: Scenario = {
   }),
 };
 
+/** No model ever answers. */
+export const waiting: Scenario = {
+  ...ready,
+  overrideServices: () => ({
+    llm: createFakeLlm({ stallAfterTokenCount: 0 }),
+    stt: createFakeStt({ stallAfterChunkCount: 0 }),
+  }),
+};
+
 export const failingModel: Scenario = {
   ...ready,
   overrideServices: () => ({
     llm: createFakeLlm({ getReply: () => ({ text: '', reasoning: '' }) }),
+  }),
+};
+
+export const unloadableModel: Scenario = {
+  ...ready,
+  overrideServices: () => ({
+    llm: { loadModel: () => Promise.reject(new AppError('model_load_failed', 'initLlama failed')) },
   }),
 };
 

@@ -7,7 +7,9 @@ type Role = Parameters<Page['getByRole']>[0];
 /** Opens a new install. `page.reload()` then kills and restarts the app. */
 export async function openApp(page: Page, scenario: string): Promise<void> {
   page.on('pageerror', error => console.error(`Uncaught in the page: ${error.stack}`));
-  await page.goto(`/app.html?${new URLSearchParams({ scenario, profile: randomUUID() })}`);
+  const parameters = new URLSearchParams({ scenario, profile: randomUUID() });
+  if (process.env.TEXT_SCALE) parameters.set('fontScale', process.env.TEXT_SCALE);
+  await page.goto(`/app.html?${parameters}`);
 }
 
 /** Screens lower in the stack stay in the page, so only visible matches count. */
@@ -57,6 +59,13 @@ export async function pickFiles(
 export async function setPhoneState(page: Page, state: Partial<FakePhoneState>): Promise<void> {
   await page.waitForFunction(() => window.fakePhone);
   await page.evaluate(changes => window.fakePhone?.setState(changes), state);
+}
+
+/** Drops every later call to the dev server, so that each screen stays in its loading state. */
+export function stallBackend(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    WebSocket.prototype.send = () => undefined;
+  });
 }
 
 /** Uses touch, because a browser follows a mouse drag with a click. */

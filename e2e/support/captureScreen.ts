@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { findText } from './app';
 
 /** Long enough for a sheet's opening spring to settle. */
@@ -8,32 +8,16 @@ const THEME_CHANGE_MS = 150;
 /** These rules concern web pages and keyboards, and have no counterpart on a phone. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'aria-dialog-name'];
 
-/** Emulates the system's text size, which the browser does not pass to the app. */
-function scaleText(page: Page, scale: number): Promise<void> {
-  return page.evaluate(factor => {
-    const elements = document.querySelectorAll<HTMLElement>(
-      '[dir="auto"]:not([data-scaled]):not([aria-hidden]), input:not([data-scaled]), textarea:not([data-scaled])'
-    );
-    for (const element of elements) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      if (element.closest('[role="tablist"]')) continue;
-      element.dataset.scaled = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-    }
-  }, scale);
-}
-
-/** Waits for `expectedText`, then saves the screen in both themes and scans its accessibility. */
+/** Waits for `expected`, a text or an element, then saves the screen in both themes and scans its accessibility. */
 export async function captureScreen(
   page: Page,
   name: string,
-  expectedText: string | RegExp
+  expected: string | RegExp | Locator
 ): Promise<void> {
   const { VIEWPORT = 'phone', TEXT_SCALE } = process.env;
-  await expect(findText(page, expectedText)).toBeVisible();
+  const isText = typeof expected === 'string' || expected instanceof RegExp;
+  await expect(isText ? findText(page, expected) : expected).toBeVisible();
   await page.waitForTimeout(ANIMATION_MS);
-  if (TEXT_SCALE) await scaleText(page, Number(TEXT_SCALE));
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
