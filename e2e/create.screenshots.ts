@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import {
   findControl,
@@ -79,8 +79,9 @@ test('jobs in the gallery', async ({ page }) => {
 
 test('failed jobs', async ({ page }) => {
   await openCreate(page, 'create/failingEngines');
-  for (const tabName of TAB_NAMES) {
+  for (const [index, tabName] of TAB_NAMES.entries()) {
     await submitJob(page, tabName);
+    await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(index + 1);
     await captureScreen(page, `create-${tabName.toLowerCase()}-failed`, 'couldn’t finish this');
   }
   await pressControl(page, 'Open Gallery');

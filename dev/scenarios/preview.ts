@@ -41,7 +41,7 @@ export const yearsOfData: Scenario = {
       if (index % 25 !== 0) continue;
       await checkMessage(runtime.database, `Your parcel ${index} is on hold: parcel-fee.example`);
       await seedTranscript(runtime, { title, status: 'done', createdAt: date }, ['Let’s begin.']);
-      await seedProject(runtime, { name: title }, { Create: SAMPLE_APP_FILES });
+      await seedProject(runtime, { name: title, createdAt: date }, { Create: SAMPLE_APP_FILES });
     }
   },
 };

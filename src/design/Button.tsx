@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useFontScale';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -45,17 +46,18 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { fill, foreground } = useVariantColors(variant);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled || isLoading}
-      style={[styles.button, isCompact && styles.compact, fill, style]}
+      style={[styles.button, (isCompact || isLargeText) && styles.compact, fill, style]}
     >
       {isLoading ? (
         <Spinner color={foreground} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
+        icon && !isLargeText && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
       )}
       <Text
         variant={isCompact ? 'small' : 'label'}

@@ -15,5 +15,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  item: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  item: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

@@ -33,17 +33,20 @@ export function Section({
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text
-        role="heading"
-        variant="small"
-        font="semibold"
-        color="textMuted"
-        style={styles.sectionTitle}
-      >
+      <Text role="heading" variant="small" font="semibold" color="textMuted" style={styles.inset}>
         {title}
       </Text>
       {children}
     </View>
+  );
+}
+
+/** Muted text that explains the card beside it, aligned with the section titles. */
+export function Hint({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text variant="small" color="textMuted" style={useStyles().inset}>
+      {children}
+    </Text>
   );
 }
 
@@ -59,6 +62,6 @@ const useStyles = createThemedStyles(colors =>
     padded: { padding: spacing.lg, gap: spacing.md },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
     section: { gap: spacing.sm, marginTop: spacing.sm },
-    sectionTitle: { marginHorizontal: spacing.xs },
+    inset: { marginHorizontal: spacing.xs },
   })
 );

@@ -40,7 +40,14 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="small" font="medium" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="small"
+          font="medium"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -116,7 +123,8 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       gap: 6,
       paddingHorizontal: 14,
-      borderRadius: radius.full,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.composer,
       borderWidth: 1,
       borderColor: colors.border,
     },

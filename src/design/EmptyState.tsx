@@ -4,6 +4,9 @@ import { Card } from './Card';
 import { IconTile, Spinner, type IconName } from './Icon';
 import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
+import { useFontScale, useIsLargeText } from './useFontScale';
+
+const MAX_MESSAGE_WIDTH = 340;
 
 interface MessageProps {
   title: string;
@@ -16,11 +19,14 @@ interface MessageProps {
 }
 
 function CenteredMessage({ title, message, icon, tone, illustration }: MessageProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.message}>
-      <View style={styles.picture}>
-        {illustration ?? (icon && <IconTile name={icon} tone={tone} size={64} />)}
-      </View>
+    <View style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * useFontScale() }]}>
+      {!isLargeText && (
+        <View style={styles.picture}>
+          {illustration ?? (icon && <IconTile name={icon} tone={tone} size={64} />)}
+        </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -68,7 +74,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   card: { gap: spacing.lg, paddingTop: spacing.xl },
-  message: { width: '100%', maxWidth: 340, alignSelf: 'center', gap: spacing.sm },
+  message: { width: '100%', alignSelf: 'center', gap: spacing.sm },
   picture: { alignItems: 'center', marginBottom: spacing.sm },
   actions: { gap: spacing.sm },
 });

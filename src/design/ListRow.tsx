@@ -48,7 +48,14 @@ export function ListRow({
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const isRadio = isSelected !== undefined;
-  const hasChevron = onPress && !isRadio && accessory === undefined && control === undefined;
+  const inlineBadge = badge && !isNarrow && <Badge {...badge} />;
+  const hasChevron =
+    onPress &&
+    !isRadio &&
+    !inlineBadge &&
+    !isLargeText &&
+    accessory === undefined &&
+    control === undefined;
   const contentStyle = [styles.content, control !== undefined && styles.contentBeforeControl];
   const content = (
     <>
@@ -69,7 +76,7 @@ export function ListRow({
           </View>
         )}
       </View>
-      {badge && !isNarrow && <Badge {...badge} />}
+      {inlineBadge}
       {accessory}
       {isRadio && (
         <Icon

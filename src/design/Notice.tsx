@@ -5,6 +5,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { getTint, MIN_TOUCH_SIZE, radius, spacing, type Tone } from './tokens';
+import { useFontScale, useIsLargeText } from './useFontScale';
+
+/** With less room than this, the action moves under the message. */
+const MIN_MESSAGE_WIDTH = 190;
 
 interface NoticeProps {
   text: string;
@@ -21,10 +25,11 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const backgroundColor = getTint(useColors()[tone]);
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.message}>
-        <Icon name={icon} size={18} color={tone} />
+      <View style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * useFontScale() }]}>
+        {!isLargeText && <Icon name={icon} size={18} color={tone} />}
         <Text role="alert" variant="small" style={styles.text}>
           {text}
         </Text>
@@ -46,7 +51,7 @@ const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -71,6 +71,8 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     sheet: {
       maxWidth: 560,
+      borderTopWidth: 1,
+      borderColor: colors.border,
       borderTopLeftRadius: radius.composer,
       borderTopRightRadius: radius.composer,
       backgroundColor: colors.background,

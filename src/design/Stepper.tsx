@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useFontScale } from './useFontScale';
+
+const MIN_LABEL_WIDTH = 100;
 
 interface StepperProps {
   label: string;
@@ -31,7 +34,7 @@ export function Stepper({
   }
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * useFontScale() }]}>
         <Text font="medium">{label}</Text>
         {hint ? (
           <Text variant="caption" color="textMuted">
@@ -64,7 +67,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 52, fontVariant: ['tabular-nums'] },
 });

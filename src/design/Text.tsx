@@ -3,6 +3,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useColors } from './theme';
 import { fonts, MAX_FONT_SCALE, typography, type ColorName } from './tokens';
 
+/** As in the systems' own type scales, large styles grow less, so that a word still fits a line. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.35,
+  title: 1.7,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -22,7 +28,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

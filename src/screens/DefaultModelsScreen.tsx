@@ -19,19 +19,22 @@ export function DefaultModelsScreen({
       <ScrollContent>
         {taskModels.length === 0 && <LoadingState />}
         <ListGroup>
-          {taskModels.map(({ task, model }) => (
-            <ListRow
-              key={task}
-              icon={getTaskIcon(task)}
-              tone={model ? 'accent' : 'textSecondary'}
-              title={MODEL_TASKS[task].label}
-              subtitle={model?.name ?? 'Get model'}
-              subtitleColor={model ? 'textMuted' : 'accent'}
-              onPress={() =>
-                model ? setOpenTask(task) : navigation.navigate('GetModel', { task })
-              }
-            />
-          ))}
+          {taskModels.map(({ task, model }) => {
+            const modelName = model?.name ?? (task === 'upscale' ? 'Built in' : null);
+            return (
+              <ListRow
+                key={task}
+                icon={getTaskIcon(task)}
+                tone={modelName ? 'accent' : 'textSecondary'}
+                title={MODEL_TASKS[task].label}
+                subtitle={modelName ?? 'Get model'}
+                subtitleColor={modelName ? 'textMuted' : 'accent'}
+                onPress={() =>
+                  model ? setOpenTask(task) : navigation.navigate('GetModel', { task })
+                }
+              />
+            );
+          })}
         </ListGroup>
       </ScrollContent>
       {openTask && (

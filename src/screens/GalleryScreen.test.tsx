@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { gallery } from '../../dev/scenarios/create';
+import { failingEngines, freeUser, gallery } from '../../dev/scenarios/create';
 import { launchScenario, openTab, pressControl } from '../../test/support/launchApp';
 
 const KITE = 'Image: red kite over sea';
@@ -67,4 +67,29 @@ it('stops audio when its screen closes', async () => {
   await pressControl('Back');
 
   await waitFor(() => expect(state.getState().playback).toBeNull());
+});
+
+it('does not list a failed job as in progress', async () => {
+  await launchScenario(failingEngines);
+  await pressControl(/^Create,/);
+  await pressControl('Red kite over the sea');
+  await pressControl('Generate');
+  await screen.findByText(/couldn’t finish this/);
+
+  await pressControl('Open Gallery');
+
+  expect(await screen.findByText('Not finished')).toBeVisible();
+});
+
+it.each([
+  ['Upscaled', 'Enlarge a small photo'],
+  ['Music', 'Make more'],
+])('leads a free user from the empty filter %s to "%s"', async (filterLabel, expectedText) => {
+  await launchScenario(freeUser);
+  await openTab('Gallery');
+  await pressControl(filterLabel, 'radio');
+
+  await pressControl('Create something');
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });

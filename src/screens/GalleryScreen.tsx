@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { JobList } from '../components/create/JobList';
 import { useJobs } from '../components/create/useJobs';
 import { GalleryGrid } from '../components/gallery/GalleryGrid';
-import { listFinishedCreations, type CreationType } from '../creations';
+import { isPremiumType, listFinishedCreations, type CreationType } from '../creations';
 import { creations } from '../database/schema/creations';
 import {
   Button,
@@ -16,9 +16,10 @@ import {
   Screen,
   spacing,
 } from '../design';
-import { useLiveQuery } from '../state';
+import { useLiveQuery, usePremiumGate } from '../state';
 
 const FIRST_PAGE_SIZE = 120;
+const CREATE_TABS = { image: 'Image', video: 'Video', music: 'Music', upscale: 'Upscale' } as const;
 const FILTERS: { value: CreationType | null; label: string; emptyTitle: string }[] = [
   { value: null, label: 'All', emptyTitle: 'Nothing here yet' },
   { value: 'image', label: 'Images', emptyTitle: 'No images yet' },
@@ -29,6 +30,7 @@ const FILTERS: { value: CreationType | null; label: string; emptyTitle: string }
 
 export function GalleryScreen(): ReactElement {
   const navigation = useNavigation();
+  const runWithPremium = usePremiumGate();
   const [filter, setFilter] = useState(FILTERS[0]);
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const type = filter.value;
@@ -37,6 +39,13 @@ export function GalleryScreen(): ReactElement {
     listFinishedCreations(database, type, limit)
   );
 
+  function createFilteredType(): void {
+    const openCreate = (): void =>
+      navigation.navigate('Create', { screen: CREATE_TABS[type ?? 'image'] });
+    if (type && isPremiumType(type)) runWithPremium(openCreate);
+    else openCreate();
+  }
+
   function renderContent(): ReactElement {
     if (!summaries) return <LoadingState />;
     if (summaries.length > 0 || jobs.length > 0) {
@@ -44,7 +53,7 @@ export function GalleryScreen(): ReactElement {
         <GalleryGrid
           key={type}
           summaries={summaries}
-          header={<JobList title="In progress" jobs={jobs} />}
+          header={<JobList activeTitle="In progress" jobs={jobs} />}
           onEndReached={() => setLimit(Math.max(limit, summaries.length * 2))}
         />
       );
@@ -55,11 +64,7 @@ export function GalleryScreen(): ReactElement {
         title={filter.emptyTitle}
         message="Images, videos and music that you make are kept here, on this phone only."
       >
-        <Button
-          icon="creation"
-          label="Create something"
-          onPress={() => navigation.navigate('Create')}
-        />
+        <Button icon="creation" label="Create something" onPress={createFilteredType} />
       </EmptyState>
     );
   }

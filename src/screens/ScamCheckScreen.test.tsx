@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { freshInstall } from '../../dev/scenarios/common';
 import { scamHistory } from '../../dev/scenarios/tools';
-import { launchScenario, pressControl } from '../../test/support/launchApp';
+import { launchScenario, pressControl, typeText } from '../../test/support/launchApp';
 
 async function checkExample() {
   await launchScenario(freshInstall);
@@ -31,4 +31,16 @@ it('does not call a message in an unread language safe', async () => {
   await pressControl(/Hola mamá/);
 
   expect(await screen.findByRole('heading', { name: 'Only partly checked' })).toBeVisible();
+});
+
+it('removes the length error when the text changes', async () => {
+  await launchScenario(freshInstall);
+  await pressControl(/^Scam Check/);
+  await typeText('Message to check', 'word '.repeat(2100));
+  await pressControl('Check message');
+  await screen.findByText(/longer than 10,000/);
+
+  await typeText('Message to check', 'Shorter');
+
+  await waitFor(() => expect(screen.queryByText(/longer than 10,000/)).toBeNull());
 });

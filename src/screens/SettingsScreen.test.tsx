@@ -70,3 +70,12 @@ it('restores a purchase from another device', async () => {
 
   expect(await screen.findByText('Premium is yours')).toBeVisible();
 });
+
+it('shows that upscaling needs no download', async () => {
+  await launchScenario(freshInstall);
+  await openTab('Settings');
+
+  await pressControl(/Default models/);
+
+  expect(await screen.findByRole('button', { name: /^Upscaling/ })).toHaveTextContent(/Built in/);
+});

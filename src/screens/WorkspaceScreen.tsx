@@ -6,12 +6,12 @@ import { WorkspaceFileSheet } from '../components/agent/WorkspaceFileSheet';
 import {
   Button,
   EmptyState,
+  Hint,
   ListGroup,
   ListRow,
   Screen,
   ScrollContent,
   StackHeader,
-  Text,
 } from '../design';
 import { useActionRunner, useRuntime } from '../state';
 
@@ -51,9 +51,7 @@ export function WorkspaceScreen(): ReactElement {
         />
       ) : (
         <ScrollContent>
-          <Text variant="small" color="textMuted">
-            The agent can use only these files, and only when you approve.
-          </Text>
+          <Hint>The agent can use only these files, and only when you approve.</Hint>
           <ListGroup>
             {files.map(({ name, sizeBytes }) => (
               <ListRow

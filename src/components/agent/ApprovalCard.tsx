@@ -10,6 +10,7 @@ import {
   IconTile,
   spacing,
   Text,
+  useIsLargeText,
 } from '../../design';
 import { useIsOnline, useServices } from '../../state';
 import { OfflineNotice } from '../app/OfflineNotice';
@@ -24,6 +25,7 @@ interface ApprovalCardProps {
 export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElement {
   const styles = useStyles();
   const { device } = useServices();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { question, source, icon, destinationText, argumentEntries } = describeToolCall(call);
   const noteColor = destinationText ? 'warning' : 'success';
@@ -37,7 +39,7 @@ export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElemen
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile name={icon} />
+        {!isLargeText && <IconTile name={icon} />}
         <View style={styles.text}>
           <Text role="heading" variant="label">
             {question}

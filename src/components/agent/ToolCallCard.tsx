@@ -6,10 +6,12 @@ import {
   Badge,
   Card,
   IconTile,
+  MIN_TOUCH_SIZE,
   spacing,
   Spinner,
   Text,
   Touchable,
+  useIsLargeText,
   type BadgeProps,
 } from '../../design';
 import { describeToolCall } from './describeToolCall';
@@ -28,6 +30,7 @@ const STOPPED_BADGE = { label: 'Stopped', tone: 'textSecondary', icon: 'stop' } 
 /** A decided call. A tap shows its arguments and its result. */
 export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   const { status, errorCode, resultJson } = call;
   const { title, source, icon, argumentEntries } = describeToolCall(call);
   const badge = errorCode === 'aborted' ? STOPPED_BADGE : BADGE_BY_STATUS[status];
@@ -45,8 +48,8 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.heading}
       >
-        <IconTile name={icon} tone="textSecondary" />
-        <View style={styles.texts}>
+        {!isLargeText && <IconTile name={icon} tone="textSecondary" />}
+        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
           <Text variant="small" font="semibold" numberOfLines={1}>
             {title}
           </Text>
@@ -85,11 +88,12 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
   heading: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
   },
   texts: { flex: 1, minWidth: 96 },
+  fullWidth: { minWidth: '100%' },
 });

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { BUILT_IN_SERVER, MAX_STEP_COUNT, type AgentTool } from '../../agent';
 import { formatCount } from '../../common';
 import { mcpServers } from '../../database/schema/agent';
-import { Chip, ListGroup, ListRow, Section, Sheet, Text } from '../../design';
+import { Chip, Hint, ListGroup, ListRow, Section, Sheet } from '../../design';
 import { useIsOnline, useIsPremium, useLiveQuery, useRuntime } from '../../state';
 import { McpServersRow } from '../mcp/McpServersRow';
 import { BUILT_IN_TOOL_LABELS } from './describeToolCall';
@@ -37,9 +37,9 @@ function ToolsSheet({ tools, onClose }: { tools: AgentTool[]; onClose(): void })
     <Sheet title="Tools" onClose={onClose}>
       {closeSheet => (
         <>
-          <Text variant="small" color="textMuted">
+          <Hint>
             The agent asks before every step, and takes at most {MAX_STEP_COUNT} for one message.
-          </Text>
+          </Hint>
           <ListGroup>
             <ListRow
               icon="folder-outline"

@@ -3,7 +3,8 @@ import { ListGroup, ListRow, SearchField, Section, Sheet, Text } from '../../des
 
 export interface LanguageSection {
   title: string;
-  languages: { code: string; name: string; englishName?: string }[];
+  /** `name` is in the language itself. */
+  languages: { code: string; englishName: string; name?: string }[];
 }
 
 export interface LanguageSheetProps {
@@ -49,9 +50,9 @@ export function LanguageSheet({
                 {section.languages.map(({ code, name, englishName }) => (
                   <ListRow
                     key={code}
+                    title={englishName}
                     // The left-to-right mark keeps a right-to-left name aligned with the other rows.
-                    title={englishName ? `\u200E${name}` : name}
-                    subtitle={name === englishName ? undefined : englishName}
+                    subtitle={name && name !== englishName ? `\u200E${name}` : undefined}
                     isSelected={code === selectedCode}
                     onPress={() => closeSheet(() => onSelect(code))}
                   />

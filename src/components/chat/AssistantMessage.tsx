@@ -72,7 +72,13 @@ export function AssistantMessage({
             label="Answer options"
             onPress={onOpenMenu}
           />
-          <Text variant="caption" color="textMuted" align="right" style={styles.speed}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+            style={styles.speed}
+          >
             {describeOutcome(message)}
           </Text>
         </View>

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useDialogs,
+  useIsLargeText,
 } from '../../design';
 import { getPlainText } from '../../markdown';
 import { useConversationActions } from './useConversationActions';
@@ -22,11 +23,18 @@ export function ConversationRow({
   conversation: ConversationSummary;
 }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { showMenu } = useDialogs();
   const actions = useConversationActions(conversation);
   const { id, title, preview, updatedAt } = conversation;
   const previewText = useMemo(() => getPlainText(preview ?? '').replace(/\s+/g, ' '), [preview]);
+  const date = (
+    <Text variant="caption" color="textMuted">
+      {formatRelativeDate(updatedAt)}
+    </Text>
+  );
+
   return (
     <SwipeRow actions={actions}>
       <Touchable
@@ -41,13 +49,12 @@ export function ConversationRow({
               <Icon name="robot-outline" size={18} color="accent" />
             </View>
           )}
-          <Text variant="label" numberOfLines={1} style={styles.title}>
+          <Text variant="label" numberOfLines={isLargeText ? 2 : 1} style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {formatRelativeDate(updatedAt)}
-          </Text>
+          {!isLargeText && date}
         </View>
+        {isLargeText && date}
         {previewText !== '' && (
           <Text variant="small" color="textMuted" numberOfLines={2}>
             {previewText}

@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { messages } from '../../database/schema/chat';
 import { memoryChunks, replyChunks } from '../../database/schema/memory';
-import { Badge, IconButton, MIN_TOUCH_SIZE, Touchable } from '../../design';
+import { Badge, IconButton, MIN_TOUCH_SIZE, Touchable, useIsNarrow } from '../../design';
 import { listRecalledChunks } from '../../memory';
 import { useLiveQuery } from '../../state';
 import { MemorySheet } from './MemorySheet';
-
-/** On a narrower screen the badge shows only its count, which leaves room for the title. */
-const MIN_LABELED_WIDTH = 360;
 
 export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -17,7 +14,8 @@ export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement 
     [replyChunks, memoryChunks, messages],
     database => listRecalledChunks(database, replyId)
   );
-  const { width } = useWindowDimensions();
+  // On a narrow screen the badge shows only its count, which leaves room for the title.
+  const isNarrow = useIsNarrow();
   const label = `${chunks.length} recalled`;
   return (
     <>
@@ -35,7 +33,7 @@ export function MemoryIndicator({ replyId }: { replyId: string }): ReactElement 
           onPress={() => setIsSheetOpen(true)}
           style={styles.target}
         >
-          <Badge icon="brain" label={width < MIN_LABELED_WIDTH ? `${chunks.length}` : label} />
+          <Badge icon="brain" label={isNarrow ? `${chunks.length}` : label} />
         </Touchable>
       )}
       {isSheetOpen && <MemorySheet chunks={chunks} onClose={() => setIsSheetOpen(false)} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
+  Hint,
   MessageCard,
   MIN_TOUCH_SIZE,
   Notice,
@@ -33,10 +34,10 @@ export function MemorySheet({ chunks, onClose }: MemorySheetProps): ReactElement
               message="When a chat grows long, Atoll looks up the older messages that matter for each answer. They show here."
             />
           ) : (
-            <Text variant="small" color="textMuted" style={styles.introduction}>
+            <Hint>
               Recalled from earlier in this chat for the last answer. A message that you forget
               stays in the chat, but isn’t recalled again.
-            </Text>
+            </Hint>
           )}
           {chunks.map(chunk => (
             <RecalledCard key={chunk.id} chunk={chunk} />
@@ -91,7 +92,6 @@ function RecalledCard({ chunk }: { chunk: RecalledChunk }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  introduction: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
   card: { gap: 0, paddingTop: spacing.xs },
   heading: {
     minHeight: MIN_TOUCH_SIZE,

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { listCitations, type Citation, type Message } from '../../chat';
 import { attachments, messages } from '../../database/schema/chat';
-import { Card, Chip, ChipRow, Sheet, spacing, Text } from '../../design';
+import { Card, Chip, ChipRow, Hint, Sheet, Text } from '../../design';
 import { useActionRunner, useLiveQuery, useServices } from '../../state';
 
 const HOST_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i;
@@ -47,9 +46,7 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
       ))}
       {openCitation && (
         <Sheet title={`Page ${openCitation.pageNumber}`} onClose={() => setOpenCitation(null)}>
-          <Text variant="small" color="textMuted" style={styles.documentName}>
-            {openCitation.documentName}
-          </Text>
+          <Hint>{openCitation.documentName}</Hint>
           {openCitation.passages.map((passage, index) => (
             <Card key={index}>
               <Text selectable>{passage}</Text>
@@ -60,7 +57,3 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  documentName: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
-});

@@ -15,7 +15,7 @@ import { ModelRequiredCard } from '../models/ModelRequiredCard';
 import { JobCanvas } from './JobCanvas';
 import { JobList } from './JobList';
 import { useCreation } from './useCreation';
-import { useJobs } from './useJobs';
+import { isJobActive, useJobs } from './useJobs';
 
 /** Upscaling has a bundled model, so it never asks for one. */
 const MODEL_REQUIRED_TITLES: Partial<Record<CreationType, string>> = {
@@ -67,7 +67,7 @@ export function CreateForm({
   // Choosing another photo replaces the job with that photo's preview.
   const featuredJob =
     submission && submission.photo === photo ? (runningJob ?? submittedJob) : null;
-  const isBusy = jobs.some(job => job.status === 'running' || job.status === 'queued');
+  const isBusy = jobs.some(isJobActive);
 
   function enqueueJob(): void {
     Keyboard.dismiss();
@@ -104,7 +104,7 @@ export function CreateForm({
         {missingModelTitle ? <ModelRequiredCard task={type} title={missingModelTitle} /> : null}
         {!missingModelTitle && (featuredJob ? <JobCanvas creation={featuredJob} /> : introduction)}
         {children}
-        <JobList title="Queue" jobs={jobs.filter(job => job.id !== featuredJob?.id)} />
+        <JobList activeTitle="Queue" jobs={jobs.filter(job => job.id !== featuredJob?.id)} />
       </ScrollContent>
     </Screen>
   );

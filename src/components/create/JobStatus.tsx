@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorCodeText } from '../../common';
 import { CREATION_ERROR_TEXTS, type Creation, type JobProgress } from '../../creations';
-import { Button, IconButton, ProgressBar, spacing, Text } from '../../design';
+import { Button, IconButton, ProgressBar, spacing, Text, useFontScale } from '../../design';
 import { useActionRunner, useRuntime } from '../../state';
 import { TimeLeft } from '../app/TimeLeft';
 import { getCreationTitle } from '../gallery/describeCreation';
 import { useJobProgress } from './useJobProgress';
+import { isJobActive } from './useJobs';
+
+const MIN_TEXT_WIDTH = 160;
 
 const STAGE_LABELS: Record<JobProgress['stage'], string> = {
   loading: 'Loading the model',
@@ -58,7 +61,7 @@ export function JobStatus({
   const { id, status } = job;
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }]}>
         {showsTitle && (
           <Text variant="label" numberOfLines={1}>
             {getCreationTitle(job)}
@@ -76,7 +79,7 @@ export function JobStatus({
           </Text>
         )}
       </View>
-      {status === 'running' || status === 'queued' ? (
+      {isJobActive(job) ? (
         <Button
           isCompact
           variant="link"
@@ -115,7 +118,7 @@ const styles = StyleSheet.create({
   texts: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingEnd: spacing.sm,

@@ -5,3 +5,7 @@ import { useLiveQuery } from '../../state';
 export function useJobs(): Creation[] {
   return useLiveQuery(['jobs'], [creations], database => listJobs(database)).data ?? [];
 }
+
+export function isJobActive({ status }: Creation): boolean {
+  return status === 'running' || status === 'queued';
+}

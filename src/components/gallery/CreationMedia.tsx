@@ -4,7 +4,7 @@ import type { Creation } from '../../creations';
 import { useServices } from '../../state';
 import { MediaPlayer } from '../media/MediaPlayer';
 import { CompareSlider } from './CompareSlider';
-import { getCreationTitle } from './describeCreation';
+import { getAspectRatio, getCreationTitle } from './describeCreation';
 import { SoundArtwork } from './SoundArtwork';
 
 /** The result of a finished creation, filling its parent. */
@@ -25,7 +25,12 @@ export function CreationMedia({ creation }: { creation: Creation }): ReactElemen
       );
     case 'upscale':
       return (
-        <CompareSlider key={id} beforeUri={getFileUri(sourcePath ?? outputPath)} afterUri={uri} />
+        <CompareSlider
+          key={id}
+          beforeUri={getFileUri(sourcePath ?? outputPath)}
+          afterUri={uri}
+          aspectRatio={getAspectRatio(creation)}
+        />
       );
     case 'video':
       return <MediaPlayer key={id} uri={uri} autoPlay isLooping />;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Section, Text, TextField } from '../../design';
+import { Button, Card, Hint, Section, TextField } from '../../design';
 import type { ServerHeader } from '../../mcp';
 
 interface HeaderFieldsProps {
@@ -17,10 +17,10 @@ export function HeaderFields({ headers, getError, onChange }: HeaderFieldsProps)
   }
   return (
     <Section title="Headers">
-      <Text variant="small" color="textMuted">
+      <Hint>
         For a server that needs a key. Headers stay in this phone’s keychain and go only to this
         server.
-      </Text>
+      </Hint>
       {headers.map((header, index) => (
         <Card key={index}>
           <TextField

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ListGroup, ListRow, Notice, Section, Text, Toggle } from '../../design';
+import { Hint, ListGroup, ListRow, Notice, Section, Toggle } from '../../design';
 import { setToolEnabled, type McpServer } from '../../mcp';
 import { useActionRunner, useRuntime } from '../../state';
 
@@ -12,9 +12,7 @@ export function ToolSwitches({ server: { id, tools } }: { server: McpServer }): 
     );
   return (
     <Section title="Tools">
-      <Text variant="small" color="textMuted">
-        A model on a phone works best with a few. Turn on only those you need.
-      </Text>
+      <Hint>A model on a phone works best with a few. Turn on only those you need.</Hint>
       <ListGroup>
         {tools.map(({ name, description, isEnabled }) => (
           <ListRow

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { videos } from '../../database/schema/mediaSearch';
-import { LoadingState, ScrollContent, SearchField, spacing, Text } from '../../design';
+import { Hint, LoadingState, ScrollContent, SearchField } from '../../design';
 import {
   findVideo,
   getSampleIntervalSec,
@@ -67,11 +67,11 @@ export function VideoSearch({
         {text.trim() === '' ? (
           <>
             <ExampleQueries examples={EXAMPLES} onSelect={setText} />
-            <Text variant="small" color="textMuted" style={styles.hint}>
+            <Hint>
               Atoll looks at one frame every{' '}
               {intervalSec === 1 ? 'second' : `${intervalSec} seconds`}. It doesn’t search the
               sound.
-            </Text>
+            </Hint>
           </>
         ) : (
           <QueryResults
@@ -97,5 +97,4 @@ export function VideoSearch({
 const styles = StyleSheet.create({
   player: { height: '39%' },
   hidden: { display: 'none' },
-  hint: { marginHorizontal: spacing.xs },
 });

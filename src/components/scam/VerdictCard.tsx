@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Card, spacing, Text, useColors } from '../../design';
+import { Card, spacing, Text, useColors, useFontScale } from '../../design';
 import type { ScamCheck } from '../../scam';
 import { describeCheck } from './describeCheck';
 
+const MIN_TEXT_WIDTH = 150;
 const RING_SIZE = 84;
 const STROKE_WIDTH = 8;
 const RING_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
@@ -44,8 +45,11 @@ export function VerdictCard({ check }: { check: ScamCheck }): ReactElement {
         <Text variant="title" font="bold" maxFontSizeMultiplier={1.2}>
           {isScoreKnown ? check.score : '?'}
         </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2} style={styles.unit}>
+          risk
+        </Text>
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }]}>
         <Text role="heading" variant="title" color={tone}>
           {title}
         </Text>
@@ -60,6 +64,7 @@ export function VerdictCard({ check }: { check: ScamCheck }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  unit: { marginTop: -spacing.xs },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

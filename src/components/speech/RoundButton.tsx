@@ -33,13 +33,7 @@ export function RoundButton({
 }: RoundButtonProps): ReactElement {
   const colors = useColors();
   return (
-    <Touchable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <View
         style={[
           styles.circle,
@@ -48,7 +42,7 @@ export function RoundButton({
       >
         <Icon name={icon} size={28} color={isPrimary ? 'onAccent' : color} />
       </View>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>

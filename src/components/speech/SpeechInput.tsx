@@ -89,5 +89,5 @@ export function SpeechInput({
 
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
-  recording: { gap: spacing.xl },
+  recording: { gap: spacing.xl, paddingTop: spacing.sm },
 });

@@ -4,8 +4,8 @@ import { LanguageSheet, type LanguageSection, type LanguageSheetProps } from '..
 
 function listSections(query: string): LanguageSection[] {
   const languages = Object.entries(SPEECH_LANGUAGE_NAMES)
-    .map(([code, name]) => ({ code, name }))
-    .filter(({ name }) => name.toLowerCase().includes(query.toLowerCase()));
+    .map(([code, englishName]) => ({ code, englishName }))
+    .filter(({ englishName }) => englishName.toLowerCase().includes(query.toLowerCase()));
   return [{ title: query ? 'Matches' : 'All languages', languages }];
 }
 

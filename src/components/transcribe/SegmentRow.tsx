@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../design';
 import type { TranscriptSegment } from '../../speech';
 
@@ -20,13 +21,13 @@ interface SegmentRowProps {
 
 export function SegmentRow({ segment, isPlaying, onPress }: SegmentRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
-      role="button"
       aria-label={`${formatTimestamp(segment.startSec)}, ${segment.text}`}
       accessibilityHint="Plays from here"
       onPress={onPress}
-      style={[styles.row, isPlaying && styles.playingRow]}
+      style={[styles.row, isLargeText && styles.stacked, isPlaying && styles.playingRow]}
     >
       <Text
         variant="small"
@@ -53,8 +54,9 @@ const useStyles = createThemedStyles(colors =>
       paddingVertical: spacing.md,
       borderRadius: radius.tile,
     },
+    stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
     playingRow: { backgroundColor: getTint(colors.accent) },
     time: { minWidth: 40, fontVariant: ['tabular-nums'] },
-    text: { flex: 1 },
+    text: { flexShrink: 1 },
   })
 );

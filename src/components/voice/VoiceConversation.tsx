@@ -53,12 +53,7 @@ export function VoiceConversation({ header, session }: VoiceConversationProps): 
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent contentContainerStyle={styles.content}>
-        <Touchable
-          role="button"
-          aria-label={orbAction.label}
-          onPress={orbAction.onPress}
-          style={styles.orb}
-        >
+        <Touchable aria-label={orbAction.label} onPress={orbAction.onPress} style={styles.orb}>
           <Orb
             session={session}
             phase={phase}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { getErrorCode, getErrorText } from '../../../common';
-import { LoadingState, MessageCard, Notice, Sheet, Text } from '../../../design';
+import { Hint, LoadingState, MessageCard, Notice, Sheet } from '../../../design';
 import { HUB_ERROR_TEXTS, type HubRepository } from '../../../hub';
 import { listHubOffers, listTaskFormats, type HubOffer, type ModelTask } from '../../../models';
 import { useRuntime } from '../../../state';
@@ -77,9 +77,9 @@ export function HubRepositorySheet({
     <Sheet title={repository.name} onClose={onClose}>
       {closeSheet => (
         <>
-          <Text variant="small" color="textMuted">
+          <Hint>
             {repository.id} · License: {repository.license ?? 'not stated'}
-          </Text>
+          </Hint>
           {renderContent(offer => closeSheet(() => onDownload(offer)))}
         </>
       )}
