@@ -57,7 +57,7 @@ for (const [tabName, progressText] of Object.entries({
     // The last Cancel is that of the other tab's job, in the queue.
     await pressControl(page, 'Cancel');
     await pressControl(page, 'Dismiss');
-    await findText(page, progressText).scrollIntoViewIfNeeded();
+    await findControl(page, 'Progress', 'progressbar').scrollIntoViewIfNeeded();
     await captureScreen(page, `${prefix}-running`, progressText);
     await pressControl(page, 'Cancel');
     await captureScreen(page, `${prefix}-canceled`, 'Canceled');

@@ -9,7 +9,7 @@ interface ForwardRefComponent {
 
 function scaleTextProps(props: TextProps, fontScale: number): TextProps {
   if (props.allowFontScaling === false) return props;
-  // A nested Text inherits its limit on a phone, and in Atoll that limit is the default.
+  // Only a nested Text has no limit of its own. On a phone it inherits one.
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
   const scaledStyle = {

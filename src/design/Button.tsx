@@ -63,6 +63,7 @@ export function Button({
         variant={isCompact ? 'small' : 'label'}
         font="semibold"
         color={foreground}
+        {...(isCompact && { maxFontSizeMultiplier: 1.5 })}
         align="center"
         style={styles.label}
       >

@@ -47,13 +47,19 @@ export function BackButton(): ReactElement {
   );
 }
 
-export function HeaderTitle({ title }: { title: string }): ReactElement {
+export function HeaderTitle({
+  title,
+  lineCount = 1,
+}: {
+  title: string;
+  lineCount?: number;
+}): ReactElement {
   return (
     <Text
       role="heading"
       variant="label"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.4}
+      numberOfLines={lineCount}
+      maxFontSizeMultiplier={1.2}
       style={styles.stackTitle}
     >
       {title}
@@ -70,7 +76,7 @@ export function StackHeader({
     <View style={[styles.header, styles.stack]}>
       <BackButton />
       <View style={styles.title}>
-        {typeof title === 'string' ? <HeaderTitle title={title} /> : title}
+        {typeof title === 'string' ? <HeaderTitle title={title} lineCount={2} /> : title}
       </View>
       {children}
     </View>

@@ -47,6 +47,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
+  const lineCountFactor = isLargeText ? 2 : 1;
   const isRadio = isSelected !== undefined;
   const inlineBadge = badge && !isNarrow && <Badge {...badge} />;
   const hasChevron =
@@ -61,11 +62,15 @@ export function ListRow({
     <>
       {icon && !isLargeText && <IconTile name={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={isLargeText ? 4 : 2}>
+        <Text variant="label" numberOfLines={2 * lineCountFactor}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color={subtitleColor} numberOfLines={subtitleLineCount}>
+          <Text
+            variant="small"
+            color={subtitleColor}
+            numberOfLines={subtitleLineCount && subtitleLineCount * lineCountFactor}
+          >
             {subtitle}
           </Text>
         ) : null}

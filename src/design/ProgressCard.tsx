@@ -31,7 +31,7 @@ export function ProgressCard({
         <Text
           variant="small"
           font="semibold"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pinned } from './Pinned';
 import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
 
@@ -38,7 +39,11 @@ export function Screen({ header, children, footer, hasTabBar, isWide }: ScreenPr
         <View style={[styles.fill, !isWide && styles.column]}>
           {header}
           <View style={styles.fill}>{children}</View>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          ) : null}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -65,7 +70,15 @@ const useStyles = createThemedStyles(colors =>
     screen: { flex: 1, backgroundColor: colors.background },
     fill: { flex: 1 },
     column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+    // When the keyboard leaves too little height, the top is cut off and the controls stay in reach.
+    footer: {
+      flexShrink: 1,
+      justifyContent: 'flex-end',
+      overflow: 'hidden',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+    },
     scrollContent: {
       flexGrow: 1,
       gap: spacing.md,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ChoiceProps } from './Chip';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { MIN_TOUCH_SIZE, radius, spacing } from './tokens';
+import { MIN_TOUCH_SIZE, radius } from './tokens';
 import { Touchable } from './Touchable';
 
 export function SegmentedControl<Value>({
@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(colors =>
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
+
       borderRadius: radius.button - 3,
     },
     selected: { backgroundColor: colors.background },

@@ -5,7 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { radius, spacing } from './tokens';
+import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE, radius, spacing } from './tokens';
+import { MaxFontScaleContext } from './useFontScale';
 
 const MAX_HEIGHT_RATIO = 0.72;
 
@@ -51,7 +52,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       indicatorStyle={styles.indicator}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="close" label="Close" onPress={closeSheet} />
@@ -61,7 +68,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
         contentContainerStyle={styles.content}
       >
-        {typeof children === 'function' ? children(closeSheet) : children}
+        {/* A sheet scrolls, also when a footer opens it. */}
+        <MaxFontScaleContext value={MAX_FONT_SCALE}>
+          {typeof children === 'function' ? children(closeSheet) : children}
+        </MaxFontScaleContext>
       </ScrollView>
     </ActionSheet>
   );

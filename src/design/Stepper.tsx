@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 52, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 52, paddingHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
 });

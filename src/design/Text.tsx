@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { fonts, MAX_FONT_SCALE, typography, type ColorName } from './tokens';
+import { fonts, typography, type ColorName } from './tokens';
+import { useMaxFontScale } from './useFontScale';
 
 /** As in the systems' own type scales, large styles grow less, so that a word still fits a line. */
 const MAX_SCALE_BY_VARIANT: Partial<Record<keyof typeof typography, number>> = {
@@ -26,9 +27,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALE_BY_VARIANT[variant] ?? Infinity)}
       {...props}
       style={[
         typography[variant],

@@ -4,7 +4,15 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
-import { darkColors, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, typography } from './tokens';
+import {
+  darkColors,
+  MAX_PINNED_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+  typography,
+} from './tokens';
+import { useMaxFontScale } from './useFontScale';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -20,7 +28,7 @@ export function PlainInput({ label, style, ...props }: InputProps): ReactElement
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={colors === darkColors ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={useMaxFontScale()}
       {...props}
       style={[useStyles().input, style]}
     />
@@ -71,6 +79,7 @@ export function SearchField(
       <Icon name="magnify" size={20} color="textMuted" />
       <PlainInput
         placeholder={props.label}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -11,6 +11,7 @@ export * from './Icon';
 export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
+export * from './Pinned';
 export * from './ProgressBar';
 export * from './ProgressCard';
 export * from './Screen';

@@ -52,6 +52,8 @@ export const durationsMs = { fast: 120, normal: 200, slow: 320 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_SCALE = 2;
+/** For text that stays in place while the content beside it scrolls. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
 
 /** Each name is both the PostScript name (iOS) and the file name (Android) of a bundled font. */
 export const fonts = {

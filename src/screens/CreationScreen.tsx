@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRelativeDate } from '../common';
 import { PermissionCard } from '../components/app/PermissionCard';
 import { useCreation } from '../components/create/useCreation';
 import { CreationActionTiles } from '../components/gallery/CreationActionTiles';
@@ -24,7 +23,6 @@ import {
   SegmentedControl,
   spacing,
   StackHeader,
-  Text,
 } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
 import { useServices } from '../state';
@@ -56,14 +54,11 @@ function CreationView({ creation }: { creation: Creation }): ReactElement {
   const { getFileUri } = useServices();
   const actions = useCreationActions(creation);
   const [isComparing, setIsComparing] = useState(true);
-  const { type, outputPath, createdAt } = creation;
+  const { type, outputPath } = creation;
   const isZoomable = type === 'image' || (type === 'upscale' && !isComparing);
 
   const header = (
     <StackHeader title={CREATION_TYPES[type].label}>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-        {formatRelativeDate(createdAt)}
-      </Text>
       <IconButton
         icon="trash-can-outline"
         label="Delete creation"

@@ -13,6 +13,7 @@ import { photoIndexes, photos } from '../database/schema/mediaSearch';
 import {
   Button,
   LoadingState,
+  Pinned,
   Screen,
   ScrollContent,
   SearchField,
@@ -85,7 +86,9 @@ function PhotoSearch({ modelId, isPaused }: { modelId: string; isPaused: boolean
           value={text}
           onChangeText={setText}
         />
-        <IndexProgress counts={counts} isPaused={isPaused} />
+        <Pinned>
+          <IndexProgress counts={counts} isPaused={isPaused} />
+        </Pinned>
       </View>
       {text.trim() === '' ? (
         <LibraryOverview counts={counts} onSelectExample={setText} />

@@ -11,6 +11,7 @@ import {
   spacing,
   StackHeader,
   Text,
+  useIsLargeText,
   type IconName,
 } from '../design';
 import type { RootScreenProps } from '../navigation/routes';
@@ -33,6 +34,7 @@ const BENEFITS: { icon: IconName; title: string; subtitle: string }[] = [
 
 export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>): ReactElement {
   const isPremium = useIsPremium();
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       header={<StackHeader title="Atoll Premium" />}
@@ -42,7 +44,9 @@ export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>): React
     >
       <ScrollContent>
         <View style={styles.hero}>
-          <IconTile name={isPremium ? 'check-decagram' : 'creation'} tone="premium" size={72} />
+          {!isLargeText && (
+            <IconTile name={isPremium ? 'check-decagram' : 'creation'} tone="premium" size={72} />
+          )}
           <Text role="heading" variant="display" align="center">
             {isPremium ? 'Premium is yours' : 'Make more'}
           </Text>
@@ -66,5 +70,5 @@ export function PremiumScreen({ navigation }: RootScreenProps<'Premium'>): React
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+  hero: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
 });

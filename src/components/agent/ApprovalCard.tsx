@@ -51,11 +51,13 @@ export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElemen
       </View>
       <ValueList entries={argumentEntries} />
       <View style={styles.note}>
-        <Icon
-          name={destinationText ? 'arrow-top-right' : 'shield-check-outline'}
-          size={18}
-          color={noteColor}
-        />
+        {!isLargeText && (
+          <Icon
+            name={destinationText ? 'arrow-top-right' : 'shield-check-outline'}
+            size={18}
+            color={noteColor}
+          />
+        )}
         <Text variant="small" color={noteColor} style={styles.text}>
           {destinationText ?? 'This stays on your phone.'}
         </Text>

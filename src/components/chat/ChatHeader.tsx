@@ -46,7 +46,7 @@ export function ChatHeader({
           variant="caption"
           color="textMuted"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           style={styles.modelName}
         >
           {model.name}

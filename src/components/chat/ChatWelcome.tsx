@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../chat';
-import { ListGroup, ListRow, Logo, ScrollContent, spacing, Text } from '../../design';
+import {
+  ListGroup,
+  ListRow,
+  Logo,
+  ScrollContent,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '../../design';
 import { listExamples } from './chatExamples';
 
 interface ChatWelcomeProps {
@@ -20,6 +28,7 @@ export function ChatWelcome({
   usesWebSearch,
   onSelectExample,
 }: ChatWelcomeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const examples = listExamples(isAgent, attachmentKind);
   const privacyText = usesWebSearch
     ? 'With Search on, your message goes to the search service.'
@@ -27,7 +36,7 @@ export function ChatWelcome({
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <View style={styles.greeting}>
-        <Logo size={56} />
+        {!isLargeText && <Logo size={56} />}
         <Text role="heading" variant="title" align="center">
           {isAgent ? 'What should I do?' : 'What’s on your mind?'}
         </Text>

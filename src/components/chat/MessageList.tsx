@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Message } from '../../chat';
-import { IconButton, spacing } from '../../design';
+import { createThemedStyles, IconButton, radius, spacing } from '../../design';
 import { useFollowBottom } from '../app/useFollowBottom';
 import { MessageItem } from './MessageItem';
 import type { MessageCommands } from './useMessageCommands';
@@ -14,6 +14,7 @@ interface MessageListProps {
 }
 
 export function MessageList({ messages, commands, onLoadEarlier }: MessageListProps): ReactElement {
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<Message>>(null);
   const scrollToEnd = useCallback(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
@@ -54,7 +55,7 @@ export function MessageList({ messages, commands, onLoadEarlier }: MessageListPr
         <View style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"
-            variant="secondary"
+            color="textPrimary"
             label="Go to the latest message"
             onPress={startFollowing}
           />
@@ -64,7 +65,17 @@ export function MessageList({ messages, commands, onLoadEarlier }: MessageListPr
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  jumpButton: { position: 'absolute', bottom: spacing.xs, alignSelf: 'center' },
-});
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    jumpButton: {
+      position: 'absolute',
+      bottom: spacing.xs,
+      alignSelf: 'center',
+      borderRadius: radius.full,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  })
+);

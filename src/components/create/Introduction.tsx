@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconTile, spacing, Text, type IconName, type Tone } from '../../design';
+import { IconTile, spacing, Text, useIsLargeText, type IconName, type Tone } from '../../design';
 
 interface IntroductionProps {
   icon: IconName;
@@ -10,9 +10,10 @@ interface IntroductionProps {
 }
 
 export function Introduction({ icon, tone, title, message }: IntroductionProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.introduction}>
-      <IconTile name={icon} tone={tone} size={56} />
+    <View style={[styles.introduction, !isLargeText && styles.inset]}>
+      {!isLargeText && <IconTile name={icon} tone={tone} size={56} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -27,7 +28,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
+  inset: { paddingHorizontal: spacing.xl },
 });

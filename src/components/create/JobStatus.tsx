@@ -63,7 +63,7 @@ export function JobStatus({
     <View style={styles.row}>
       <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }]}>
         {showsTitle && (
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {getCreationTitle(job)}
           </Text>
         )}
@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  buttons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
 });

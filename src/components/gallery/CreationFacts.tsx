@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatRelativeDate } from '../../common';
 import type { Creation } from '../../creations';
 import { Card, IconButton, spacing, Text } from '../../design';
 import { useCopyText } from '../../state';
@@ -7,7 +8,8 @@ import { listCreationFacts } from './describeCreation';
 
 export function CreationFacts({ creation }: { creation: Creation }): ReactElement {
   const copyText = useCopyText();
-  const { prompt } = creation;
+  const { prompt, createdAt } = creation;
+  const facts = { ...listCreationFacts(creation), Made: formatRelativeDate(createdAt) };
   return (
     <Card>
       {prompt !== null && (
@@ -24,7 +26,7 @@ export function CreationFacts({ creation }: { creation: Creation }): ReactElemen
         </View>
       )}
       <View style={styles.facts}>
-        {Object.entries(listCreationFacts(creation)).map(([label, value]) => (
+        {Object.entries(facts).map(([label, value]) => (
           <View key={label} accessible style={styles.fact}>
             <Text variant="caption" color="textMuted">
               {label}

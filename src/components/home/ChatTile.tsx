@@ -33,7 +33,7 @@ export function ChatTile({ isModelMissing, onOpenChat, onGetModel }: ChatTilePro
         <Button label="Get model" icon="tray-arrow-down" onPress={onGetModel} />
       ) : (
         <Touchable aria-label="Ask anything" onPress={onOpenChat} style={styles.prompt}>
-          <Text color="textMuted" style={styles.promptText}>
+          <Text color="textMuted" maxFontSizeMultiplier={1.5} style={styles.promptText}>
             Ask anything
           </Text>
           <View style={styles.arrow}>

@@ -22,7 +22,7 @@ export function ActionTile({ icon, label, disabled, onPress }: ActionTileProps):
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.tile}>
       <Icon name={icon} color="textPrimary" />
-      <Text variant="caption" font="medium" align="center">
+      <Text variant="caption" font="medium" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>

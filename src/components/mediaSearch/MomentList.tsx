@@ -14,6 +14,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../design';
 import { findMoments, type Moment, type Video } from '../../mediaSearch';
 import { useLiveQuery, useServices } from '../../state';
@@ -34,6 +35,7 @@ function MomentRow({
 }: MomentRowProps): ReactElement {
   const styles = useStyles();
   const { getFileUri } = useServices();
+  const isLargeText = useIsLargeText();
   const details = [endSec > startSec && `Until ${formatTimestamp(endSec)}`, isBest && 'Best match']
     .filter(Boolean)
     .join(' · ');
@@ -55,11 +57,13 @@ function MomentRow({
           </Text>
         ) : null}
       </View>
-      <Icon
-        name={isSelected ? 'play-circle' : 'play-circle-outline'}
-        size={28}
-        color={isSelected ? 'accent' : 'textMuted'}
-      />
+      {!isLargeText && (
+        <Icon
+          name={isSelected ? 'play-circle' : 'play-circle-outline'}
+          size={28}
+          color={isSelected ? 'accent' : 'textMuted'}
+        />
+      )}
     </Touchable>
   );
 }

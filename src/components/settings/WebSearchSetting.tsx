@@ -13,7 +13,7 @@ export function WebSearchSetting(): ReactElement | null {
         icon="web"
         title="Web search"
         subtitle="Adds a Search button. Messages sent with it go to the search service."
-        subtitleLineCount={4}
+
         accessory={
           <Toggle
             label="Web search"

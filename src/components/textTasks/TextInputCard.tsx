@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconButton, PlainInput, spacing } from '../../design';
+import { Button, Card, IconButton, PlainInput, spacing, useIsLargeText } from '../../design';
 import { useActionRunner, useServices } from '../../state';
 
 interface TextInputCardProps {
@@ -20,10 +20,15 @@ export function TextInputCard({
 }: TextInputCardProps): ReactElement {
   const { clipboard } = useServices();
   const runAction = useActionRunner();
+  const isLargeText = useIsLargeText();
   const { value, onChangeText } = inputProps;
   return (
     <Card style={styles.card}>
-      <PlainInput multiline {...inputProps} style={[styles.input, isLarge && styles.large]} />
+      <PlainInput
+        multiline
+        {...inputProps}
+        style={[styles.input, isLarge && !isLargeText && styles.large]}
+      />
       <View style={styles.controls}>
         <View style={styles.leading}>{children}</View>
         {value === '' ? (

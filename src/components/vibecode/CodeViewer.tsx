@@ -25,11 +25,18 @@ export function CodeViewer({
 }: CodeViewerProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const tabsRef = useRef<ScrollView>(null);
   const code = (files[path] ?? '').trimEnd();
   const language =
     isStreaming || code.length <= MAX_HIGHLIGHTED_LENGTH ? getFileType(path).language : 'text';
   const tabs = (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      ref={tabsRef}
+      onContentSizeChange={() => isStreaming && tabsRef.current?.scrollToEnd()}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+    >
       {Object.keys(files).map(tabPath => (
         <Touchable
           key={tabPath}

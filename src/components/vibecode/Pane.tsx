@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, createThemedStyles, MIN_TOUCH_SIZE } from '../../design';
+import { Card, createThemedStyles, MIN_TOUCH_SIZE, Pinned } from '../../design';
 
 /** The frame of the preview and of the code view. */
 export function Pane({
@@ -13,7 +13,9 @@ export function Pane({
   const styles = useStyles();
   return (
     <Card style={styles.pane}>
-      <View style={styles.toolbar}>{toolbar}</View>
+      <View style={styles.toolbar}>
+        <Pinned>{toolbar}</Pinned>
+      </View>
       {children}
     </Card>
   );

@@ -8,6 +8,7 @@ import {
   IconButton,
   LoadingState,
   Notice,
+  Pinned,
   spacing,
   Text,
 } from '../../design';
@@ -39,7 +40,13 @@ export function PreviewPane({ version, onRequestChange }: PreviewPaneProps): Rea
     <>
       <View style={styles.caption}>
         <Icon name="wifi-off" size={14} color="textMuted" />
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.captionText}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.captionText}
+        >
           No network · Version {version.number}
         </Text>
       </View>
@@ -76,19 +83,21 @@ export function PreviewPane({ version, onRequestChange }: PreviewPaneProps): Rea
           </EmptyState>
         )}
       </Pane>
-      {status === 'unresponsive' && (
-        <Notice
-          tone="warning"
-          text="The app isn’t responding."
-          action={{ label: 'Reload', onPress: reloadPage }}
-        />
-      )}
-      {status === 'running' && lastError && (
-        <Notice
-          text={lastError.text.slice(0, 140)}
-          action={{ label: 'Fix this', onPress: () => fixError(lastError.text) }}
-        />
-      )}
+      <Pinned>
+        {status === 'unresponsive' && (
+          <Notice
+            tone="warning"
+            text="The app isn’t responding."
+            action={{ label: 'Reload', onPress: reloadPage }}
+          />
+        )}
+        {status === 'running' && lastError && (
+          <Notice
+            text={lastError.text.slice(0, 140)}
+            action={{ label: 'Fix this', onPress: () => fixError(lastError.text) }}
+          />
+        )}
+      </Pinned>
       {isConsoleOpen && (
         <ConsoleSheet
           entries={entries}

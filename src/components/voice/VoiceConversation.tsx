@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { getErrorCodeText } from '../../common';
-import { Notice, Screen, ScrollContent, spacing, Touchable } from '../../design';
+import { Notice, Screen, ScrollContent, spacing, Touchable, useFontScale } from '../../design';
 import { SPEECH_ERROR_TEXTS, type VoiceSession } from '../../speech';
 import { RoundButton } from '../speech/RoundButton';
 import { Orb } from './Orb';
@@ -20,6 +20,7 @@ interface VoiceConversationProps {
 export function VoiceConversation({ header, session }: VoiceConversationProps): ReactElement {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const phase = useStore(session.state, state => state.phase);
   const errorCode = useStore(session.state, state => state.errorCode);
   const endAction = { label: 'End conversation', onPress: () => navigation.goBack() };
@@ -57,7 +58,11 @@ export function VoiceConversation({ header, session }: VoiceConversationProps): 
           <Orb
             session={session}
             phase={phase}
-            size={Math.min(MAX_ORB_SIZE, width - spacing.xxxl, height * ORB_HEIGHT_RATIO)}
+            size={Math.min(
+              MAX_ORB_SIZE,
+              width - spacing.xxxl,
+              (height * ORB_HEIGHT_RATIO) / fontScale
+            )}
           />
         </Touchable>
         <VoiceCaption session={session} />

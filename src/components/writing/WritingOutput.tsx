@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../common';
 import { createThemedStyles, getTint, Span, Text } from '../../design';
@@ -41,9 +41,11 @@ function Corrections({
       </Text>
       <Text>
         {spans.map(({ text, type }, index) => (
-          <Span key={index} style={type !== 'kept' && styles[type]}>
-            {text}
-          </Span>
+          <Fragment key={index}>
+            {/* A word and its replacement would otherwise read, and wrap, as one. */}
+            {type === 'added' && spans[index - 1]?.type === 'removed' && ' '}
+            <Span style={type !== 'kept' && styles[type]}>{text}</Span>
+          </Fragment>
         ))}
       </Text>
     </>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
-import { radius, spacing } from '../tokens';
+import { MAX_PINNED_FONT_SCALE, radius, spacing } from '../tokens';
 import type { Toast } from './dialogStore';
 
 const DURATION_MS = { success: 2000, danger: 6000 };
@@ -26,7 +26,13 @@ export function ToastView({ toast, onExpire }: { toast: Toast; onExpire(): void 
           size={18}
           color="background"
         />
-        <Text variant="small" font="medium" color="background" style={styles.text}>
+        <Text
+          variant="small"
+          font="medium"
+          color="background"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.text}
+        >
           {toast.text}
         </Text>
       </View>

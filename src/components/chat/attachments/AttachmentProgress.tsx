@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, IconTile, ProgressBar, spacing, Text } from '../../../design';
+import { Button, IconTile, ProgressBar, spacing, Text, useIsLargeText } from '../../../design';
 import { useRuntime } from '../../../state';
 
 export function AttachmentProgress(): ReactElement | null {
   const pending = useStore(useRuntime().attachments.pendingAttachment);
+  const isLargeText = useIsLargeText();
   if (!pending) return null;
   const { name, pageNumber, pageCount, controller } = pending;
   const statusText = pageCount === 0 ? 'Opening…' : `Reading page ${pageNumber} of ${pageCount}`;
   return (
     <View style={styles.progress}>
       <View style={styles.row}>
-        <IconTile name="paperclip" />
+        {!isLargeText && <IconTile name="paperclip" />}
         <View style={styles.labels}>
           <Text variant="small" font="semibold" numberOfLines={1} ellipsizeMode="middle">
             {name}
