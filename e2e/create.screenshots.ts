@@ -57,7 +57,8 @@ for (const [tabName, progressText] of Object.entries({
     // The last Cancel is that of the other tab's job, in the queue.
     await pressControl(page, 'Cancel');
     await pressControl(page, 'Dismiss');
-    await findControl(page, 'Progress', 'progressbar').scrollIntoViewIfNeeded();
+    await findControl(page, 'Dismiss').waitFor({ state: 'hidden' });
+    await findControl(page, 'Cancel').evaluate(button => button.scrollIntoView({ block: 'end' }));
     await captureScreen(page, `${prefix}-running`, progressText);
     await pressControl(page, 'Cancel');
     await captureScreen(page, `${prefix}-canceled`, 'Canceled');

@@ -51,6 +51,7 @@ test('hub', async ({ page }) => {
   await pressControl(page, /Assistant-3B/);
   await captureLoading(page, 'hub-files');
   await pressControl(page, 'Close');
+  await findText(page, 'License:').waitFor({ state: 'hidden' });
   await searchHub(page, 'qwen');
   await captureLoading(page, 'hub-search');
   await openTab(page, 'Suggested');

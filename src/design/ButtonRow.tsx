@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from './tokens';
 
-/** Buttons of equal width, which stack when a label does not fit. */
+/** Buttons that share a row, and stack when a label does not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
@@ -15,5 +15,5 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  item: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  item: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingTop: spacing.xl },
   message: { width: '100%', alignSelf: 'center', gap: spacing.sm },
   picture: { alignItems: 'center', marginBottom: spacing.sm },
-  actions: { gap: spacing.sm },
+  actions: { minWidth: 160, gap: spacing.sm },
 });

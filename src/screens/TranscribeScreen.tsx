@@ -17,6 +17,7 @@ import {
   Screen,
   ScrollContent,
   StackHeader,
+  useIsNarrow,
 } from '../design';
 import { getSpeechLanguageName } from '../speech';
 import { useRuntime, useTaskModel } from '../state';
@@ -24,6 +25,7 @@ import { useRuntime, useTaskModel } from '../state';
 export function TranscribeScreen(): ReactElement {
   const { transcripts } = useRuntime().speech;
   const model = useTaskModel('transcription');
+  const isNarrow = useIsNarrow();
   const recording = useStore(transcripts.activeRecording);
   const [language, setLanguage] = useState<string | null>(null);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
@@ -76,6 +78,7 @@ export function TranscribeScreen(): ReactElement {
         </View>
         <ButtonRow>
           <Button
+            isCompact={isNarrow}
             label="Import audio"
             icon="file-music-outline"
             variant="secondary"
@@ -83,6 +86,7 @@ export function TranscribeScreen(): ReactElement {
             onPress={commands.importFile}
           />
           <Button
+            isCompact={isNarrow}
             label="Record"
             icon="microphone"
 

@@ -9,7 +9,7 @@ import { getCreationTitle } from '../gallery/describeCreation';
 import { useJobProgress } from './useJobProgress';
 import { isJobActive } from './useJobs';
 
-const MIN_TEXT_WIDTH = 160;
+const MIN_TEXT_WIDTH = 144;
 
 const STAGE_LABELS: Record<JobProgress['stage'], string> = {
   loading: 'Loading the model',

@@ -12,7 +12,7 @@ const MAX_COLUMN_WIDTH = 220;
 
 function estimateTextWidth(text: string): number {
   const maxWordLength = Math.max(3, ...text.split(' ').map(word => word.length));
-  return Math.max(text.length * MEAN_CHARACTER_WIDTH, maxWordLength * WORD_CHARACTER_WIDTH);
+  return Math.max((text.length + 1) * MEAN_CHARACTER_WIDTH, maxWordLength * WORD_CHARACTER_WIDTH);
 }
 
 export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement {

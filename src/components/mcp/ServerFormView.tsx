@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { createId } from '../../common';
 import {
   Button,
@@ -41,6 +42,7 @@ export function ServerFormView({
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const issues = serverFormSchema.safeParse(form).error?.issues ?? [];
 
   useDiscardGuard(!isSaved && !dequal(form, initialForm), 'This server isn’t saved yet.');
@@ -58,6 +60,8 @@ export function ServerFormView({
 
   async function saveServer(): Promise<void> {
     setHasSubmitted(true);
+    // Save can be far below the first two fields, whose errors would go unseen.
+    if (issues.some(issue => issue.path[0] !== 'headers')) scrollRef.current?.scrollTo({ y: 0 });
     if (issues.length > 0) return;
     await mcp.saveServer(form, id);
     setIsSaved(true);
@@ -68,7 +72,7 @@ export function ServerFormView({
       header={<StackHeader title={serverId ? 'Edit server' : 'Add server'} />}
       footer={<Button label="Save" onPress={() => runAction(saveServer)} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <TextField
           label="Name"
           placeholder="Home server"
