@@ -127,3 +127,13 @@ it('switches the model of a chat', async () => {
 
   expect(await screen.findByRole('button', { name: /Change model, now Sample 4B/ })).toBeVisible();
 });
+
+it('does not ask for the microphone when dictation has no model', async () => {
+  const phone = await launchScenario(sampleModels);
+  await pressControl('Ask anything');
+
+  await pressControl('Dictate');
+
+  await screen.findByText('Dictation needs a speech model');
+  expect(phone.state.getState().permissionStatuses).toEqual({});
+});

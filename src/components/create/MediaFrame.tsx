@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Creation } from '../../creations';
 import { createThemedStyles, radius } from '../../design';
 import { getAspectRatio } from '../gallery/describeCreation';
 
 const MIN_HEIGHT = 200;
-const MAX_HEIGHT = 360;
+const MAX_HEIGHT_RATIO = 0.52;
 const PLAYER_CONTROLS_HEIGHT = 60;
 
 interface MediaFrameProps {
@@ -20,7 +20,8 @@ export function MediaFrame({ creation, canGrow, children }: MediaFrameProps): Re
   const [width, setWidth] = useState(0);
   const pictureHeight = creation.type === 'music' ? 0 : width / getAspectRatio(creation);
   const contentHeight = pictureHeight + (creation.type === 'video' ? PLAYER_CONTROLS_HEIGHT : 0);
-  const height = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, contentHeight));
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const height = Math.min(maxHeight, Math.max(MIN_HEIGHT, contentHeight));
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { IconButton, Sheet, useDialogs } from '../../design';
-import { useTaskModel } from '../../state';
+import { findTaskModel } from '../../models';
+import { useActionRunner, useRuntime } from '../../state';
 import { SpeechInput } from './SpeechInput';
 
 interface DictationButtonProps {
@@ -12,12 +13,13 @@ interface DictationButtonProps {
 export function DictationButton({ onText }: DictationButtonProps): ReactElement {
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
-  const model = useTaskModel('transcription');
+  const { database } = useRuntime();
+  const runAction = useActionRunner();
   const [isOpen, setIsOpen] = useState(false);
 
   async function startDictation(): Promise<void> {
     Keyboard.dismiss();
-    if (model !== null) return setIsOpen(true);
+    if (await findTaskModel(database, 'transcription')) return setIsOpen(true);
     const isConfirmed = await confirmAction({
       title: 'Dictation needs a speech model',
       message: 'Add it once. After that it runs on this phone, even in airplane mode.',
@@ -28,7 +30,11 @@ export function DictationButton({ onText }: DictationButtonProps): ReactElement 
 
   return (
     <>
-      <IconButton icon="microphone-outline" label="Dictate" onPress={startDictation} />
+      <IconButton
+        icon="microphone-outline"
+        label="Dictate"
+        onPress={() => runAction(startDictation)}
+      />
       {isOpen && (
         <Sheet title="Dictation" onClose={() => setIsOpen(false)}>
           {closeSheet => (
