@@ -51,12 +51,7 @@ export function ListRow({
   const isRadio = isSelected !== undefined;
   const inlineBadge = badge && !isNarrow && <Badge {...badge} />;
   const hasChevron =
-    onPress &&
-    !isRadio &&
-    !inlineBadge &&
-    !isLargeText &&
-    accessory === undefined &&
-    control === undefined;
+    onPress && !isRadio && !inlineBadge && accessory === undefined && control === undefined;
   const contentStyle = [styles.content, control !== undefined && styles.contentBeforeControl];
   const content = (
     <>
