@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { MIN_TOUCH_SIZE, radius, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useFontScale';
 
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
@@ -45,22 +46,24 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { fill, foreground } = useVariantColors(variant);
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       disabled={disabled || isLoading}
-      style={[styles.button, isCompact && styles.compact, fill, style]}
+      style={[styles.button, (isCompact || isLargeText) && styles.compact, fill, style]}
     >
       {isLoading ? (
         <Spinner color={foreground} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
+        icon && !isLargeText && <Icon name={icon} size={isCompact ? 18 : 20} color={foreground} />
       )}
       <Text
         variant={isCompact ? 'small' : 'label'}
         font="semibold"
         color={foreground}
+        {...(isCompact && { maxFontSizeMultiplier: 1.5 })}
         align="center"
         style={styles.label}
       >
@@ -107,7 +110,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },

@@ -10,11 +10,13 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 }
 
 /** A card of rows with dividers between them. */
-export function ListGroup({ children, style, ...props }: ViewProps): ReactElement {
+export function ListGroup({ children, style, ...props }: ViewProps): ReactElement | null {
   const styles = useStyles();
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <View {...props} style={[styles.card, style]}>
-      {Children.map(Children.toArray(children), (row, index) => (
+      {Children.map(rows, (row, index) => (
         <View style={index > 0 && styles.divider}>{row}</View>
       ))}
     </View>
@@ -31,17 +33,20 @@ export function Section({
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text
-        role="heading"
-        variant="small"
-        font="semibold"
-        color="textMuted"
-        style={styles.sectionTitle}
-      >
+      <Text role="heading" variant="small" font="semibold" color="textMuted" style={styles.inset}>
         {title}
       </Text>
       {children}
     </View>
+  );
+}
+
+/** Muted text that explains the card beside it, aligned with the section titles. */
+export function Hint({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text variant="small" color="textMuted" style={useStyles().inset}>
+      {children}
+    </Text>
   );
 }
 
@@ -57,6 +62,6 @@ const useStyles = createThemedStyles(colors =>
     padded: { padding: spacing.lg, gap: spacing.md },
     divider: { borderTopWidth: 1, borderTopColor: colors.border },
     section: { gap: spacing.sm, marginTop: spacing.sm },
-    sectionTitle: { marginHorizontal: spacing.xs },
+    inset: { marginHorizontal: spacing.xs },
   })
 );

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -40,12 +40,24 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="small" font="medium" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="small"
+          font="medium"
+          color={color}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
     </Touchable>
   );
+}
+
+/** Chips that wrap onto further lines. */
+export function ChipRow({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[useStyles().row, style]} />;
 }
 
 export interface ChoiceProps<Value> {
@@ -111,12 +123,14 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       gap: 6,
       paddingHorizontal: 14,
-      borderRadius: radius.full,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.composer,
       borderWidth: 1,
       borderColor: colors.border,
     },
     selected: { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary },
     label: { flexShrink: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
     group: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
     groupContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   })

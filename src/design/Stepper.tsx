@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useFontScale } from './useFontScale';
+
+const MIN_LABEL_WIDTH = 100;
 
 interface StepperProps {
   label: string;
@@ -25,13 +28,13 @@ export function Stepper({
   formatValue = String,
   onChange,
 }: StepperProps): ReactElement {
-  function changeBy(difference: number): void {
+  function changeValue(difference: number): void {
     // toFixed removes the binary rounding error of a fractional step.
     onChange(Math.min(max, Math.max(min, Number((value + difference).toFixed(6)))));
   }
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_LABEL_WIDTH * useFontScale() }]}>
         <Text font="medium">{label}</Text>
         {hint ? (
           <Text variant="caption" color="textMuted">
@@ -45,7 +48,7 @@ export function Stepper({
           variant="secondary"
           label={`Decrease ${label}`}
           disabled={value <= min}
-          onPress={() => changeBy(-step)}
+          onPress={() => changeValue(-step)}
         />
         <Text variant="label" align="center" aria-live="polite" style={styles.value}>
           {formatValue(value)}
@@ -55,7 +58,7 @@ export function Stepper({
           variant="secondary"
           label={`Increase ${label}`}
           disabled={value >= max}
-          onPress={() => changeBy(step)}
+          onPress={() => changeValue(step)}
         />
       </View>
     </View>
@@ -64,7 +67,7 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 52, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 52, paddingHorizontal: spacing.xs, fontVariant: ['tabular-nums'] },
 });

@@ -2,8 +2,13 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
 import { fonts, typography, type ColorName } from './tokens';
+import { useMaxFontScale } from './useFontScale';
 
-const MAX_FONT_SCALE = 2;
+/** As in the systems' own type scales, large styles grow less, so that a word still fits a line. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.35,
+  title: 1.7,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -22,9 +27,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALE_BY_VARIANT[variant] ?? Infinity)}
       {...props}
       style={[
         typography[variant],

@@ -2,16 +2,18 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PermissionCard } from '../components/app/PermissionCard';
-import { IndexProgress } from '../components/mediaSearch/IndexStatus';
+import { IndexProgress } from '../components/mediaSearch/IndexProgress';
 import { PhotoIntroduction } from '../components/mediaSearch/Introductions';
-import { LibraryOverview, VideoFinderLink } from '../components/mediaSearch/LibraryOverview';
+import { LibraryOverview } from '../components/mediaSearch/LibraryOverview';
 import { PhotoResults } from '../components/mediaSearch/PhotoResults';
 import { QueryResults } from '../components/mediaSearch/QueryResults';
+import { VideoFinderLink } from '../components/mediaSearch/VideoFinderLink';
 import { ModelRequiredCard } from '../components/models/ModelRequiredCard';
 import { photoIndexes, photos } from '../database/schema/mediaSearch';
 import {
   Button,
   LoadingState,
+  Pinned,
   Screen,
   ScrollContent,
   SearchField,
@@ -84,7 +86,9 @@ function PhotoSearch({ modelId, isPaused }: { modelId: string; isPaused: boolean
           value={text}
           onChangeText={setText}
         />
-        <IndexProgress counts={counts} isPaused={isPaused} />
+        <Pinned>
+          <IndexProgress counts={counts} isPaused={isPaused} />
+        </Pinned>
       </View>
       {text.trim() === '' ? (
         <LibraryOverview counts={counts} onSelectExample={setText} />

@@ -1,7 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { ToolCall, ToolDecision } from '../../agent';
-import { Button, Card, createThemedStyles, Icon, IconTile, spacing, Text } from '../../design';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  createThemedStyles,
+  Icon,
+  IconTile,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '../../design';
 import { useIsOnline, useServices } from '../../state';
 import { OfflineNotice } from '../app/OfflineNotice';
 import { describeToolCall } from './describeToolCall';
@@ -15,6 +25,7 @@ interface ApprovalCardProps {
 export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElement {
   const styles = useStyles();
   const { device } = useServices();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const { question, source, icon, destinationText, argumentEntries } = describeToolCall(call);
   const noteColor = destinationText ? 'warning' : 'success';
@@ -28,7 +39,7 @@ export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElemen
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile name={icon} />
+        {!isLargeText && <IconTile name={icon} />}
         <View style={styles.text}>
           <Text role="heading" variant="label">
             {question}
@@ -40,30 +51,32 @@ export function ApprovalCard({ call, onDecide }: ApprovalCardProps): ReactElemen
       </View>
       <ValueList entries={argumentEntries} />
       <View style={styles.note}>
-        <Icon
-          name={destinationText ? 'arrow-top-right' : 'shield-check-outline'}
-          size={18}
-          color={noteColor}
-        />
+        {!isLargeText && (
+          <Icon
+            name={destinationText ? 'arrow-top-right' : 'shield-check-outline'}
+            size={18}
+            color={noteColor}
+          />
+        )}
         <Text variant="small" color={noteColor} style={styles.text}>
           {destinationText ?? 'This stays on your phone.'}
         </Text>
       </View>
       {destinationText && <OfflineNotice />}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Deny"
           variant="secondary"
-          style={styles.button}
+
           onPress={() => decideCall('denied')}
         />
         <Button
           label="Approve"
           disabled={destinationText !== null && !isOnline}
-          style={styles.button}
+
           onPress={() => decideCall('approved')}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -74,7 +87,5 @@ const useStyles = createThemedStyles(colors =>
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     text: { flex: 1, minWidth: 0 },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: { flexGrow: 1, minWidth: '45%' },
   })
 );

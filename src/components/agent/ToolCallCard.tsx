@@ -1,14 +1,25 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOOL_ERROR_TEXTS, truncateText, type ToolCall } from '../../agent';
 import { getErrorCodeText } from '../../common';
-import { Badge, Card, IconTile, spacing, Spinner, Text, Touchable } from '../../design';
+import {
+  Badge,
+  Card,
+  IconTile,
+  MIN_TOUCH_SIZE,
+  spacing,
+  Spinner,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type BadgeProps,
+} from '../../design';
 import { describeToolCall } from './describeToolCall';
 import { ValueList } from './ValueList';
 
 const MAX_SHOWN_RESULT_LENGTH = 4000;
 
-const BADGE_BY_STATUS: Partial<Record<ToolCall['status'], ComponentProps<typeof Badge>>> = {
+const BADGE_BY_STATUS: Partial<Record<ToolCall['status'], BadgeProps>> = {
   done: { label: 'Done', tone: 'success', icon: 'check' },
   denied: { label: 'Denied', tone: 'textSecondary', icon: 'cancel' },
   error: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
@@ -19,6 +30,7 @@ const STOPPED_BADGE = { label: 'Stopped', tone: 'textSecondary', icon: 'stop' } 
 /** A decided call. A tap shows its arguments and its result. */
 export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   const { status, errorCode, resultJson } = call;
   const { title, source, icon, argumentEntries } = describeToolCall(call);
   const badge = errorCode === 'aborted' ? STOPPED_BADGE : BADGE_BY_STATUS[status];
@@ -36,8 +48,8 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.heading}
       >
-        <IconTile name={icon} tone="textSecondary" />
-        <View style={styles.texts}>
+        {!isLargeText && <IconTile name={icon} tone="textSecondary" />}
+        <View style={[styles.texts, isLargeText && styles.fullWidth]}>
           <Text variant="small" font="semibold" numberOfLines={1}>
             {title}
           </Text>
@@ -76,11 +88,12 @@ export function ToolCallCard({ call }: { call: ToolCall }): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.md, gap: spacing.sm },
   heading: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
   },
   texts: { flex: 1, minWidth: 96 },
+  fullWidth: { minWidth: '100%' },
 });

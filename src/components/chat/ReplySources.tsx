@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { listCitations, type Citation, type Message } from '../../chat';
 import { attachments, messages } from '../../database/schema/chat';
-import { Card, Chip, Sheet, spacing, Text } from '../../design';
+import { Card, Chip, ChipRow, Hint, Sheet, Text } from '../../design';
 import { useActionRunner, useLiveQuery, useServices } from '../../state';
 
 const HOST_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]+)/i;
@@ -24,7 +23,7 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
     citation => citation.attachmentId === citations[0].attachmentId
   );
   return (
-    <View style={styles.chips}>
+    <ChipRow>
       {citations.map(citation => (
         <Chip
           key={`${citation.attachmentId}/${citation.pageNumber}`}
@@ -47,9 +46,7 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
       ))}
       {openCitation && (
         <Sheet title={`Page ${openCitation.pageNumber}`} onClose={() => setOpenCitation(null)}>
-          <Text variant="small" color="textMuted" style={styles.documentName}>
-            {openCitation.documentName}
-          </Text>
+          <Hint>{openCitation.documentName}</Hint>
           {openCitation.passages.map((passage, index) => (
             <Card key={index}>
               <Text selectable>{passage}</Text>
@@ -57,11 +54,6 @@ export function ReplySources({ reply }: { reply: Message }): ReactElement | null
           ))}
         </Sheet>
       )}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  documentName: { marginTop: -spacing.sm, paddingHorizontal: spacing.xs },
-});

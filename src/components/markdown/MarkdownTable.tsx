@@ -1,7 +1,7 @@
 import type { Tokens } from 'marked';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radius, spacing, Text } from '../../design';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { createThemedStyles, radius, spacing, Text, useFontScale } from '../../design';
 import { InlineTokens } from './InlineTokens';
 
 const MEAN_CHARACTER_WIDTH = 7.2;
@@ -12,12 +12,12 @@ const MAX_COLUMN_WIDTH = 220;
 
 function estimateTextWidth(text: string): number {
   const maxWordLength = Math.max(3, ...text.split(' ').map(word => word.length));
-  return Math.max(text.length * MEAN_CHARACTER_WIDTH, maxWordLength * WORD_CHARACTER_WIDTH);
+  return Math.max((text.length + 1) * MEAN_CHARACTER_WIDTH, maxWordLength * WORD_CHARACTER_WIDTH);
 }
 
 export function MarkdownTable({ table }: { table: Tokens.Table }): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rows = [table.header, ...table.rows];
   // Rows lay out separately, so each column gets one width from its longest cell.
   const columnWidths = table.header.map((_cell, columnIndex) => {

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { createId } from '../../common';
 import {
   Button,
@@ -11,11 +11,10 @@ import {
   SegmentedControl,
   StackHeader,
   TextField,
-  useDialogs,
 } from '../../design';
 import { MCP_ERROR_TEXTS, serverFormSchema, type ServerForm } from '../../mcp';
 import { parseHttpUrl } from '../../network';
-import { useActionRunner, useRuntime } from '../../state';
+import { useActionRunner, useDiscardGuard, useRuntime } from '../../state';
 import { HeaderFields } from './HeaderFields';
 
 const TRANSPORT_OPTIONS = [
@@ -35,26 +34,18 @@ export function ServerFormView({
   initialForm,
   onSaved,
 }: ServerFormViewProps): ReactElement {
-  const navigation = useNavigation();
   const { mcp } = useRuntime();
-  const { confirmAction } = useDialogs();
+
   const runAction = useActionRunner(MCP_ERROR_TEXTS);
   // Fixed ahead, so that a double tap on Save stores one server.
   const [id] = useState(() => serverId ?? createId());
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const issues = serverFormSchema.safeParse(form).error?.issues ?? [];
 
-  usePreventRemove(!isSaved && !dequal(form, initialForm), async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard your changes?',
-      message: 'This server isn’t saved yet.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardGuard(!isSaved && !dequal(form, initialForm), 'This server isn’t saved yet.');
   useEffect(() => {
     if (isSaved) onSaved(id);
   }, [isSaved, id, onSaved]);
@@ -69,6 +60,8 @@ export function ServerFormView({
 
   async function saveServer(): Promise<void> {
     setHasSubmitted(true);
+    // Save can be far below the first two fields, whose errors would go unseen.
+    if (issues.some(issue => issue.path[0] !== 'headers')) scrollRef.current?.scrollTo({ y: 0 });
     if (issues.length > 0) return;
     await mcp.saveServer(form, id);
     setIsSaved(true);
@@ -79,7 +72,7 @@ export function ServerFormView({
       header={<StackHeader title={serverId ? 'Edit server' : 'Add server'} />}
       footer={<Button label="Save" onPress={() => runAction(saveServer)} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <TextField
           label="Name"
           placeholder="Home server"

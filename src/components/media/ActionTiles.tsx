@@ -22,7 +22,7 @@ export function ActionTile({ icon, label, disabled, onPress }: ActionTileProps):
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.tile}>
       <Icon name={icon} color="textPrimary" />
-      <Text variant="caption" font="medium" align="center">
+      <Text variant="caption" font="medium" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>
@@ -43,7 +43,8 @@ const useStyles = createThemedStyles(colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
-      padding: spacing.sm,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
       borderRadius: radius.button,
       backgroundColor: colors.surfaceRaised,
     },

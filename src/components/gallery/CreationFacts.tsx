@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatRelativeDate } from '../../common';
 import type { Creation } from '../../creations';
 import { Card, IconButton, spacing, Text } from '../../design';
 import { useCopyText } from '../../state';
-import { ActionTile, ActionTileRow } from '../media/ActionTiles';
 import { listCreationFacts } from './describeCreation';
-import type { CreationActions } from './useCreationActions';
 
 export function CreationFacts({ creation }: { creation: Creation }): ReactElement {
   const copyText = useCopyText();
-  const { prompt } = creation;
+  const { prompt, createdAt } = creation;
+  const facts = { ...listCreationFacts(creation), Made: formatRelativeDate(createdAt) };
   return (
     <Card>
       {prompt !== null && (
@@ -26,7 +26,7 @@ export function CreationFacts({ creation }: { creation: Creation }): ReactElemen
         </View>
       )}
       <View style={styles.facts}>
-        {Object.entries(listCreationFacts(creation)).map(([label, value]) => (
+        {Object.entries(facts).map(([label, value]) => (
           <View key={label} accessible style={styles.fact}>
             <Text variant="caption" color="textMuted">
               {label}
@@ -38,29 +38,6 @@ export function CreationFacts({ creation }: { creation: Creation }): ReactElemen
         ))}
       </View>
     </Card>
-  );
-}
-
-export function CreationActionTiles({
-  creation: { type },
-  actions,
-}: {
-  creation: Creation;
-  actions: CreationActions;
-}): ReactElement {
-  return (
-    <ActionTileRow>
-      <ActionTile icon="export-variant" label="Share" onPress={actions.shareCreation} />
-      {type !== 'music' && (
-        <ActionTile icon="tray-arrow-down" label="Save to Photos" onPress={actions.saveToPhotos} />
-      )}
-      {type === 'image' && (
-        <ActionTile icon="magnify-plus-outline" label="Upscale" onPress={actions.upscaleImage} />
-      )}
-      {(type === 'image' || type === 'upscale') && (
-        <ActionTile icon="movie-open-outline" label="Animate" onPress={actions.animateImage} />
-      )}
-    </ActionTileRow>
   );
 }
 
