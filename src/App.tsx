@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DeferredWriteToast } from './components/app/DeferredWriteToast';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { DialogProvider, ThemeProvider } from './design';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -38,6 +39,7 @@ function RunningApp(): ReactElement {
       <ErrorBoundary>
         <DialogProvider>
           <RootNavigator />
+          <DeferredWriteToast />
         </DialogProvider>
       </ErrorBoundary>
     </ThemeProvider>

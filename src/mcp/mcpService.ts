@@ -19,7 +19,7 @@ import {
 
 const TEST_TIMEOUT_MS = 15_000;
 /** These errors say nothing about the server's reachability. */
-const NEUTRAL_ERROR_CODES = ['aborted', 'offline', 'server_tool_failed'];
+const NEUTRAL_ERROR_CODES = ['aborted', 'disk_full', 'offline', 'server_tool_failed'];
 
 export interface McpService {
   /** Whether a test is running, by server id. */
@@ -85,7 +85,7 @@ export function createMcpService({
       await saveListedTools(database, serverId, tools);
       await updateServer(database, serverId, { status: 'ok', errorCode: null });
     } catch (error) {
-      if (getErrorCode(error) === 'offline') throw error;
+      if (['disk_full', 'offline'].includes(getErrorCode(error))) throw error;
       await recordFailure(serverId, error);
     }
   }

@@ -1,14 +1,14 @@
 // Running out of memory while loading kills the process, so the attempt is recorded first.
 
 import { and, eq } from 'drizzle-orm';
-import type { Queryable } from '../database';
+import type { Database, Queryable } from '../database';
 import { models } from '../database/schema/models';
 import { ModelError } from './modelErrors';
 import { findTaskModel } from './modelQueries';
 import type { ModelTask } from './modelTasks';
 
 export async function loadWithCrashMarker<Session extends { release(): Promise<unknown> }>(
-  database: Queryable,
+  database: Database,
   modelId: string,
   loadSession: () => Promise<Session>
 ): Promise<Session> {
@@ -24,7 +24,9 @@ export async function loadWithCrashMarker<Session extends { release(): Promise<u
   await database.update(models).set({ loadState: 'loading' }).where(isThisModel);
   const [outcome] = await Promise.allSettled([loadSession()]);
   try {
-    await database.update(models).set({ loadState: 'idle' }).where(isThisModel);
+    await database.writeFinalStatus(transaction =>
+      transaction.update(models).set({ loadState: 'idle' }).where(isThisModel)
+    );
   } catch (error) {
     if (outcome.status === 'fulfilled') await outcome.value.release();
     throw error;

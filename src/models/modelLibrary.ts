@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getErrorCode } from '../common';
 import { modelFiles, models } from '../database/schema/models';
 import { getTemporaryGraphPath } from '../inference/onnx/temporaryGraphPath';
 import { deleteOrphanEntries, type PickedFile } from '../native';
@@ -77,9 +78,15 @@ export function createModelLibrary(
     importFiles,
     async deleteModel(modelId) {
       await modelDownloads.pauseDownload(modelId);
-      await database.delete(models).where(eq(models.id, modelId));
+      const deleteRow = database.delete(models).where(eq(models.id, modelId));
+      const isRowDeleted = await deleteRow.run().then(
+        () => true,
+        error => (getErrorCode(error) === 'disk_full' ? false : Promise.reject(error))
+      );
       await scheduler.releaseModels(modelId);
       await fileSystem.deletePath(getModelDirectory(modelId));
+      // Deleting a model is how a user frees a full disk, which has room for this write only now.
+      if (!isRowDeleted) await deleteRow.run();
     },
     async stopWork() {
       activeImports.getState().forEach(({ controller }) => controller.abort());

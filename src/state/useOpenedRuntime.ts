@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { openRuntime, type Runtime } from '../runtime';
 import type { Services } from '../services';
-import { eraseStoredData } from '../settings';
+import { eraseStoredData, markErasePending } from '../settings';
 
 export type RuntimeState =
   | { status: 'opening' }
@@ -50,7 +50,7 @@ export function useOpenedRuntime(services: Services): OpenedRuntime {
   }, []);
   const clearAllData = useCallback(() => {
     isErasePending.current = true;
-    retryOpening();
-  }, [retryOpening]);
+    void markErasePending(services.keyValueStore).then(retryOpening);
+  }, [services, retryOpening]);
   return { state, retryOpening, clearAllData };
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode, createTitle } from '../common';
-import type { Queryable } from '../database';
+import type { Database } from '../database';
 import { vibeProjects } from '../database/schema/vibecode';
 import { allowLoadOnRetry, requireTaskModel, type LanguageModels } from '../models';
 import type { PremiumService } from '../premium';
@@ -36,7 +36,7 @@ export interface VibecodeService {
 }
 
 interface VibecodeDependencies {
-  database: Queryable;
+  database: Database;
   languageModels: LanguageModels;
   premium: PremiumService;
 }
@@ -92,7 +92,9 @@ export function createVibecodeService({
       );
       await appendVersion(database, projectId, changedFiles, prompt);
     } catch (error) {
-      await updateProject(database, projectId, { errorCode: getErrorCode(error) });
+      await database.writeFinalStatus(transaction =>
+        updateProject(transaction, projectId, { errorCode: getErrorCode(error) })
+      );
     }
   }
 

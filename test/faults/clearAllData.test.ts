@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openRuntime } from '../../src/runtime';
-import { eraseStoredData } from '../../src/settings';
+import { eraseStoredData, markErasePending } from '../../src/settings';
 import type { TestPhone } from '../support/testPhone';
 import { findFaultProblems } from './support/findFaultProblems';
 import {
@@ -42,6 +42,7 @@ async function createUsedInstall(operations) {
 }
 
 async function clearAllData(runtime) {
+  await markErasePending(runtime.services.keyValueStore);
   await runtime.close();
   await eraseStoredData(runtime.services);
 }

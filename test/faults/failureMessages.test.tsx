@@ -110,3 +110,28 @@ it('Chat reports a disk that fills during an answer, and offers Retry once there
   expect(screen.getByText(ANSWER)).toBeVisible();
   await expectRowsKept(install);
 });
+
+it('Create reports a disk that fills during a job, and offers Retry once there is room', async () => {
+  const install = await createInstallWithModels();
+  const { phone } = install;
+  const injector = createFaultInjector(phone, { type: 'fullDisk', callIndex: 0 }, services => ({
+    imageResizer: {
+      ...services.imageResizer,
+      async writeUprightCopy(...parameters) {
+        injector.startCounting();
+        return services.imageResizer.writeUprightCopy(...parameters);
+      },
+    },
+  }));
+  await launchApp(phone, injector.overrideServices);
+
+  await generateImage();
+
+  await screen.findByText(FULL_DISK_TEXT);
+  phone.state.setState({ isForeground: false });
+  injector.freeSpace();
+  phone.state.setState({ isForeground: true });
+  await pressControl('Retry');
+  await screen.findByText('Saved to Gallery');
+  await expectRowsKept(install);
+});

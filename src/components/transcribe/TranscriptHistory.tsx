@@ -14,14 +14,17 @@ import { searchTranscripts } from '../../speech';
 import { useLiveQuery } from '../../state';
 import { TranscriptRow } from './TranscriptRow';
 
+const PAGE_SIZE = 40;
+
 /** `notice` is shown above the history, and in place of its empty state. */
 export function TranscriptHistory({ notice }: { notice: ReactNode }): ReactElement {
   const [query, setQuery] = useState('');
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const { data } = useLiveQuery(
-    ['transcripts', query],
+    ['transcripts', query, limit],
     [transcripts, transcriptSegments],
     async database => {
-      const matches = await searchTranscripts(database, query);
+      const matches = await searchTranscripts(database, query, limit);
       return { matches, isEmpty: query === '' && matches.length === 0 };
     }
   );
@@ -58,6 +61,7 @@ export function TranscriptHistory({ notice }: { notice: ReactNode }): ReactEleme
         </View>
       }
       renderItem={({ item }) => <TranscriptRow key={item.id} transcript={item} />}
+      onEndReached={() => setLimit(data.matches.length + PAGE_SIZE)}
     />
   );
 }

@@ -4,7 +4,7 @@ import { SSEClientTransport } from '@modelcontextprotocol/sdk/client/sse.js';
 import { StreamableHTTPClientTransport } from '@modelcontextprotocol/sdk/client/streamableHttp.js';
 import { ErrorCode, McpError, type CallToolResult } from '@modelcontextprotocol/sdk/types.js';
 import { CfWorkerJsonSchemaValidator } from '@modelcontextprotocol/sdk/validation/cfworker';
-import { assertNotAborted, getErrorCode, subscribeToAbort } from '../../common';
+import { AppError, assertNotAborted, getErrorCode, subscribeToAbort } from '../../common';
 import type { Network } from '../../network';
 import { McpServerError } from '../mcpErrors';
 import type { ServerHeader } from '../serverForm';
@@ -50,7 +50,7 @@ function createConnectError(outcome: unknown): unknown {
     );
   }
   const errorCode = getErrorCode(outcome);
-  return errorCode === 'offline' || errorCode === 'server_redirected'
+  return ['disk_full', 'offline', 'server_redirected'].includes(errorCode)
     ? outcome
     : new McpServerError('server_unreachable', `Initialization failed with "${errorCode}"`);
 }
@@ -134,6 +134,9 @@ function wrapClient(client: Client, headers: ServerHeader[]): McpConnection {
         .callTool({ name, arguments: toolArguments }, undefined, { signal })
         .catch(error => {
           assertNotAborted(signal);
+          // A request is not sent when Network Activity cannot record it.
+          if (getErrorCode(error) === 'disk_full')
+            throw new AppError('disk_full', 'The request was not recorded');
           // The body of an HTTP error can repeat the request's headers, so it is not passed on.
           throw isErrorResponse(error)
             ? new McpServerError('server_tool_failed', redactHeaderValues(error.message, headers))

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { assertNotAborted, subscribeToAbort } from '../../common';
-import type { Queryable } from '../../database';
+import type { Database } from '../../database';
 import { getMemoryBudgetBytes } from '../deviceFit';
 import { loadWithCrashMarker } from '../loadMarker';
 import { ModelError } from '../modelErrors';
@@ -58,10 +58,7 @@ export interface ModelScheduler {
   releaseModels(modelId?: string): Promise<void>;
 }
 
-export function createModelScheduler(
-  database: Queryable,
-  totalMemoryBytes: number
-): ModelScheduler {
+export function createModelScheduler(database: Database, totalMemoryBytes: number): ModelScheduler {
   const budgetBytes = getMemoryBudgetBytes(totalMemoryBytes);
   const slots: EngineSlot[] = [];
   const priorityGate = createPriorityGate();
