@@ -89,6 +89,8 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
+        // The preview renders a string outside of Text, but a phone reports an error.
+        'react-native/no-raw-text': ['error', { skip: ['Hint', 'ProgressCard', 'Span'] }],
         'import/no-cycle': ['error', { ignoreExternal: true }],
         'import/no-restricted-paths': [
           'error',

@@ -68,6 +68,8 @@ test('adding a server', async ({ page }) => {
   await pressControl(page, 'Add header');
   await pressControl(page, 'Save');
   await captureScreen(page, 'mcp-form', 'Enter a name.');
+  await pressControl(page, /^(Back|Close|Cancel)$/);
+  await captureScreen(page, 'mcp-form-discard', /^Discard/);
 });
 
 test('server states', async ({ page }) => {

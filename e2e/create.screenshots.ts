@@ -166,3 +166,18 @@ test('gallery', async ({ page }) => {
   await pressControl(page, 'Delete creation');
   await captureScreen(page, 'gallery-delete', 'Delete this creation?');
 });
+
+test('creation that was deleted', async ({ page }) => {
+  await openGallery(page, 'create/stalledDeletion');
+  await pressControl(page, /^Image: /);
+  await pressControl(page, 'Delete creation');
+  await pressControl(page, /^Delete$/);
+  await captureScreen(page, 'gallery-detail-deleted', 'no longer in your Gallery');
+});
+
+test('creation that cannot be played', async ({ page }) => {
+  await page.route('**/*.wav', route => route.fulfill({ body: 'Not audio' }));
+  await openGallery(page, 'create/gallery');
+  await pressControl(page, /^Audio/);
+  await captureScreen(page, 'gallery-detail-unplayable', 'can’t be played');
+});

@@ -22,6 +22,9 @@ test('recording', async ({ page }) => {
   await pressControl(page, 'Close');
   await pressControl(page, 'Record');
   await captureScreen(page, 'transcribe-recording', '0:04');
+  await pressControl(page, 'Discard');
+  await captureScreen(page, 'transcribe-discard', 'Discard this recording?');
+  await pressControl(page, 'Cancel');
   await setPhoneState(page, { isForeground: false });
   await captureScreen(page, 'transcribe-interrupted', 'Nothing was lost');
   await pressControl(page, 'Done');

@@ -125,6 +125,20 @@ export const gallery: Scenario = {
   },
 };
 
+/** Deleting a creation removes its row, then waits forever for its files. */
+export const stalledDeletion: Scenario = {
+  seedData: runtime => seedOlderImages(runtime, 1),
+  overrideServices: ({ fileSystem }) => ({
+    fileSystem: {
+      ...fileSystem,
+      deletePath: path =>
+        /^creations\/[a-z\d]{20}$/.test(path)
+          ? new Promise(() => undefined)
+          : fileSystem.deletePath(path),
+    },
+  }),
+};
+
 export const failingEngines: Scenario = {
   ...ready,
   overrideServices() {

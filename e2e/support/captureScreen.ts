@@ -8,7 +8,18 @@ const THEME_CHANGE_MS = 150;
 /** These rules concern web pages and keyboards, and have no counterpart on a phone. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'aria-dialog-name'];
 
-/** Waits for `expected`, a text or an element, then saves the screen in both themes and scans its accessibility. */
+async function listViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(WEB_ONLY_RULES)
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`)
+  );
+}
+
+/** Waits for `expected`, a text or an element, then saves and scans the screen in both themes. */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -25,15 +36,6 @@ export async function captureScreen(
     await page.screenshot({
       path: `screenshots/${VIEWPORT}${TEXT_SCALE ? '-large-text' : ''}/${name}-${colorScheme}.png`,
     });
+    expect.soft(await listViolations(page), `${name}-${colorScheme}`).toEqual([]);
   }
-
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    .disableRules(WEB_ONLY_RULES)
-    .setLegacyMode()
-    .analyze();
-  const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${name}: ${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`)
-  );
-  expect.soft(findings).toEqual([]);
 }
