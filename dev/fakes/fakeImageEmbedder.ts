@@ -7,7 +7,8 @@ import { AppError } from '../../src/common';
 import type { ImageEmbedder } from '../../src/inference';
 import { getAbsolutePath, type FileSystem } from '../../src/native';
 import { buildClipFiles } from '../../test/models/clipModel';
-import { isSampleMediaModel, SAMPLE_MARKER } from './sampleMediaModels';
+import { isSampleMediaModel } from './sampleMediaModels';
+import { SAMPLE_MARKER } from './sampleMarker';
 
 const SAMPLE_SIZE = 24;
 const COLORS = {

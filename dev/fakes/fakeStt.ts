@@ -4,8 +4,8 @@ import { assertNotAborted, subscribeToAbort } from '../../src/common';
 import type { Recognition, RecognitionRequest, Stt } from '../../src/inference';
 import { SAMPLE_RATE } from '../../src/native';
 import { buildScriptedWhisperModel } from '../../test/models/scriptedWhisperModel';
+import { SAMPLE_MARKER } from './sampleMarker';
 
-const SAMPLE_MARKER = 'atoll.sample';
 /** Inside the mel filter bank, whose values a scripted model ignores. */
 const SAMPLE_MARKER_OFFSET = 56;
 const STEPS_PER_CHUNK = 20;

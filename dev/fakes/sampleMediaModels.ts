@@ -5,8 +5,7 @@ import type { ModelFilePaths } from '../../src/inference';
 import type { FileSystem } from '../../src/native';
 import { buildDiffusionFiles } from '../../test/models/diffusionModel';
 import { buildDepthModel, buildMusicFiles } from '../../test/models/mediaModels';
-
-export const SAMPLE_MARKER = 'atoll.sample';
+import { SAMPLE_MARKER } from './sampleMarker';
 
 type ModelBytes = Record<string, Uint8Array | string>;
 

@@ -3,8 +3,8 @@ import { readGgufHeader } from '../../src/models/gguf';
 import { buildChatModel } from '../../test/models/chatModel';
 import { buildRandomBertModel } from '../../test/models/randomBertModel';
 import { createNodeFileSystem } from '../node/nodeFileSystem';
+import { SAMPLE_MARKER } from './sampleMarker';
 
-const SAMPLE_KEY = 'atoll.sample';
 const ENGLISH_EMBEDDER_KEY = 'atoll.english_embedder';
 
 /** A valid GGUF file, marked so that the fake answers for it. */
@@ -12,7 +12,7 @@ export function buildSampleChatModel(name: string): Buffer {
   return buildChatModel({
     name,
     metadata: {
-      [SAMPLE_KEY]: { type: 'bool', value: true },
+      [SAMPLE_MARKER]: { type: 'bool', value: true },
       'general.file_type': { type: 'uint32', value: 7 },
     },
   });
@@ -21,7 +21,7 @@ export function buildSampleChatModel(name: string): Buffer {
 export function buildSampleEmbeddingModel(name: string): Buffer {
   return buildRandomBertModel(1, {
     'general.name': { type: 'string', value: name },
-    [SAMPLE_KEY]: { type: 'bool', value: true },
+    [SAMPLE_MARKER]: { type: 'bool', value: true },
   });
 }
 
@@ -39,7 +39,7 @@ async function hasMetadataKey(absolutePath: string, key: string): Promise<boolea
 }
 
 export function isSampleGguf(absolutePath: string): Promise<boolean> {
-  return hasMetadataKey(absolutePath, SAMPLE_KEY);
+  return hasMetadataKey(absolutePath, SAMPLE_MARKER);
 }
 
 export function isEnglishEmbedderGguf(absolutePath: string): Promise<boolean> {

@@ -9,11 +9,11 @@ it('erases at the next launch when the app is killed while its model is being re
   let isReleasing = false;
   async function loadModel(options) {
     const session = await createFakeLlm().loadModel(options);
-    function release() {
+    function stallRelease() {
       isReleasing = true;
       return new Promise<never>(() => undefined);
     }
-    return { ...session, release };
+    return { ...session, release: stallRelease };
   }
   await launchApp(phone, { llm: { loadModel } });
   await pressControl('Ask anything');

@@ -71,7 +71,9 @@ export function MediaPlayer({
         {renderArtwork?.(fraction)}
       </View>
       {hasFailed ? (
-        <Notice text="This file can’t be played." />
+        <View style={styles.failure}>
+          <Notice text="This file can’t be played." />
+        </View>
       ) : (
         <View style={styles.controls}>
           <IconButton
@@ -109,6 +111,7 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     fill: { flex: 1 },
     picture: { flex: 1, overflow: 'hidden' },
+    failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     controls: {
       flexDirection: 'row',
       alignItems: 'center',
