@@ -47,12 +47,12 @@ export function LanguageSheet({
           {sections.map(section => (
             <Section key={section.title} title={section.title}>
               <ListGroup role="radiogroup" aria-label={section.title}>
-                {section.languages.map(({ code, name, englishName }) => (
+                {section.languages.map(({ code, englishName, name = englishName }) => (
                   <ListRow
                     key={code}
-                    title={englishName}
                     // The left-to-right mark keeps a right-to-left name aligned with the other rows.
-                    subtitle={name && name !== englishName ? `\u200E${name}` : undefined}
+                    title={`\u200E${name}`}
+                    subtitle={name === englishName ? undefined : englishName}
                     isSelected={code === selectedCode}
                     onPress={() => closeSheet(() => onSelect(code))}
                   />

@@ -18,7 +18,7 @@ export function LanguageBar({
     <View style={styles.bar}>
       <LanguageButton
         prefix="From"
-        name={source?.englishName ?? 'Detect language'}
+        name={source?.name ?? 'Detect language'}
         caption={source && sourceCode === null ? 'Detected' : undefined}
         onPress={() => onOpenPicker('source')}
       />
@@ -31,7 +31,7 @@ export function LanguageBar({
       />
       <LanguageButton
         prefix="To"
-        name={target?.englishName ?? 'Choose'}
+        name={target?.name ?? 'Choose'}
         onPress={() => onOpenPicker('target')}
       />
     </View>
