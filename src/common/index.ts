@@ -6,3 +6,4 @@ export * from './foldText';
 export * from './format';
 export * from './parseJson';
 export * from './splitText';
+export * from './yieldToEventLoop';

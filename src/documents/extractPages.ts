@@ -1,9 +1,8 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { assertNotAborted } from '../common';
+import { assertNotAborted, yieldToEventLoop } from '../common';
 import type { FileSystem, RgbaImage } from '../native';
 import { DocumentError, MAX_DOCUMENT_MEBIBYTES } from './documentErrors';
 import type { PageSource } from './pageSource';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 const MEBIBYTE = 1024 * 1024;
 /** Small enough that decoding one block from the native side does not hold up the UI. */

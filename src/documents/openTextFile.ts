@@ -1,8 +1,7 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { assertNotAborted, splitText } from '../common';
+import { assertNotAborted, splitText, yieldToEventLoop } from '../common';
 import { DocumentError } from './documentErrors';
 import type { PageSource } from './pageSource';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** About one printed page. */
 const PAGE_LENGTH = 4000;

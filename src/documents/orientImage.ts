@@ -1,6 +1,6 @@
+import { yieldToEventLoop } from '../common';
 import type { RgbaImage } from '../native';
 import type { Transform } from './findImageTransform';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** A scan has about nine million pixels, which Hermes cannot move without holding up the UI. */
 const PIXELS_PER_STEP = 256 * 1024;

@@ -1,7 +1,7 @@
 // Encodes text with a SentencePiece BPE model that has byte fallback, such as Gemma's.
 
 import { Reader } from 'protobufjs/minimal';
-import { AppError } from '../../../common';
+import { AppError, yieldToEventLoop } from '../../../common';
 import { mergeSymbolPairs } from '../mergeSymbolPairs';
 
 // Each tag is a field number and a wire type from sentencepiece_model.proto.
@@ -58,7 +58,7 @@ async function readModel(
       const isText = piece.type === PIECE_TYPES.normal || piece.type === PIECE_TYPES.userDefined;
       if (isText ? text.includes(piece.text) : piece.type === PIECE_TYPES.byte)
         model.pieces.set(piece.text, piece);
-      if (pieceCount % PIECES_PER_TASK === 0) await new Promise(resolve => setTimeout(resolve, 0));
+      if (pieceCount % PIECES_PER_TASK === 0) await yieldToEventLoop();
     } else if (tag === MODEL_TAGS.normalizer) {
       model.addsDummyPrefix = readAddsDummyPrefix(reader.bytes());
     } else {
