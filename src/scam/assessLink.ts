@@ -36,15 +36,18 @@ function normalizeGlyphs(name: string): string {
     .replace(/5/g, 's');
 }
 
-function isImitating(link: Link, { label, namePattern }: Brand, prose: string): boolean {
-  const words = link.hostname.split(/[.-]/).map(normalizeGlyphs);
+function isImitating(
+  { hostname }: Link,
+  { label, namePattern }: Brand,
+  prose: string,
+  isNamed: boolean
+): boolean {
+  const words = hostname.split(/[.-]/).map(normalizeGlyphs);
   const name = normalizeGlyphs(label);
   if (namePattern.test(prose)) return words.join('').includes(name);
   if (label.length >= MIN_EMBEDDED_LABEL_LENGTH) {
     // The sender's own name can hold a brand by chance, as mintmobile.com holds "tmobile".
-    return isNamedInProse(link, prose)
-      ? words.some(word => word.startsWith(name))
-      : words.join('').includes(name);
+    return isNamed ? words.some(word => word.startsWith(name)) : words.join('').includes(name);
   }
   return (
     label.length > 2 &&
@@ -82,7 +85,7 @@ export function assessLink(link: Link, prose: string, brands: Brand[]): Finding[
 
   const findings: Finding[] = [];
   const isNamed = isNamedInProse(link, prose);
-  const imitatedBrand = brands.find(brand => isImitating(link, brand, prose));
+  const imitatedBrand = brands.find(brand => isImitating(link, brand, prose, isNamed));
   const namedBrand = brands.find(brand => brand.namePattern.test(prose) && !isPayee(brand, prose));
   // A shop may name its carrier and still link to its own site.
   if (imitatedBrand) findings.push(createFinding('look_alike_link', imitatedBrand));

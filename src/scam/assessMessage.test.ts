@@ -44,6 +44,12 @@ it.each([
   expect(listSignals(text)).toEqual([]);
 });
 
+it('does not take a domain of repeated letters for an abbreviation that it almost is', () => {
+  const text = `A${'a'.repeat(79)}: see https://${'a'.repeat(40)}b.com`;
+
+  expect(listSignals(text)).toContain('unknown_link');
+});
+
 it('does not take a warning for a request', () => {
   expect(listSignals('We will never ask you to send us your code.')).not.toContain('code_request');
 });

@@ -18,12 +18,19 @@ function listNames(prose: string): string[] {
   );
 }
 
+function isSubsequence(letters: string, text: string): boolean {
+  let matchedCount = 0;
+  for (const character of text) if (character === letters[matchedCount]) matchedCount++;
+  return matchedCount === letters.length;
+}
+
 /** Branded short links drop letters from the name, as kotk.in does from Kotak. */
 function isAbbreviation(label: string, name: string): boolean {
   return (
     /^[a-z]+$/.test(label) &&
     label.length >= Math.max(MIN_ABBREVIATION_LENGTH, MIN_ABBREVIATION_RATIO * name.length) &&
-    new RegExp(`^${[...label].join('.*?')}`).test(name)
+    label[0] === name[0] &&
+    isSubsequence(label, name)
   );
 }
 
