@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { countRtlLetters } from '../../common/reorderText';
 import { ListGroup, ListRow, SearchField, Section, Sheet, Text } from '../../design';
 
 export interface LanguageSection {
@@ -51,7 +52,7 @@ export function LanguageSheet({
                   <ListRow
                     key={code}
                     // The left-to-right mark keeps a right-to-left name aligned with the other rows.
-                    title={`\u200E${name}`}
+                    title={countRtlLetters(name) > 0 ? `\u200E${name}` : name}
                     subtitle={name === englishName ? undefined : englishName}
                     isSelected={code === selectedCode}
                     onPress={() => closeSheet(() => onSelect(code))}
